@@ -1,0 +1,32 @@
+import type { BoxKey } from '../records/box';
+import { getSlotIds } from '../rules/contents';
+import { listSnackIds } from '../rules/slots';
+import type { Command } from './command';
+
+/**
+ * The snacks and boxes that `decideCommand` reads for some commands, so that the server need not
+ * load those tables whole. The other tables are small and always loaded.
+ */
+export interface ReadSet {
+  /** Includes soft-deleted snacks. */
+  readonly snackIds: readonly string[];
+  readonly readsAllActiveSnacks: boolean;
+  readonly boxKeys: readonly BoxKey[];
+}
+
+function listReferencedSnackIds(command: Command): string[] {
+  if (command.type === 'confirmBox') return listSnackIds(getSlotIds(command.slots));
+  return 'snackId' in command ? [command.snackId] : [];
+}
+
+function listReferencedBoxKeys(command: Command): BoxKey[] {
+  return 'date' in command ? [{ childId: command.childId, date: command.date }] : [];
+}
+
+export function getReadSet(commands: readonly Command[]): ReadSet {
+  return {
+    snackIds: commands.flatMap(listReferencedSnackIds),
+    readsAllActiveSnacks: commands.some((command) => command.type === 'addSnack'),
+    boxKeys: commands.flatMap(listReferencedBoxKeys),
+  };
+}

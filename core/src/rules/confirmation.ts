@@ -1,0 +1,68 @@
+import type { Box, ChosenSlots, Confirmation, ConfirmationConflict } from '../records/box';
+import type { Child } from '../records/child';
+import { createFailure, createSuccess, type Result } from '../result';
+import { getContentsKey, getSlotIds } from './contents';
+
+export type ConfirmedBox = Box & { confirmation: Confirmation };
+
+/** Also true for an unlocked box, which keeps its latest confirmation. */
+export function hasConfirmation(box: Box): box is ConfirmedBox {
+  return box.confirmation !== null;
+}
+
+export function isDraft(box: Box): boolean {
+  return !hasConfirmation(box) || box.unlocked;
+}
+
+export function hasReachedDailyLimit(box: Box, child: Child): boolean {
+  return box.confirmCount >= child.dailyConfirmLimit;
+}
+
+export function hasSameContents(confirmation: Confirmation, slots: ChosenSlots): boolean {
+  return getContentsKey(confirmation.slots) === getContentsKey(slots);
+}
+
+function storeConfirmation(box: Box, confirmation: Confirmation): ConfirmedBox {
+  return {
+    ...box,
+    confirmation,
+    draftSlots: getSlotIds(confirmation.slots),
+    draftEditedAt: confirmation.confirmedAt,
+    unlocked: false,
+    conflict: null,
+  };
+}
+
+/** Applies a confirmation of unchanged contents, which does not count toward the daily limit. */
+function repeatConfirmation(box: ConfirmedBox, repeated: Confirmation): ConfirmedBox {
+  const previous = box.confirmation;
+  if (repeated.confirmedAt < previous.confirmedAt) return box;
+
+  // The slot order may be new, but the names stay those that the text listed.
+  const slots = repeated.slots.map(
+    (snack) => previous.slots.find((previousSnack) => previousSnack?.id === snack?.id) ?? null,
+  );
+  // Keeping the id lets an Unlock or Resend that names the previous confirmation still apply.
+  const id = box.unlocked ? repeated.id : previous.id;
+  return storeConfirmation(box, { id, slots, confirmedAt: repeated.confirmedAt });
+}
+
+export function applyConfirmation(
+  box: Box,
+  child: Child,
+  confirmation: Confirmation,
+): Result<ConfirmedBox, ConfirmationConflict> {
+  if (hasConfirmation(box)) {
+    if (hasSameContents(box.confirmation, confirmation.slots)) {
+      return createSuccess(repeatConfirmation(box, confirmation));
+    }
+    if (confirmation.confirmedAt < box.confirmation.confirmedAt) {
+      return createFailure('confirmation-outdated');
+    }
+  }
+  if (hasReachedDailyLimit(box, child)) return createFailure('daily-limit-reached');
+  return createSuccess({
+    ...storeConfirmation(box, confirmation),
+    confirmCount: box.confirmCount + 1,
+  });
+}

@@ -1,0 +1,15 @@
+import type { TextFailure } from '@snackbox/core/records/delivery';
+
+export interface OutgoingText {
+  /** In E.164 format. */
+  readonly recipient: string;
+  readonly content: string;
+}
+
+export type SendResult =
+  { readonly status: 'accepted' } | { readonly status: 'failed'; readonly failure: TextFailure };
+
+export interface Sender {
+  /** Makes one gateway request and never retries it. Resolves within 10 s and never rejects. */
+  readonly sendText: (text: OutgoingText) => Promise<SendResult>;
+}
