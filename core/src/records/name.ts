@@ -9,7 +9,7 @@ const VISIBLE_CHARACTER = /[^\s\p{M}\p{Default_Ignorable_Code_Point}]/u;
 /** Converts typed or pasted text to a single trimmed line in NFC. Idempotent. */
 export function normalizeName(input: string): string {
   return input
-    .replace(/\s/g, ' ')
+    .replace(/[\s\u0085]/g, ' ')
     .replace(UNPRINTABLE_CHARACTERS, '')
     .replace(/ +/g, ' ')
     .trim()

@@ -1,7 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
-import { startOfDay } from 'date-fns/startOfDay';
 import type { CalendarDate } from '../records/calendar-date';
 
 const WORKING_SET_DAYS = 30;
@@ -22,7 +21,8 @@ export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarD
 }
 
 export function getMillisecondsUntilMidnight(now: number): number {
-  return startOfDay(addDays(now, 1)).getTime() - now;
+  const tomorrow = addCalendarDays(getLocalDate(now), 1);
+  return getStartOfDate(tomorrow).getTime() - now;
 }
 
 /** Returns the date of the oldest boxes that a device stores. Older ones are paged in. */

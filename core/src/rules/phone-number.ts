@@ -1,7 +1,7 @@
 import {
   isSupportedCountry,
   parsePhoneNumberFromString,
-  type NumberType,
+  type PhoneNumberType,
 } from 'libphonenumber-js/max';
 import { normalizeName } from '../records/name';
 import { createFailure, createSuccess, type Result } from '../result';
@@ -16,7 +16,7 @@ export interface TextableNumber {
   readonly region: string;
 }
 
-const TEXTABLE_TYPES: readonly NumberType[] = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
+const TEXTABLE_TYPES: readonly (PhoneNumberType | undefined)[] = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
 
 /** Parses a typed or pasted number. `defaultRegion` applies when `input` has no country code. */
 export function parseTextableNumber(
@@ -36,7 +36,8 @@ export function parseTextableNumber(
     .map((candidate) => parsePhoneNumberFromString(candidate, { defaultCountry, extract: false }))
     .find((candidate) => candidate?.isValid());
 
-  if (!phoneNumber) return createFailure('phone-invalid');
+  // The parser also reads a second number after "," or ";" as an extension, which E.164 would drop.
+  if (!phoneNumber || phoneNumber.ext) return createFailure('phone-invalid');
   if (!phoneNumber.country || !TEXTABLE_TYPES.includes(phoneNumber.getType())) {
     return createFailure('phone-not-textable');
   }

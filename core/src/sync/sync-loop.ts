@@ -59,6 +59,7 @@ export function createSyncLoop({
         today,
         commands,
       });
+      if (isStopped) return;
       failureCount = 0;
       store.setState({ connection: 'online' });
       await localState.receiveUpdate(update, update.serverTime - runtime.getTime());

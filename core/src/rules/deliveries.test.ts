@@ -1,0 +1,51 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+import { APPLE, buildRecipient, DAD, MUM, WATER } from '../../../test/builders/records';
+import { TestHousehold } from '../../../test/builders/test-household';
+
+test('a box without a confirmation is a draft', () => {
+  expect(new TestHousehold().boxStatus).toBe('draft');
+});
+
+test('a box without recipients stays confirmed', () => {
+  const household = new TestHousehold({ recipients: [] });
+  household.confirmBox([APPLE]);
+  expect(household.boxStatus).toBe('confirmed');
+});
+
+describe('with one of two texts accepted', () => {
+  let household: TestHousehold;
+
+  beforeEach(() => {
+    household = new TestHousehold();
+    household.confirmBox([APPLE]);
+    household.completeText(MUM, 'accepted');
+  });
+
+  test.each([
+    ['pending', 'confirmed'],
+    ['accepted', 'sent'],
+    ['failed', 'failed'],
+    ['cancelled', 'confirmed'],
+  ] as const)('and the other %s, the box is %s', (textStatus, expected) => {
+    household.completeText(DAD, textStatus);
+    expect(household.boxStatus).toBe(expected);
+  });
+
+  test('the failure of a disabled recipient does not count', () => {
+    household.completeText(DAD, 'failed');
+    household.editRecipient(DAD, { enabled: false });
+    expect(household.boxStatus).toBe('sent');
+  });
+
+  test('a recipient added later does not count', () => {
+    household.completeText(DAD, 'accepted');
+    household.addRecipient(buildRecipient(20));
+    expect(household.boxStatus).toBe('sent');
+  });
+
+  test('a new confirmation replaces a failure', () => {
+    household.completeText(DAD, 'failed');
+    household.confirmBox([WATER]);
+    expect(household.boxStatus).toBe('confirmed');
+  });
+});

@@ -1,0 +1,22 @@
+import { expect, test } from 'vitest';
+import { APPLE, buildRecords, buildSlots, buildSnack, WATER } from '../../../test/builders/records';
+import { clearSlot, fillNextSlot } from './slots';
+
+test('a snack fills the first empty slot, up to three of a kind', () => {
+  expect(fillNextSlot(buildSlots([APPLE, null, APPLE]), APPLE)).toEqual({
+    ok: true,
+    value: buildSlots([APPLE, APPLE, APPLE]),
+  });
+});
+
+test.each([
+  ['snack-unavailable', [], { ...APPLE, available: false }],
+  ['too-many-of-snack', [APPLE, APPLE, APPLE], APPLE],
+  ['box-full', buildRecords(9, buildSnack), APPLE],
+])('a tap that cannot add fails as %s', (code, snacks, snack) => {
+  expect(fillNextSlot(buildSlots(snacks), snack)).toEqual({ ok: false, code });
+});
+
+test('clearing a slot does not move the others', () => {
+  expect(clearSlot(buildSlots([APPLE, APPLE, WATER]), 1)).toEqual(buildSlots([APPLE, null, WATER]));
+});

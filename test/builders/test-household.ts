@@ -1,0 +1,99 @@
+import { decideCommand, type Command } from '@snackbox/core/commands/command';
+import type { Decision } from '@snackbox/core/commands/decision';
+import { createResendRequest, resendBox, type ResendRequest } from '@snackbox/core/commands/resend';
+import type { Box } from '@snackbox/core/records/box';
+import { applyChanges, type Changes } from '@snackbox/core/records/changes';
+import type { Delivery, TextFailureCode } from '@snackbox/core/records/delivery';
+import {
+  getBox,
+  listByCreation,
+  type HouseholdState,
+} from '@snackbox/core/records/household-state';
+import type { Recipient, RecipientFields } from '@snackbox/core/records/recipient';
+import type { Snack } from '@snackbox/core/records/snack';
+import { hasConfirmation, type ConfirmedBox } from '@snackbox/core/rules/confirmation';
+import { getBoxStatus, type BoxStatus } from '@snackbox/core/rules/deliveries';
+import { buildConfirmBox, buildEditDraft } from './commands';
+import { buildId, buildState, MIA_BOX_KEY } from './records';
+
+export function listTextedIds(decision: Decision): string[] {
+  return decision.texts.map((text) => text.recipientId);
+}
+
+/** Applies commands in call order, as the server does. Box methods act on `MIA_BOX_KEY`. */
+export class TestHousehold {
+  state: HouseholdState;
+  private commandCount = 0;
+
+  constructor(overrides: Changes = {}) {
+    this.state = buildState(overrides);
+  }
+
+  get box(): Box {
+    return getBox(this.state.boxes, MIA_BOX_KEY);
+  }
+
+  get confirmedBox(): ConfirmedBox {
+    const { box } = this;
+    if (!hasConfirmation(box)) throw new Error(`Box ${box.id} has no confirmation`);
+    return box;
+  }
+
+  get boxStatus(): BoxStatus {
+    return getBoxStatus(this.box, listByCreation(this.state.recipients));
+  }
+
+  /** `timestamp` defaults to the command's sequence number, starting at 1. */
+  runCommand(command: Command, timestamp = this.commandCount + 1): Decision {
+    this.commandCount += 1;
+    const id = buildId(this.commandCount);
+    return this.applyDecision(decideCommand(this.state, { id, timestamp, command }));
+  }
+
+  editDraft(snacks: readonly Snack[], timestamp?: number): Decision {
+    return this.runCommand(buildEditDraft(snacks), timestamp);
+  }
+
+  confirmBox(snacks: readonly Snack[], timestamp?: number): Decision {
+    return this.runCommand(buildConfirmBox(snacks), timestamp);
+  }
+
+  unlockBox(confirmationId = this.confirmedBox.confirmation.id, timestamp?: number): Decision {
+    return this.runCommand({ type: 'unlockBox', ...MIA_BOX_KEY, confirmationId }, timestamp);
+  }
+
+  addRecipient(recipient: Recipient): Decision {
+    const { id, label, phone, enabled } = recipient;
+    return this.runCommand({
+      type: 'addRecipient',
+      recipientId: id,
+      fields: { label, phone, enabled },
+    });
+  }
+
+  editRecipient(recipient: Recipient, fields: Partial<RecipientFields>): Decision {
+    return this.runCommand({ type: 'editRecipient', recipientId: recipient.id, fields });
+  }
+
+  createResendRequest(): ResendRequest {
+    return createResendRequest(this.confirmedBox, listByCreation(this.state.recipients));
+  }
+
+  resendBox(request = this.createResendRequest()): Decision {
+    return this.applyDecision(resendBox(this.state, MIA_BOX_KEY, request));
+  }
+
+  /** Records the gateway's result for the recipient's latest text. */
+  completeText(recipient: Recipient, status: Delivery['status'], code?: TextFailureCode): void {
+    const failure = code ? { code, detail: null } : null;
+    const deliveries = this.box.deliveries.map((delivery) =>
+      delivery.recipientId === recipient.id ? { ...delivery, status, failure } : delivery,
+    );
+    this.state = applyChanges(this.state, { boxes: [{ ...this.box, deliveries }] });
+  }
+
+  private applyDecision(decision: Decision): Decision {
+    this.state = applyChanges(this.state, decision.changes);
+    return decision;
+  }
+}
