@@ -81,6 +81,8 @@ export interface Device {
   readonly sharing: Sharing;
   readonly fetch: Fetch;
   readonly createWebSocket: (url: string) => WebSocket;
+  /** Tells screen readers the app's language, where the platform allows it. */
+  readonly setContentLanguage: (languageTag: string) => void;
   readonly announceToScreenReader: (message: string) => void;
   readonly playLightHaptic: () => void;
   /** Schedules or cancels sending the queue while the app is closed, where the platform can. */
