@@ -1,0 +1,30 @@
+// expo-clipboard, expo-sharing and the part of expo-file-system that sharing a file needs.
+import { beforeEach, jest } from '@jest/globals';
+import type { setStringAsync } from 'expo-clipboard';
+import type { shareAsync } from 'expo-sharing';
+
+/** File contents by URI. */
+export const files = new Map<string, string>();
+
+class File {
+  readonly uri: string;
+
+  constructor(directoryUri: string, fileName: string) {
+    this.uri = `${directoryUri}/${fileName}`;
+  }
+
+  create({ overwrite = false } = {}): void {
+    if (files.has(this.uri) && !overwrite) throw new Error(`${this.uri} already exists`);
+    files.set(this.uri, '');
+  }
+
+  write(content: string): void {
+    files.set(this.uri, content);
+  }
+}
+
+export const fileSystemModule = { File, Paths: { cache: 'file:///cache' } };
+export const clipboardModule = { setStringAsync: jest.fn<typeof setStringAsync>() };
+export const sharingModule = { shareAsync: jest.fn<typeof shareAsync>() };
+
+beforeEach(() => files.clear());
