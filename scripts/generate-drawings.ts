@@ -3,22 +3,24 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-const APP_DIRECTORY = path.join(import.meta.dirname, '../app');
-const FOODS_DIRECTORY = path.join(APP_DIRECTORY, 'assets/foods');
-const OUTPUT_FILE = path.join(APP_DIRECTORY, 'src/pictures/drawings.generated.ts');
+const ASSETS_DIRECTORY = path.join(import.meta.dirname, '../app/assets');
+const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../app/src/pictures');
 
-function readSvgBody(fileName: string): string {
-  const svg = readFileSync(path.join(FOODS_DIRECTORY, fileName), 'utf8');
+function readDrawing(assetPath: string): { body: string } {
+  const svg = readFileSync(path.join(ASSETS_DIRECTORY, assetPath), 'utf8');
   const body = /<svg[^>]* viewBox="0 0 128 128"[^>]*>(.*)<\/svg>/s.exec(svg)?.[1];
-  if (!body) throw new Error(`${fileName} must be an <svg> with viewBox="0 0 128 128"`);
-  return body.replace(/>\s+</g, '><').trim();
+  if (!body) throw new Error(`${assetPath} must be an <svg> with viewBox="0 0 128 128"`);
+  return { body: body.replace(/>\s+</g, '><').trim() };
 }
 
-const entries = readdirSync(FOODS_DIRECTORY)
-  .filter((fileName) => fileName.endsWith('.svg'))
-  .map((fileName) => [path.basename(fileName, '.svg'), { body: readSvgBody(fileName) }]);
+function writeModule(fileName: string, exportName: string, value: unknown): void {
+  const source = `export const ${exportName} = ${JSON.stringify(value, null, 2)};\n`;
+  writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), source);
+}
 
-writeFileSync(
-  OUTPUT_FILE,
-  `export const DRAWINGS = ${JSON.stringify(Object.fromEntries(entries), null, 2)};\n`,
-);
+const foodEntries = readdirSync(path.join(ASSETS_DIRECTORY, 'foods'))
+  .filter((fileName) => fileName.endsWith('.svg'))
+  .map((fileName) => [path.basename(fileName, '.svg'), readDrawing(`foods/${fileName}`)]);
+
+writeModule('foods.generated.ts', 'DRAWN_FOODS', Object.fromEntries(foodEntries));
+writeModule('logo.generated.ts', 'LOGO', readDrawing('logo.svg'));

@@ -47,3 +47,8 @@ export const Snack = v.object({
   editedAt: FieldTimestamps,
 });
 export type Snack = v.InferOutput<typeof Snack>;
+
+/** Returns a key that is equal for equal pictures. */
+export function getPictureKey(picture: Picture): string {
+  return picture.kind === 'icon' ? picture.iconKey : picture.hash;
+}

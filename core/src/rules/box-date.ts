@@ -20,11 +20,6 @@ export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarD
   return getLocalDate(addDays(getStartOfDate(date), dayCount));
 }
 
-export function getMillisecondsUntilMidnight(now: number): number {
-  const tomorrow = addCalendarDays(getLocalDate(now), 1);
-  return getStartOfDate(tomorrow).getTime() - now;
-}
-
 /** Returns the date of the oldest boxes that a device stores. Older ones are paged in. */
 export function getWorkingSetStart(today: CalendarDate): CalendarDate {
   return addCalendarDays(today, -WORKING_SET_DAYS);

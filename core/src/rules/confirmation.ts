@@ -36,7 +36,8 @@ function storeConfirmation(box: Box, confirmation: Confirmation): ConfirmedBox {
 /** Applies a confirmation of unchanged contents, which does not count toward the daily limit. */
 function repeatConfirmation(box: ConfirmedBox, repeated: Confirmation): ConfirmedBox {
   const previous = box.confirmation;
-  if (repeated.confirmedAt < previous.confirmedAt) return box;
+  // `draftEditedAt` also covers an Unlock, which an older repeat must not undo.
+  if (repeated.confirmedAt < box.draftEditedAt) return box;
 
   // The slot order may be new, but the names stay those that the text listed.
   const slots = repeated.slots.map(

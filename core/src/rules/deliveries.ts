@@ -22,7 +22,10 @@ export function findCurrentDelivery(box: Box, recipientId: string): BoxDelivery 
   return delivery?.contentsKey === getContentsKey(box.confirmation.slots) ? delivery : undefined;
 }
 
-function findDeliveryToCurrentNumber(box: Box, recipient: Recipient): BoxDelivery | undefined {
+export function findDeliveryToCurrentNumber(
+  box: Box,
+  recipient: Recipient,
+): BoxDelivery | undefined {
   const delivery = findCurrentDelivery(box, recipient.id);
   return delivery?.phoneRevision === recipient.phoneRevision ? delivery : undefined;
 }

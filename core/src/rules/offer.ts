@@ -2,6 +2,7 @@ import type { Slots } from '../records/box';
 import { isChildSelected } from '../records/child-selection';
 import type { Table } from '../records/household-state';
 import type { Snack } from '../records/snack';
+import { listSnackIds } from './slots';
 
 /** Whether the child's palette shows `snack`. An unavailable snack is shown, greyed out. */
 export function isSnackOffered(snack: Snack, childId: string): boolean {
@@ -22,4 +23,8 @@ export function resolveDraftSlots(
     const snack = snackId === null ? undefined : snacks.get(snackId);
     return snack && isSnackPickable(snack, childId) ? snack : null;
   });
+}
+
+export function areSlotsPickable(slots: Slots, snacks: Table<Snack>, childId: string): boolean {
+  return resolveDraftSlots(listSnackIds(slots), snacks, childId).every((snack) => snack !== null);
 }

@@ -181,7 +181,7 @@ describe('a rejection by the server', () => {
   test('survives restarts until it is dismissed', async () => {
     await restartClient();
     expect(client.store.getState().rejections).toMatchObject([{ code: 'snack-not-found' }]);
-    await client.dismissRejections();
+    await client.dismissRejections(client.store.getState().rejections);
     await restartClient();
     expect(client.store.getState().rejections).toEqual([]);
   });

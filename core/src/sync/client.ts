@@ -3,7 +3,12 @@ import type { Command } from '../commands/command';
 import type { Runtime } from '../runtime';
 import type { KeyValueStore } from './key-value-store';
 import { openLiveConnection } from './live-connection';
-import { createLocalState, type SubmitResult, type SyncState } from './local-state';
+import {
+  createLocalState,
+  type LocalState,
+  type SubmitResult,
+  type SyncState,
+} from './local-state';
 import { openStateStorage } from './state-storage';
 import { createSyncLoop } from './sync-loop';
 import type { CloseSocket, SyncTransport } from './transport';
@@ -19,7 +24,7 @@ export interface SyncClient {
   readonly store: Omit<StoreApi<SyncState>, 'setState'>;
   /** Shows the command's effect synchronously, and resolves once the command is on disk. */
   readonly submitCommand: (command: Command) => Promise<SubmitResult>;
-  readonly dismissRejections: () => Promise<void>;
+  readonly dismissRejections: LocalState['dismissRejections'];
   /** Sends the queue and replaces the local copy. Resolves on failure too: see `connection`. */
   readonly requestSnapshot: () => Promise<void>;
   /** Requests a snapshot and opens the socket. */

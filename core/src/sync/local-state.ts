@@ -34,7 +34,7 @@ export interface LocalState {
   /** Returns the queue up to the first command that is not on disk yet. */
   readonly listSendableCommands: () => readonly CommandEnvelope[];
   readonly receiveUpdate: (update: SyncUpdate, clockOffsetMs: number) => Promise<void>;
-  readonly dismissRejections: () => Promise<void>;
+  readonly dismissRejections: (rejections: readonly Rejection[]) => Promise<void>;
 }
 
 /** Exceeds every timestamp that the device has seen, however wrong its clock is. */
@@ -118,8 +118,9 @@ export function createLocalState(storage: StateStorage, runtime: Runtime): Local
     });
   }
 
-  async function dismissRejections(): Promise<void> {
-    await commitState({ rejections: [] });
+  async function dismissRejections(dismissed: readonly Rejection[]): Promise<void> {
+    const rejections = store.getState().rejections.filter((entry) => !dismissed.includes(entry));
+    await commitState({ rejections });
   }
 
   return { store, enqueueCommand, listSendableCommands, receiveUpdate, dismissRejections };

@@ -1,0 +1,64 @@
+import { useLingui } from '@lingui/react/macro';
+import { selectLanguage } from '@snackbox/core/records/language';
+import { QueryClientProvider } from '@tanstack/react-query';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { AppShell } from './app-shell';
+import type { Device } from './device/device';
+import { Navigation } from './navigation';
+import { PictureSourcesProvider } from './state/picture-sources-provider';
+import { openServices, type Services } from './state/services';
+import { AccountContext, ServicesContext } from './state/use-services';
+import { ToastHost } from './toasts/toast-host';
+import { MessageScreen } from './ui/message-screen';
+
+function RunningApp({ services }: { readonly services: Services }): ReactNode {
+  const { language, appearance } = useStore(services.settings.store);
+  const { account } = useStore(services.account.store);
+  return (
+    <AppShell device={services.device} language={language} appearance={appearance}>
+      <ServicesContext value={services}>
+        <AccountContext value={account}>
+          <QueryClientProvider client={services.queryClient}>
+            <PictureSourcesProvider>
+              <Navigation />
+            </PictureSourcesProvider>
+            <ToastHost />
+          </QueryClientProvider>
+        </AccountContext>
+      </ServicesContext>
+    </AppShell>
+  );
+}
+
+function StartupError({ onRetry }: { readonly onRetry: () => void }): ReactNode {
+  const { t } = useLingui();
+  return (
+    <MessageScreen
+      icon={HardDrive}
+      title={t`Can't open this device's storage`}
+      message={t`Nothing has been deleted. Check that the device is unlocked and has free space.`}
+      action={{ label: t`Try again`, onPress: onRetry }}
+    />
+  );
+}
+
+export function App({ device }: { readonly device: Device }): ReactNode {
+  const [services, setServices] = useState<Services>();
+  const [hasFailed, setHasFailed] = useState(false);
+
+  useEffect(() => {
+    if (hasFailed) return undefined;
+    const opening = openServices(device).catch(() => setHasFailed(true));
+    void opening.then((opened) => setServices(opened ?? undefined));
+    return (): void => void opening.then((opened) => opened?.close());
+  }, [device, hasFailed]);
+
+  if (services) return <RunningApp services={services} />;
+  return (
+    <AppShell device={device} language={selectLanguage(device.languageTags)} appearance="system">
+      {hasFailed && <StartupError onRetry={() => setHasFailed(false)} />}
+    </AppShell>
+  );
+}

@@ -1,0 +1,21 @@
+import { setupI18n } from '@lingui/core';
+import { I18nProvider } from '@lingui/react';
+import type { Language } from '@snackbox/core/records/language';
+import { useEffect, useState, type ReactNode } from 'react';
+import { messages as de } from './catalogs/de';
+import { messages as en } from './catalogs/en';
+import { messages as es } from './catalogs/es';
+import { messages as fr } from './catalogs/fr';
+
+interface LanguageProviderProps {
+  readonly language: Language;
+  readonly children: ReactNode;
+}
+
+export function LanguageProvider({ language, children }: LanguageProviderProps): ReactNode {
+  const [i18n] = useState(() => setupI18n({ locale: language, messages: { de, en, es, fr } }));
+  useEffect(() => {
+    if (i18n.locale !== language) i18n.activate(language);
+  }, [i18n, language]);
+  return <I18nProvider i18n={i18n}>{children}</I18nProvider>;
+}

@@ -1,0 +1,187 @@
+import {
+  CommonActions,
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationContainerProps,
+  type NavigationState,
+} from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import { useContext, useState, type ComponentType, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import type * as AdultScreens from './screens/adult-screens';
+import { BuilderScreen } from './screens/child/builder-screen';
+import { PickerScreen } from './screens/child/picker-screen';
+import type { ParentTabKey } from './screens/parent/parent-area-screen';
+import type { ParentPages } from './screens/parent/parent-links';
+import { ActivityObserver } from './state/activity-observer';
+import { useLazyModule } from './state/use-lazy-module';
+import {
+  AccountContext,
+  useHasPin,
+  useServices,
+  useSetting,
+  useUpdateSettings,
+} from './state/use-services';
+import { FormScreen } from './ui/screen';
+import { Spinner } from './ui/spinner';
+import { useTheme } from './ui/theme';
+
+type Routes = { [Name in keyof ParentPages]: ParentPages[Name] } & {
+  Picker: undefined;
+  Builder: { readonly childId: string };
+  Gate: undefined;
+  ParentArea: { readonly tabKey: ParentTabKey };
+};
+
+type StackProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
+
+const Stack = createNativeStackNavigator<Routes>();
+
+interface FlowProps {
+  readonly screens: typeof AdultScreens;
+}
+
+function LoadingScreen(): ReactNode {
+  return (
+    <FormScreen>
+      <Spinner />
+    </FormScreen>
+  );
+}
+
+function ScreenStack({ children, ...containerProps }: NavigationContainerProps): ReactNode {
+  const { colors, isMotionReduced } = useTheme();
+  const theme = {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+  return (
+    <NavigationContainer {...containerProps} theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+      >
+        {children}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function ChildFlow({ screens }: Partial<FlowProps>): ReactNode {
+  return (
+    <ScreenStack>
+      <Stack.Screen name="Picker">
+        {({ navigation }: StackProps<'Picker'>) => (
+          <PickerScreen
+            onPickChild={(childId) => navigation.navigate('Builder', { childId })}
+            onOpenGate={() => navigation.navigate('Gate')}
+          />
+        )}
+      </Stack.Screen>
+      <Stack.Screen name="Builder" options={{ gestureEnabled: false, animation: 'none' }}>
+        {({ navigation, route }: StackProps<'Builder'>) => (
+          <BuilderScreen childId={route.params.childId} onClose={() => navigation.popToTop()} />
+        )}
+      </Stack.Screen>
+      <Stack.Screen name="Gate">
+        {({ navigation }: StackProps<'Gate'>) =>
+          screens ? (
+            <screens.GateScreen onCancel={() => navigation.popToTop()} />
+          ) : (
+            <LoadingScreen />
+          )
+        }
+      </Stack.Screen>
+    </ScreenStack>
+  );
+}
+
+/** Registers a screen that takes its route's params as props, and closes by going back. */
+function renderPage<Name extends keyof ParentPages>(
+  name: Name,
+  Page: ComponentType<NoInfer<ParentPages[Name]> & { readonly onClose: () => void }>,
+): ReactNode {
+  return (
+    <Stack.Screen name={name}>
+      {({ navigation, route }: StackProps<Name>) => (
+        <Page {...(route.params as ParentPages[Name])} onClose={() => navigation.goBack()} />
+      )}
+    </Stack.Screen>
+  );
+}
+
+interface ParentFlowProps
+  extends FlowProps, Pick<NavigationContainerProps, 'initialState' | 'onStateChange'> {
+  readonly onLeave: () => void;
+}
+
+function ParentFlow({ screens, onLeave, ...containerProps }: ParentFlowProps): ReactNode {
+  return (
+    <ActivityObserver>
+      <ScreenStack {...containerProps}>
+        <Stack.Screen name="ParentArea" initialParams={{ tabKey: 'today' }}>
+          {({ navigation, route }: StackProps<'ParentArea'>) => (
+            <screens.ParentAreaScreen
+              tabKey={route.params.tabKey}
+              links={{
+                openPage: (name, params) =>
+                  navigation.dispatch(CommonActions.navigate(name, params)),
+                leaveParentArea: onLeave,
+              }}
+              onSelectTab={(tabKey) => navigation.setParams({ tabKey })}
+            />
+          )}
+        </Stack.Screen>
+        {renderPage('SnackEditor', screens.SnackEditorScreen)}
+        {renderPage('ChildEditor', screens.ChildEditorScreen)}
+        {renderPage('RecipientEditor', screens.RecipientEditorScreen)}
+        {renderPage('CommonFoods', screens.CommonFoodsScreen)}
+        {renderPage('PinEditor', screens.PinEditorScreen)}
+        {renderPage('Members', screens.MembersScreen)}
+        {renderPage('About', screens.AboutScreen)}
+        {renderPage('Welcome', screens.WelcomeScreen)}
+      </ScreenStack>
+    </ActivityObserver>
+  );
+}
+
+/** While the gate is locked no parent route exists, so no gesture or link can reach one. */
+function HouseholdFlow({ screens }: Partial<FlowProps>): ReactNode {
+  const { gate, formDrafts } = useServices();
+  const { isUnlocked } = useStore(gate.store);
+  // Kept when the gate locks itself, so that a parent who looked up a number can carry on.
+  const [parentState, setParentState] = useState<NavigationState>();
+
+  function leaveParentArea(): void {
+    gate.lockGate();
+    formDrafts.clear();
+    setParentState(undefined);
+  }
+
+  if (!isUnlocked || !screens) return <ChildFlow screens={screens} />;
+  return (
+    <ParentFlow
+      screens={screens}
+      initialState={parentState}
+      onStateChange={setParentState}
+      onLeave={leaveParentArea}
+    />
+  );
+}
+
+export function Navigation(): ReactNode {
+  const screens = useLazyModule('adult-screens', () => import('./screens/adult-screens'));
+  const account = useContext(AccountContext);
+  const { lock } = useServices().device;
+  const welcomeSeen = useSetting('welcomeSeen');
+  const updateSettings = useUpdateSettings();
+  const needsPin = !useHasPin() && lock === null;
+
+  if (account?.connection && !needsPin) return <HouseholdFlow screens={screens} />;
+  if (!screens) return <LoadingScreen />;
+  if (account) return needsPin ? <screens.FirstPinScreen /> : <screens.HouseholdSetupScreen />;
+  if (welcomeSeen) return <screens.SignInScreen />;
+  return <screens.WelcomeScreen onClose={() => updateSettings({ welcomeSeen: true })} />;
+}

@@ -1,0 +1,135 @@
+import { EMPTY_SLOTS, type ChosenSlots } from '@snackbox/core/records/box';
+import type { ChildColor } from '@snackbox/core/records/child';
+import type { ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import { layoutStyles } from '../ui/layout';
+import { useTheme } from '../ui/theme';
+import { useChildShades } from './child-colors';
+import { SnackPicture } from './snack-picture';
+
+const COLUMN_COUNT = 3;
+
+// Fractions of the box's width.
+const RIM = 0.035;
+const DIVIDER = 0.024;
+const SLOT = (1 - 2 * RIM - (COLUMN_COUNT - 1) * DIVIDER) / COLUMN_COUNT;
+const HANDLE_HEIGHT = 0.06;
+const SHADOW_HEIGHT = 0.016;
+
+/** The box's height, with its handle and shadow, divided by its width. */
+export const LUNCHBOX_HEIGHT_RATIO = 1 + HANDLE_HEIGHT + SHADOW_HEIGHT;
+
+/** A picture's size divided by its slot's size. */
+export const SLOT_PICTURE_RATIO = 0.8;
+
+function getSlotPosition(slotIndex: number, width: number): ViewStyle {
+  const column = slotIndex % COLUMN_COUNT;
+  const row = Math.floor(slotIndex / COLUMN_COUNT);
+  return {
+    position: 'absolute',
+    left: width * (RIM + column * (SLOT + DIVIDER)),
+    top: width * (RIM + row * (SLOT + DIVIDER)),
+  };
+}
+
+interface LunchboxFrameProps {
+  readonly color: ChildColor;
+  readonly width: number;
+  readonly children: ReactNode;
+}
+
+function LunchboxFrame({ color, width, children }: LunchboxFrameProps): ReactNode {
+  const { colors } = useTheme();
+  const { main } = useChildShades(color);
+  const handleStyle: ViewStyle = {
+    alignSelf: 'center',
+    width: width * 0.32,
+    height: width * HANDLE_HEIGHT,
+    borderColor: main,
+    borderWidth: width * 0.022,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: width * HANDLE_HEIGHT,
+    borderTopRightRadius: width * HANDLE_HEIGHT,
+  };
+  const bodyStyle: ViewStyle = {
+    height: width,
+    borderRadius: width * 0.09,
+    backgroundColor: main,
+    boxShadow: `0 ${width * SHADOW_HEIGHT}px 0 ${colors.shadow}`,
+  };
+  return (
+    <View style={{ width, height: width * LUNCHBOX_HEIGHT_RATIO }}>
+      <View style={handleStyle} />
+      <View style={bodyStyle}>{children}</View>
+    </View>
+  );
+}
+
+interface LunchboxProps extends Omit<LunchboxFrameProps, 'children'> {
+  readonly renderSlot: (slotIndex: number, slotSize: number) => ReactNode;
+}
+
+export function Lunchbox({ color, width, renderSlot }: LunchboxProps): ReactNode {
+  return (
+    <LunchboxFrame color={color} width={width}>
+      {EMPTY_SLOTS.map((_, slotIndex) => (
+        <View key={slotIndex} style={getSlotPosition(slotIndex, width)}>
+          {renderSlot(slotIndex, width * SLOT)}
+        </View>
+      ))}
+    </LunchboxFrame>
+  );
+}
+
+interface SlotSurfaceProps {
+  readonly color: ChildColor;
+  readonly size: number;
+  readonly isFilled: boolean;
+  readonly children?: ReactNode;
+}
+
+export function SlotSurface({ color, size, isFilled, children }: SlotSurfaceProps): ReactNode {
+  const { colors } = useTheme();
+  const { emptySlot } = useChildShades(color);
+  const backgroundColor = isFilled ? colors.card : emptySlot;
+  return (
+    <View
+      style={[
+        layoutStyles.centered,
+        { width: size, height: size, borderRadius: size * 0.2, backgroundColor },
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
+interface FilledLunchboxProps extends Omit<LunchboxFrameProps, 'children'> {
+  readonly slots: ChosenSlots;
+  /** Without this the box is decorative, for use beside a list of its contents. */
+  readonly getSlotLabel?: (slotIndex: number) => string;
+}
+
+/** A box that cannot be edited. */
+export function FilledLunchbox({
+  color,
+  width,
+  slots,
+  getSlotLabel,
+}: FilledLunchboxProps): ReactNode {
+  function renderSlot(slotIndex: number, slotSize: number): ReactNode {
+    const snack = slots[slotIndex];
+    const surface = (
+      <SlotSurface color={color} size={slotSize} isFilled={Boolean(snack)}>
+        {snack && <SnackPicture picture={snack.picture} size={slotSize * SLOT_PICTURE_RATIO} />}
+      </SlotSurface>
+    );
+    if (!getSlotLabel) return surface;
+    return (
+      <View accessible role="img" aria-label={getSlotLabel(slotIndex)}>
+        {surface}
+      </View>
+    );
+  }
+  return <Lunchbox color={color} width={width} renderSlot={renderSlot} />;
+}

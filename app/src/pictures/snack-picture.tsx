@@ -1,0 +1,91 @@
+import type { Picture } from '@snackbox/core/records/snack';
+import { useQuery } from '@tanstack/react-query';
+import ImageGlyph from 'lucide-react-native/icons/image';
+import { memo, type ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { Path, Svg } from 'react-native-svg';
+import { Icon } from '../ui/icon';
+import { layoutStyles } from '../ui/layout';
+import { useTheme } from '../ui/theme';
+import { Drawing } from './drawing';
+import { usePictureSources } from './picture-sources';
+
+const PHOTO_RETRY_DELAY_MS = 3000;
+const STRIKE_PATTERN =
+  'M0 20L20 0M0 47L47 0M0 74L74 0M0 100L100 0M26 100L100 26M53 100L100 53M80 100L100 80';
+
+interface AppearanceProps {
+  readonly size: number;
+  readonly isGreyscale?: boolean;
+}
+
+export function PicturePlaceholder({ size }: AppearanceProps): ReactNode {
+  return <Icon glyph={ImageGlyph} size={size * 0.6} color="controlLine" strokeWidth={1.5} />;
+}
+
+export function FoodPicture({
+  iconKey,
+  size,
+  isGreyscale,
+}: AppearanceProps & { readonly iconKey: string }): ReactNode {
+  const drawing = usePictureSources().foodDrawings[iconKey];
+  if (!drawing) return <View style={{ width: size, height: size }} />;
+  return <Drawing data={drawing} size={size} isGreyscale={isGreyscale} />;
+}
+
+function Photo({ hash, size }: AppearanceProps & { readonly hash: string }): ReactNode {
+  const { loadPhoto } = usePictureSources();
+  const { data: jpegBase64 } = useQuery({
+    queryKey: ['photo', hash],
+    queryFn: () => loadPhoto(hash),
+    staleTime: Infinity,
+    // The device that took the photo may not have uploaded it yet.
+    retry: true,
+    retryDelay: PHOTO_RETRY_DELAY_MS,
+  });
+  if (jpegBase64 === undefined) return <PicturePlaceholder size={size} />;
+  return (
+    <Image
+      source={{ uri: `data:image/jpeg;base64,${jpegBase64}` }}
+      fadeDuration={0}
+      style={{ width: size, height: size, borderRadius: size * 0.18 }}
+    />
+  );
+}
+
+interface SnackPictureProps {
+  readonly picture: Picture;
+  readonly size: number;
+  /** Greys the picture out and strikes it through. */
+  readonly isUnavailable?: boolean;
+}
+
+export const SnackPicture = memo(function SnackPicture({
+  picture,
+  size,
+  isUnavailable = false,
+}: SnackPictureProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden style={[layoutStyles.centered, { width: size, height: size }]}>
+      <View style={isUnavailable && styles.faded}>
+        {picture.kind === 'icon' ? (
+          <FoodPicture iconKey={picture.iconKey} size={size} isGreyscale={isUnavailable} />
+        ) : (
+          <Photo hash={picture.hash} size={size} />
+        )}
+      </View>
+      {isUnavailable && (
+        <View style={StyleSheet.absoluteFill}>
+          <Svg width={size} height={size} viewBox="0 0 100 100">
+            <Path d={STRIKE_PATTERN} stroke={colors.quietText} strokeWidth={2.5} />
+          </Svg>
+        </View>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  faded: { opacity: 0.55, filter: 'grayscale(1)' },
+});

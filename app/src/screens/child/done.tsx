@@ -1,0 +1,107 @@
+import partyPopper from '@iconify/icons-noto/party-popper';
+import sparkles from '@iconify/icons-noto/sparkles';
+import { useLingui } from '@lingui/react/macro';
+import type { Box, ChosenSlots } from '@snackbox/core/records/box';
+import type { CalendarDate } from '@snackbox/core/records/calendar-date';
+import type { Child } from '@snackbox/core/records/child';
+import { hasConfirmation, hasSameContents } from '@snackbox/core/rules/confirmation';
+import { getSendProgress, type SendProgress } from '@snackbox/core/sync/send-progress';
+import Eye from 'lucide-react-native/icons/eye';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Send from 'lucide-react-native/icons/send';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useEffect, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { BoxDisplay } from '../../builder/box-display';
+import { Avatar } from '../../pictures/avatar';
+import { Drawing } from '../../pictures/drawing';
+import { useBox, useSyncState } from '../../state/use-household';
+import { useDevice } from '../../state/use-services';
+import { Row } from '../../ui/layout';
+import { ScaleIn } from '../../ui/motion';
+import { CenteredScrollView, useScreenSize } from '../../ui/screen';
+import { StatusPill, type Status } from '../../ui/status';
+import { Heading } from '../../ui/text';
+import { useHasElapsed, useTimeout } from '../../ui/timing';
+import { Touchable } from '../../ui/touchable';
+
+/** A burst of taps on "Yes" must neither skip this screen nor land on the picker. */
+const TAP_GUARD_MS = 1500;
+const AUTO_CLOSE_MS = 5000;
+const CELEBRATION_DURATION_MS = 600;
+
+function useSendStatus(box: Box): Status {
+  const { t } = useLingui();
+  const progress = useSyncState((state) => getSendProgress(state, box));
+  const statuses: Record<SendProgress, Status> = {
+    sending: { tone: 'neutral', icon: Hourglass, text: t`Sending…` },
+    'waiting-for-network': { tone: 'neutral', icon: CloudOff, text: t`Will send when online` },
+    sent: { tone: 'success', icon: Send, text: t`Sent to your grown-ups` },
+    stored: { tone: 'success', icon: Eye, text: t`Your grown-ups can see your box` },
+  };
+  return statuses[progress];
+}
+
+function Celebration({ child }: { readonly child: Child }): ReactNode {
+  const avatarSize = Math.min(useScreenSize().height * 0.17, 150);
+  return (
+    <ScaleIn initialScale={0.7} durationMs={CELEBRATION_DURATION_MS}>
+      <Row gap="lg">
+        <Drawing data={sparkles} size={avatarSize * 0.36} />
+        <Avatar child={child} size={avatarSize} />
+        <Drawing data={partyPopper} size={avatarSize * 0.36} />
+      </Row>
+    </ScaleIn>
+  );
+}
+
+interface DoneProps {
+  readonly child: Child;
+  readonly date: CalendarDate;
+  readonly slots: ChosenSlots;
+  /** Called if the server rejects the confirmation, which then must not be celebrated. */
+  readonly onRejected: () => void;
+  readonly onClose: () => void;
+}
+
+export function Done({ child, date, slots, onRejected, onClose }: DoneProps): ReactNode {
+  const { t } = useLingui();
+  const { announceToScreenReader } = useDevice();
+  const box = useBox({ childId: child.id, date });
+  const status = useSendStatus(box);
+  const acceptsTaps = useHasElapsed(TAP_GUARD_MS);
+  useTimeout(AUTO_CLOSE_MS, onClose);
+
+  const childName = child.name;
+  const title = t`Your box is ready, ${childName}!`;
+  const isRejected = !hasConfirmation(box) || !hasSameContents(box.confirmation, slots);
+  useEffect(() => {
+    if (isRejected) onRejected();
+  }, [isRejected, onRejected]);
+  useEffect(() => {
+    if (!isRejected) announceToScreenReader(`${title} ${status.text}`);
+  }, [isRejected, title, status.text, announceToScreenReader]);
+  if (isRejected) return null;
+
+  const header = (
+    <>
+      <Celebration child={child} />
+      <Heading variant="display" isCentered>
+        {title}
+      </Heading>
+    </>
+  );
+  return (
+    <CenteredScrollView>
+      <BoxDisplay color={child.color} slots={slots} header={header}>
+        <StatusPill isLarge {...status} />
+      </BoxDisplay>
+      <Touchable
+        label={t`Home`}
+        disabled={!acceptsTaps}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+    </CenteredScrollView>
+  );
+}

@@ -1,0 +1,41 @@
+import { useLingui } from '@lingui/react/macro';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { useState, type ReactNode } from 'react';
+import { useHasPin, useServices } from '../../state/use-services';
+import { Button } from '../../ui/button';
+import { Row } from '../../ui/layout';
+import { RoundButton } from '../../ui/round-button';
+import { FormScreen } from '../../ui/screen';
+import { DeviceCheck } from './device-check';
+import { EmailCheck } from './email-check';
+import { PinCheck } from './pin-check';
+
+export function GateScreen({ onCancel }: { readonly onCancel: () => void }): ReactNode {
+  const { t } = useLingui();
+  const { device, gate } = useServices();
+  const hasPin = useHasPin();
+  const [usesEmail, setUsesEmail] = useState(false);
+
+  function renderCheck(): ReactNode {
+    if (usesEmail) return <EmailCheck onSuccess={gate.unlockGate} />;
+    // A PIN replaces the device's check, because children often know a tablet's passcode.
+    if (hasPin || !device.lock) return <PinCheck onSuccess={gate.unlockGate} />;
+    return <DeviceCheck lock={device.lock} onSuccess={gate.unlockGate} onCancel={onCancel} />;
+  }
+
+  return (
+    <FormScreen>
+      <Row>
+        <RoundButton label={t`Back`} icon={ArrowLeft} onPress={onCancel} />
+      </Row>
+      {renderCheck()}
+      {!usesEmail && (
+        <Button
+          variant="plain"
+          label={hasPin ? t`Forgot your PIN?` : t`Use an email code instead`}
+          onPress={() => setUsesEmail(true)}
+        />
+      )}
+    </FormScreen>
+  );
+}

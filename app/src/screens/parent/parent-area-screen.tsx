@@ -1,0 +1,103 @@
+import { useLingui } from '@lingui/react/macro';
+import { useIsFocused } from '@react-navigation/native';
+import Apple from 'lucide-react-native/icons/apple';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Lock from 'lucide-react-native/icons/lock';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRecipients } from '../../state/use-household';
+import { Button } from '../../ui/button';
+import { layoutStyles, Row, Stack } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { Tabs, type Tab } from '../../ui/tabs';
+import { Heading } from '../../ui/text';
+import { SPACING, useTheme } from '../../ui/theme';
+import { useTimeout } from '../../ui/timing';
+import { ChildrenTab } from './children/children-tab';
+import { ParentLinksContext, type ParentLinks } from './parent-links';
+import { RecipientsTab } from './recipients/recipients-tab';
+import { SettingsTab } from './settings/settings-tab';
+import { SnacksTab } from './snacks/snacks-tab';
+import { TodayTab } from './today/today-tab';
+
+const TAB_COMPONENTS = {
+  today: TodayTab,
+  snacks: SnacksTab,
+  children: ChildrenTab,
+  recipients: RecipientsTab,
+  settings: SettingsTab,
+};
+
+export type ParentTabKey = keyof typeof TAB_COMPONENTS;
+
+const RETURN_TAP_GUARD_MS = 350;
+
+/** False briefly after an editor closes, so that a double tap on Save hits nothing here. */
+function useAcceptsTaps(): boolean {
+  const isFocused = useIsFocused();
+  const [acceptsTaps, setAcceptsTaps] = useState(isFocused);
+  if (acceptsTaps && !isFocused) setAcceptsTaps(false);
+  useTimeout(isFocused ? RETURN_TAP_GUARD_MS : null, () => setAcceptsTaps(true));
+  return acceptsTaps;
+}
+
+function useTabs(): Tab<ParentTabKey>[] {
+  const { t } = useLingui();
+  const hasEnabledRecipient = useRecipients().some((recipient) => recipient.enabled);
+  const alert = hasEnabledRecipient ? undefined : t`nobody gets texts`;
+  return [
+    { key: 'today', label: t`Today`, icon: Calendar },
+    { key: 'snacks', label: t`Snacks`, icon: Apple },
+    { key: 'children', label: t`Children`, icon: Users },
+    { key: 'recipients', label: t`Recipients`, icon: MessageSquare, alert },
+    { key: 'settings', label: t`Settings`, icon: Settings },
+  ];
+}
+
+interface ParentAreaScreenProps {
+  readonly tabKey: ParentTabKey;
+  readonly links: ParentLinks;
+  readonly onSelectTab: (tabKey: ParentTabKey) => void;
+}
+
+export function ParentAreaScreen({ tabKey, links, onSelectTab }: ParentAreaScreenProps): ReactNode {
+  const { t } = useLingui();
+  const { isNarrow } = useTheme();
+  const tabs = useTabs();
+  const acceptsTaps = useAcceptsTaps();
+  const title = tabs.find(({ key }) => key === tabKey)?.label;
+  const TabComponent = TAB_COMPONENTS[tabKey];
+
+  return (
+    <Screen>
+      <Stack style={[layoutStyles.page, styles.header]}>
+        <Row>
+          <Heading variant={isNarrow ? 'label' : 'title'} style={[layoutStyles.fill, styles.title]}>
+            {title}
+          </Heading>
+          <Button
+            label={t`Lock`}
+            icon={Lock}
+            isLabelHidden={isNarrow}
+            onPress={links.leaveParentArea}
+          />
+        </Row>
+        <Tabs tabs={tabs} selectedKey={tabKey} onSelect={onSelectTab} />
+      </Stack>
+      <View role="tabpanel" aria-label={title} style={layoutStyles.fill}>
+        <ParentLinksContext value={links}>
+          <TabComponent />
+        </ParentLinksContext>
+      </View>
+      {!acceptsTaps && <View style={StyleSheet.absoluteFill} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: 0 },
+  title: { paddingLeft: SPACING.xs },
+});

@@ -1,0 +1,34 @@
+import { createContext, useContext } from 'react';
+
+interface RecordParams {
+  /** Omitted to add a record. */
+  readonly recordId?: string;
+}
+
+/** The screens that open on top of the parent area's tabs, with their params. */
+export interface ParentPages {
+  readonly SnackEditor: RecordParams;
+  readonly ChildEditor: RecordParams;
+  readonly RecipientEditor: RecordParams;
+  readonly CommonFoods: object;
+  readonly PinEditor: object;
+  readonly Members: object;
+  readonly About: object;
+  readonly Welcome: object;
+}
+
+export interface ParentLinks {
+  readonly openPage: <Name extends keyof ParentPages>(
+    name: Name,
+    params: ParentPages[Name],
+  ) => void;
+  readonly leaveParentArea: () => void;
+}
+
+export const ParentLinksContext = createContext<ParentLinks | null>(null);
+
+export function useParentLinks(): ParentLinks {
+  const links = useContext(ParentLinksContext);
+  if (!links) throw new Error('useParentLinks must be called inside <ParentAreaScreen>');
+  return links;
+}

@@ -1,0 +1,15 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { NewPinForm } from '../../../forms/new-pin-form';
+import { Button } from '../../../ui/button';
+import { FormScreen } from '../../../ui/screen';
+
+export function PinEditorScreen({ onClose }: { readonly onClose: () => void }): ReactNode {
+  const { t } = useLingui();
+  return (
+    <FormScreen>
+      <NewPinForm onSaved={onClose} />
+      <Button variant="plain" label={t`Cancel`} onPress={onClose} />
+    </FormScreen>
+  );
+}

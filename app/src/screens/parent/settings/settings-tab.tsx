@@ -1,0 +1,48 @@
+import { useLingui } from '@lingui/react/macro';
+import Hand from 'lucide-react-native/icons/hand';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
+import type { ReactNode } from 'react';
+import { useRecords } from '../../../state/use-household';
+import { ListIcon, ListRow } from '../../../ui/list-row';
+import { PageBody, Section } from '../../../ui/page';
+import { useParentLinks } from '../parent-links';
+import { SyncBanners } from '../sync-banners';
+import { AccountSection } from './account-section';
+import { DeviceSection } from './device-section';
+import { DisplaySection } from './display-section';
+import { InviteCode } from './invite-code';
+
+export function SettingsTab(): ReactNode {
+  const { t } = useLingui();
+  const links = useParentLinks();
+  const householdName = useRecords('household')?.name ?? '';
+  return (
+    <PageBody>
+      <SyncBanners />
+      <DisplaySection />
+      <DeviceSection />
+      <Section title={t`Household: ${householdName}`}>
+        <InviteCode />
+        <ListRow
+          title={t`Members and devices`}
+          picture={<ListIcon glyph={TabletSmartphone} />}
+          onPress={() => links.openPage('Members', {})}
+        />
+      </Section>
+      <Section title={t`About Snackbox`}>
+        <ListRow
+          title={t`Show the welcome again`}
+          picture={<ListIcon glyph={Hand} />}
+          onPress={() => links.openPage('Welcome', {})}
+        />
+        <ListRow
+          title={t`Privacy and credits`}
+          picture={<ListIcon glyph={ShieldCheck} />}
+          onPress={() => links.openPage('About', {})}
+        />
+      </Section>
+      <AccountSection />
+    </PageBody>
+  );
+}

@@ -1,0 +1,112 @@
+import { useLingui } from '@lingui/react/macro';
+import { createSnackFields } from '@snackbox/core/foods/food-lookup';
+import type { Food } from '@snackbox/core/foods/foods';
+import { MAX_SNACK_NAME_LENGTH } from '@snackbox/core/limits';
+import { ALL_CHILDREN } from '@snackbox/core/records/child-selection';
+import { CATEGORIES, Picture, SnackFields } from '@snackbox/core/records/snack';
+import { useState, type ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import * as v from 'valibot';
+import { ChildSelectionField } from '../../../forms/child-selection-field';
+import { EditorScreen, type RecordEditorProps } from '../../../forms/editor-screen';
+import { NameField } from '../../../forms/name-field';
+import { useEditor, useField } from '../../../forms/use-editor';
+import { CATEGORY_NAMES } from '../../../locales/category-names';
+import { CategoryBadge } from '../../../pictures/category-badge';
+import { useRecords, useSubmitCommand } from '../../../state/use-household';
+import { useDevice, useSetting } from '../../../state/use-services';
+import { PageBody } from '../../../ui/page';
+import { RadioGroup } from '../../../ui/radio-group';
+import { PictureField } from './picture-field';
+import { DuplicatePictureWarning, PictureSuggestions } from './picture-hints';
+
+const SnackForm = v.object({
+  ...v.omit(SnackFields, ['available']).entries,
+  picture: v.pipe(
+    v.nullable(Picture),
+    v.check((picture) => picture !== null),
+  ),
+});
+type SnackForm = v.InferOutput<typeof SnackForm>;
+
+const NEW_SNACK: SnackForm = {
+  name: '',
+  picture: null,
+  category: 'other',
+  offeredTo: ALL_CHILDREN,
+};
+
+export function SnackEditorScreen({ recordId, onClose }: RecordEditorProps): ReactNode {
+  const { t } = useLingui();
+  const { createId } = useDevice().runtime;
+  const language = useSetting('language');
+  const submitCommand = useSubmitCommand();
+  const [snackId] = useState(recordId ?? createId);
+  const snack = useRecords('snacks').get(snackId);
+  const editor = useEditor(SnackForm, snack ?? NEW_SNACK);
+  const { control, setValue } = editor.form;
+  const name = useWatch({ control, name: 'name' });
+  const { field: picture, fieldState: pictureState } = useController({ control, name: 'picture' });
+  const category = useField(control, 'category');
+  const offeredTo = useField(control, 'offeredTo');
+  const [suggestedName, setSuggestedName] = useState('');
+
+  function pickFood(food: Food): void {
+    const fields = createSnackFields(food, language);
+    picture.onChange(fields.picture);
+    category.onChange(fields.category);
+    // A name that the parent typed is kept; one that came with the previous picture is not.
+    if (name.trim() === '' || name === suggestedName) {
+      setValue('name', fields.name, { shouldValidate: true });
+      setSuggestedName(fields.name);
+    }
+  }
+
+  async function saveSnack(values: SnackForm): Promise<boolean> {
+    if (!values.picture) return false;
+    const fields = { ...values, picture: values.picture };
+    if (recordId === undefined)
+      return submitCommand({ type: 'addSnack', snackId, fields: { ...fields, available: true } });
+    return submitCommand({ type: 'editSnack', snackId, fields: editor.getChangedFields(fields) });
+  }
+
+  const deletion = {
+    title: t`Delete ${name}?`,
+    message: t`It stays in past boxes. If it has only run out, switch it off in the list instead.`,
+    deleteRecord: (): Promise<boolean> => submitCommand({ type: 'deleteSnack', snackId }),
+  };
+  const categoryOptions = CATEGORIES.map((value) => ({
+    value,
+    label: t(CATEGORY_NAMES[value]),
+    picture: <CategoryBadge category={value} size={22} />,
+  }));
+
+  return (
+    <EditorScreen
+      title={recordId ? t`Edit snack` : t`Add snack`}
+      editor={editor}
+      deletion={recordId ? deletion : undefined}
+      onSave={saveSnack}
+      onClose={onClose}
+    >
+      <PageBody>
+        <NameField
+          control={control}
+          name="name"
+          label={t`Name`}
+          lengthLimit={MAX_SNACK_NAME_LENGTH}
+        />
+        {!picture.value && <PictureSuggestions name={name} onPick={pickFood} />}
+        <PictureField
+          picture={picture.value}
+          isMissing={pictureState.invalid}
+          onPickFood={pickFood}
+          onPickPhoto={(hash) => picture.onChange({ kind: 'photo', hash })}
+        />
+        {picture.value && <DuplicatePictureWarning snackId={snackId} picture={picture.value} />}
+        <RadioGroup label={t`Category`} options={categoryOptions} {...category} />
+        <ChildSelectionField label={t`Offered to`} {...offeredTo} />
+      </PageBody>
+    </EditorScreen>
+  );
+}

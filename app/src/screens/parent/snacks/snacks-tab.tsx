@@ -1,0 +1,86 @@
+import { useLingui } from '@lingui/react/macro';
+import { listActiveRecords } from '@snackbox/core/records/household-state';
+import { createNameMatcher } from '@snackbox/core/rules/search';
+import { sortSnacks } from '@snackbox/core/rules/snack-order';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useRecords } from '../../../state/use-household';
+import { useSetting } from '../../../state/use-services';
+import { Button } from '../../../ui/button';
+import { Intro } from '../../../ui/intro';
+import { Row } from '../../../ui/layout';
+import { ListCell } from '../../../ui/list-row';
+import { SearchField } from '../../../ui/text-field';
+import { useTheme } from '../../../ui/theme';
+import { useParentLinks } from '../parent-links';
+import { TabList } from '../tab-list';
+import { SnackRow } from './snack-row';
+
+const MIN_SEARCH_WIDTH = 140;
+
+export function SnacksTab(): ReactNode {
+  const { t } = useLingui();
+  const { textScale } = useTheme();
+  const { openPage } = useParentLinks();
+  const language = useSetting('language');
+  const snackTable = useRecords('snacks');
+  const [query, setQuery] = useState('');
+  const snacks = useMemo(
+    () => sortSnacks(listActiveRecords(snackTable), language),
+    [snackTable, language],
+  );
+  const matchesQuery = createNameMatcher(query);
+  const matchingSnacks = query === '' ? snacks : snacks.filter((snack) => matchesQuery(snack.name));
+
+  return (
+    <TabList
+      header={
+        <>
+          <Row wraps>
+            <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_SEARCH_WIDTH * textScale }}>
+              <SearchField label={t`Search`} value={query} onChangeText={setQuery} />
+            </View>
+            <Button
+              variant="primary"
+              label={t`Add snack`}
+              icon={Plus}
+              onPress={() => openPage('SnackEditor', {})}
+            />
+          </Row>
+          <Button
+            label={t`Pick from common foods`}
+            icon={LayoutGrid}
+            onPress={() => openPage('CommonFoods', {})}
+          />
+        </>
+      }
+      items={matchingSnacks}
+      renderItem={({ item: snack, index }) => (
+        <ListCell index={index} count={matchingSnacks.length}>
+          <SnackRow snack={snack} />
+        </ListCell>
+      )}
+      emptyState={
+        snacks.length === 0 ? (
+          <Intro
+            level={2}
+            icon={ShoppingBasket}
+            title={t`No snacks yet`}
+            message={t`Pick from common foods, or add a snack with your own photo.`}
+          />
+        ) : (
+          <Intro
+            level={2}
+            icon={SearchX}
+            title={t`Nothing found`}
+            message={t`Try another spelling, or add it as a new snack.`}
+          />
+        )
+      }
+    />
+  );
+}

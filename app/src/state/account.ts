@@ -1,0 +1,94 @@
+import { createApiClient, type CallApi } from '@snackbox/core/api/client';
+import type { ApiError } from '@snackbox/core/api/errors';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Device } from '../device/device';
+import { openHouseholdConnection, type HouseholdConnection } from './household-connection';
+import { loadSession, saveSession, type SavedSession } from './saved-session';
+
+export interface Account {
+  readonly session: SavedSession;
+  readonly callApi: CallApi;
+  /** Null until the parent has created or joined a household. */
+  readonly connection: HouseholdConnection | null;
+}
+
+interface AccountState {
+  readonly account: Account | null;
+  /** The session that the server last reported as expired, to prefill the sign-in form. */
+  readonly expiredSession: SavedSession | null;
+}
+
+export interface AccountService {
+  readonly store: StoreApi<AccountState>;
+  /** Saves and opens `session`, which replaces the current one. */
+  readonly startSession: (session: SavedSession) => Promise<void>;
+  /** Signs out locally and deletes everything that the device holds about the family. */
+  readonly eraseDevice: () => Promise<void>;
+  readonly close: () => Promise<void>;
+}
+
+interface AccountListeners {
+  readonly onSessionEnd: () => void;
+  readonly onErase: () => Promise<void>;
+}
+
+export async function openAccount(
+  device: Device,
+  { onSessionEnd, onErase }: AccountListeners,
+): Promise<AccountService> {
+  const store = createStore<AccountState>(() => ({ account: null, expiredSession: null }));
+
+  async function close(): Promise<void> {
+    await store.getState().account?.connection?.close();
+  }
+
+  /** Keeps the household's data, so that unsent commands survive signing in again. */
+  async function expireSession(session: SavedSession): Promise<void> {
+    await close();
+    store.setState({ account: null, expiredSession: session });
+    onSessionEnd();
+  }
+
+  async function eraseDevice(): Promise<void> {
+    await close();
+    device.setBackgroundSyncEnabled(false);
+    await device.storage.deleteAllEntries();
+    // After the data: if the app is killed in between, the revoked token triggers another erase.
+    await device.secrets.deleteSecret('session');
+    store.setState({ account: null, expiredSession: null });
+    onSessionEnd();
+    await onErase();
+  }
+
+  function handleServerError(session: SavedSession, { code }: ApiError): void {
+    if (store.getState().account?.session.token !== session.token) return;
+    if (code === 'session-revoked') void eraseDevice();
+    if (code === 'session-expired' || code === 'not-a-member') void expireSession(session);
+  }
+
+  async function openSession(session: SavedSession): Promise<void> {
+    const { serverUrl, token, householdId } = session;
+    const callApi = createApiClient({
+      serverUrl,
+      token,
+      fetch: device.fetch,
+      startTimer: device.runtime.startTimer,
+      onServerError: (error) => handleServerError(session, error),
+    });
+    await close();
+    const connection =
+      householdId === null
+        ? null
+        : await openHouseholdConnection(device, { serverUrl, token, householdId, callApi });
+    store.setState({ account: { session, callApi, connection }, expiredSession: null });
+  }
+
+  async function startSession(session: SavedSession): Promise<void> {
+    await saveSession(device.secrets, session);
+    await openSession(session);
+  }
+
+  const savedSession = await loadSession(device.secrets);
+  if (savedSession) await openSession(savedSession);
+  return { store, startSession, eraseDevice, close };
+}

@@ -1,0 +1,33 @@
+import type { CancelTimer, Runtime } from '@snackbox/core/runtime';
+import { AppState } from 'react-native';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+const MINUTE_MS = 60_000;
+
+export interface ClockService {
+  readonly store: StoreApi<{ now: number }>;
+  readonly close: () => void;
+}
+
+/** Publishes the time on every full minute, and on waking because timers pause during sleep. */
+export function startClock({ getTime, startTimer }: Runtime): ClockService {
+  const store = createStore(() => ({ now: getTime() }));
+  let cancelTimer: CancelTimer | undefined;
+
+  function updateTime(): void {
+    const now = getTime();
+    store.setState({ now });
+    cancelTimer?.();
+    cancelTimer = startTimer(MINUTE_MS - (now % MINUTE_MS), updateTime);
+  }
+
+  const appStateSubscription = AppState.addEventListener('change', updateTime);
+  updateTime();
+
+  function close(): void {
+    cancelTimer?.();
+    appStateSubscription.remove();
+  }
+
+  return { store, close };
+}

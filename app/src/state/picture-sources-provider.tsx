@@ -1,0 +1,18 @@
+import { useContext, useMemo, type ReactNode } from 'react';
+import { PictureSourcesContext, type PictureSources } from '../pictures/picture-sources';
+import { useLazyModule } from './use-lazy-module';
+import { AccountContext } from './use-services';
+
+function rejectPhoto(hash: string): Promise<string> {
+  return Promise.reject(new Error(`Cannot load photo ${hash}: no household is open`));
+}
+
+export function PictureSourcesProvider({ children }: { readonly children: ReactNode }): ReactNode {
+  const drawingsModule = useLazyModule('food-drawings', () => import('../pictures/food-drawings'));
+  const loadPhoto = useContext(AccountContext)?.connection?.photoSync.loadPhoto ?? rejectPhoto;
+  const sources = useMemo(
+    (): PictureSources => ({ foodDrawings: drawingsModule?.FOOD_DRAWINGS ?? {}, loadPhoto }),
+    [drawingsModule, loadPhoto],
+  );
+  return <PictureSourcesContext value={sources}>{children}</PictureSourcesContext>;
+}

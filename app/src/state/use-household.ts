@@ -1,0 +1,69 @@
+import { useLingui } from '@lingui/react/macro';
+import type { Command } from '@snackbox/core/commands/command';
+import { createEmptyBox, getBoxId, type Box, type BoxKey } from '@snackbox/core/records/box';
+import type { Child } from '@snackbox/core/records/child';
+import {
+  listActiveRecords,
+  listByCreation,
+  type HouseholdState,
+} from '@snackbox/core/records/household-state';
+import type { Recipient } from '@snackbox/core/records/recipient';
+import type { SyncState } from '@snackbox/core/sync/local-state';
+import { useCallback, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { REJECTION_MESSAGES } from '../locales/rejection-messages';
+import type { HouseholdConnection } from './household-connection';
+import { useAccount, useShowToast } from './use-services';
+
+export function useConnection(): HouseholdConnection {
+  const { connection } = useAccount();
+  if (!connection) throw new Error('useConnection must be called while a household is open');
+  return connection;
+}
+
+/** `selectValue` must return a primitive or an object of the state, not a new one. */
+export function useSyncState<Value>(selectValue: (state: SyncState) => Value): Value {
+  return useStore(useConnection().syncClient.store, selectValue);
+}
+
+/** Returns one part of the household's records, with this device's queued commands applied. */
+export function useRecords<Name extends keyof HouseholdState>(name: Name): HouseholdState[Name] {
+  return useSyncState(({ view }) => view[name]);
+}
+
+export function useChildren(): Child[] {
+  const children = useRecords('children');
+  return useMemo(() => listActiveRecords(children), [children]);
+}
+
+export function useRecipients(): Recipient[] {
+  const recipients = useRecords('recipients');
+  return useMemo(() => listByCreation(recipients), [recipients]);
+}
+
+export function useBox({ childId, date }: BoxKey): Box {
+  const storedBox = useSyncState(({ view }) => view.boxes.get(getBoxId({ childId, date })));
+  return useMemo(() => storedBox ?? createEmptyBox({ childId, date }), [storedBox, childId, date]);
+}
+
+/** Returns the number of commands and photos that the server does not have yet. */
+export function useUnsentCount(): number {
+  const commandCount = useSyncState(({ queue }) => queue.length);
+  const photoCount = useStore(useConnection().photoSync.store, (state) => state.pendingUploadCount);
+  return commandCount + photoCount;
+}
+
+/** The returned function resolves to whether the command was saved, and shows a toast if not. */
+export function useSubmitCommand(): (command: Command) => Promise<boolean> {
+  const { t } = useLingui();
+  const { syncClient } = useConnection();
+  const showToast = useShowToast();
+  return useCallback(
+    async (command) => {
+      const result = await syncClient.submitCommand(command);
+      if (!result.ok) showToast('error', t(REJECTION_MESSAGES[result.code]));
+      return result.ok;
+    },
+    [syncClient, showToast, t],
+  );
+}

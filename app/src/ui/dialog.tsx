@@ -1,0 +1,91 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ReactNode } from 'react';
+import { Modal, View } from 'react-native';
+import { Button } from './button';
+import type { ColorName } from './colors';
+import { Card, layoutStyles, Stack } from './layout';
+import { CenteredScrollView, SafeArea } from './screen';
+import { Heading, Text } from './text';
+import { createStyleHook, RADIUS, useTheme } from './theme';
+import type { Action } from './use-single-action';
+
+interface OverlayProps {
+  readonly label: string;
+  readonly background?: ColorName;
+  /** Called for Android's back button and the Escape key. */
+  readonly onClose: () => void;
+  readonly children: ReactNode;
+}
+
+/** Covers the screen and holds the focus while it is mounted. */
+export function Overlay({
+  label,
+  background = 'background',
+  onClose,
+  children,
+}: OverlayProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <View style={[layoutStyles.fill, { backgroundColor: colors[background] }]}>
+        <SafeArea>{children}</SafeArea>
+      </View>
+    </Modal>
+  );
+}
+
+interface ConfirmDialogProps {
+  readonly title: string;
+  readonly message: string;
+  readonly confirmLabel: string;
+  readonly cancelLabel?: string;
+  readonly onConfirm: Action;
+  readonly onCancel: () => void;
+  readonly children?: ReactNode;
+}
+
+/** Asks before a destructive action. Cancel comes first, so it takes the initial focus. */
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmDialogProps): ReactNode {
+  const { t } = useLingui();
+  const styles = useStyles();
+  return (
+    <Overlay label={title} background="backdrop" onClose={onCancel}>
+      <CenteredScrollView>
+        <Card gap="lg" style={styles.dialog}>
+          <Heading level={2}>{title}</Heading>
+          <Text color="quietText">{message}</Text>
+          {children}
+          <Stack gap="sm">
+            <Button label={cancelLabel ?? t`Cancel`} onPress={onCancel} />
+            <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
+          </Stack>
+        </Card>
+      </CenteredScrollView>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  dialog: {
+    width: '100%',
+    maxWidth: 420,
+    padding: 20,
+    borderRadius: RADIUS.lg,
+    backgroundColor: colors.background,
+  },
+}));

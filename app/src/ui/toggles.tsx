@@ -1,0 +1,94 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from './icon';
+import { layoutStyles, Stack } from './layout';
+import { Text } from './text';
+import { createStyleHook, RADIUS, SPACING } from './theme';
+import { Touchable } from './touchable';
+
+interface ToggleProps {
+  readonly label: string;
+  readonly value: boolean;
+  readonly onChange: (value: boolean) => void;
+  readonly children?: ReactNode;
+}
+
+/** `children` are shown before the switch and toggle it too. */
+export function Switch({ label, value, onChange, children }: ToggleProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="switch"
+      label={label}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      {children}
+      <View style={[styles.track, value && styles.trackOn]}>
+        <View style={styles.thumb} />
+      </View>
+    </Touchable>
+  );
+}
+
+export function SwitchField({
+  description,
+  ...props
+}: ToggleProps & { readonly description: string }): ReactNode {
+  return (
+    <View>
+      <Switch {...props}>
+        <Text variant="label" style={layoutStyles.fill}>
+          {props.label}
+        </Text>
+      </Switch>
+      <Text variant="caption" color="quietText">
+        {description}
+      </Text>
+    </View>
+  );
+}
+
+export function CheckMark({ isChecked }: { readonly isChecked: boolean }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Stack isCentered style={[styles.box, isChecked && styles.boxChecked]}>
+      {isChecked && <Icon glyph={Check} size={16} strokeWidth={3.5} color="onAction" />}
+    </Stack>
+  );
+}
+
+/** Shows `children`, or else `label`, beside the check mark. */
+export function Checkbox({ label, value, onChange, children }: ToggleProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="checkbox"
+      label={label}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
+      <CheckMark isChecked={value} />
+      {children ?? <Text>{label}</Text>}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  track: { width: 52, padding: 3, borderRadius: RADIUS.full, backgroundColor: colors.controlLine },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colors.action },
+  thumb: { width: 24, height: 24, borderRadius: RADIUS.full, backgroundColor: colors.onAction },
+  box: {
+    width: 26,
+    height: 26,
+    borderRadius: 8,
+    borderWidth: 2,
+    borderColor: colors.controlLine,
+    backgroundColor: colors.card,
+  },
+  boxChecked: { borderColor: colors.action, backgroundColor: colors.action },
+}));

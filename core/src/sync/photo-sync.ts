@@ -1,0 +1,138 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { CallApi } from '../api/client';
+import type { HouseholdState } from '../records/household-state';
+import type { CancelTimer, Runtime } from '../runtime';
+import { getRetryDelayMs } from './backoff';
+import type { SyncClient } from './client';
+import type { PhotoCache } from './photo-cache';
+
+export interface PhotoSyncOptions {
+  readonly cache: PhotoCache;
+  readonly syncStore: SyncClient['store'];
+  readonly callApi: CallApi;
+  readonly runtime: Runtime;
+}
+
+/** Uploads this device's photos and downloads the others ahead of need, outside the command queue. */
+export interface PhotoSync {
+  readonly store: Omit<StoreApi<{ pendingUploadCount: number }>, 'setState'>;
+  /** Saves a photo on the device. It is uploaded once a record refers to `hash`. */
+  readonly addPhoto: (hash: string, jpegBase64: string) => Promise<void>;
+  /** Rejects if neither the device nor the server can supply the photo. */
+  readonly loadPhoto: (hash: string) => Promise<string>;
+  readonly stop: () => void;
+}
+
+function getReferencedHashes({ snacks, boxes }: HouseholdState): Set<string> {
+  const activeSnacks = [...snacks.values()].filter((snack) => !snack.deleted);
+  const chosenSnacks = [...boxes.values()].flatMap((box) => box.confirmation?.slots ?? []);
+  const hashes = new Set<string>();
+  for (const snack of [...activeSnacks, ...chosenSnacks]) {
+    if (snack?.picture.kind === 'photo') hashes.add(snack.picture.hash);
+  }
+  return hashes;
+}
+
+export function startPhotoSync({
+  cache,
+  syncStore,
+  callApi,
+  runtime,
+}: PhotoSyncOptions): PhotoSync {
+  const store = createStore(() => ({ pendingUploadCount: 0 }));
+  const activeDownloads = new Map<string, Promise<string>>();
+  let cancelRetry: CancelTimer | undefined;
+  let isTransferring = false;
+  let isStopped = false;
+  let failureCount = 0;
+
+  function listRemainingTransfers(): { uploads: string[]; downloads: string[] } {
+    const hashes = getReferencedHashes(syncStore.getState().view);
+    return {
+      uploads: cache.listPendingUploads().filter((hash) => hashes.has(hash)),
+      downloads: [...hashes].filter((hash) => !cache.hasPhoto(hash)),
+    };
+  }
+
+  async function uploadPhoto(hash: string): Promise<void> {
+    const jpegBase64 = await loadPhoto(hash);
+    await callApi('uploadPhoto', { params: { hash }, body: { jpegBase64 } });
+    if (!isStopped) await cache.markUploaded(hash);
+  }
+
+  async function downloadPhoto(hash: string): Promise<string> {
+    const { jpegBase64 } = await callApi('downloadPhoto', { params: { hash } });
+    if (!isStopped) await cache.writePhoto(hash, jpegBase64, true);
+    return jpegBase64;
+  }
+
+  async function loadPhoto(hash: string): Promise<string> {
+    const savedPhoto = await cache.readPhoto(hash);
+    if (savedPhoto !== undefined) return savedPhoto;
+    const download =
+      activeDownloads.get(hash) ?? downloadPhoto(hash).finally(() => activeDownloads.delete(hash));
+    activeDownloads.set(hash, download);
+    return download;
+  }
+
+  function canTransfer(): boolean {
+    return !isStopped && syncStore.getState().connection === 'online';
+  }
+
+  async function transferEach(
+    hashes: readonly string[],
+    transferPhoto: (hash: string) => Promise<unknown>,
+  ): Promise<void> {
+    for (const hash of hashes) {
+      // A failed transfer stays in `listRemainingTransfers`, and must not block the others.
+      if (canTransfer()) await Promise.allSettled([transferPhoto(hash)]);
+    }
+  }
+
+  async function transferPhotos(): Promise<void> {
+    const { uploads, downloads } = listRemainingTransfers();
+    store.setState({ pendingUploadCount: uploads.length });
+    if (isTransferring || !canTransfer()) return;
+    cancelRetry?.();
+    if (uploads.length + downloads.length === 0) {
+      failureCount = 0;
+      return;
+    }
+
+    isTransferring = true;
+    await transferEach(uploads, uploadPhoto);
+    await transferEach(downloads, loadPhoto);
+    isTransferring = false;
+    if (!canTransfer()) return;
+
+    // The next pass finds the failed transfers and those that became due during this one.
+    const delayMs = getRetryDelayMs(failureCount, runtime.getRandomFraction());
+    failureCount += 1;
+    cancelRetry = runtime.startTimer(delayMs, () => void transferPhotos());
+  }
+
+  const unsubscribe = syncStore.subscribe((state, previous) => {
+    if (state.view.snacks !== previous.view.snacks || state.connection !== previous.connection) {
+      void transferPhotos();
+    }
+  });
+
+  function stop(): void {
+    isStopped = true;
+    cancelRetry?.();
+    unsubscribe();
+  }
+
+  // Only at start-up, when no open editor can hold a photo that no record refers to yet.
+  const { view, wasStorageCorrupt } = syncStore.getState();
+  if (!wasStorageCorrupt)
+    void Promise.allSettled([cache.deleteOtherPhotos(getReferencedHashes(view))]);
+  void transferPhotos();
+
+  return {
+    store,
+    addPhoto: (hash, jpegBase64) => cache.writePhoto(hash, jpegBase64, false),
+    loadPhoto,
+    stop,
+  };
+}

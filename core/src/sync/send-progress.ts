@@ -1,0 +1,38 @@
+import type { CommandEnvelope } from '../commands/command';
+import type { BoxKey } from '../records/box';
+import { getBox } from '../records/household-state';
+import { getBoxStatus, listCurrentDeliveries } from '../rules/deliveries';
+import type { SyncState } from './local-state';
+
+/** `stored`: the server has the box, but has no recipient to text or a text has failed. */
+export type SendProgress = 'waiting-for-network' | 'sending' | 'sent' | 'stored';
+
+/** Whether the server has yet to answer this device's confirmation of the box. */
+export function hasQueuedConfirmation(
+  queue: readonly CommandEnvelope[],
+  { childId, date }: BoxKey,
+): boolean {
+  return queue.some(
+    ({ command }) =>
+      command.type === 'confirmBox' && command.childId === childId && command.date === date,
+  );
+}
+
+/** Returns how far a confirmed box has got, as far as this device knows. */
+export function getSendProgress(
+  { queue, view, connection }: SyncState,
+  boxKey: BoxKey,
+): SendProgress {
+  if (hasQueuedConfirmation(queue, boxKey)) {
+    const isUnreachable = connection === 'offline' || connection === 'update-needed';
+    return isUnreachable ? 'waiting-for-network' : 'sending';
+  }
+  const box = getBox(view.boxes, boxKey);
+  const recipients = [...view.recipients.values()];
+  const status = getBoxStatus(box, recipients);
+  if (status === 'sent') return 'sent';
+  const isTextPending = listCurrentDeliveries(box, recipients).some(
+    (delivery) => delivery.status === 'pending',
+  );
+  return status === 'confirmed' && isTextPending ? 'sending' : 'stored';
+}
