@@ -1,4 +1,4 @@
-import type { TextFailure } from '@snackbox/core/records/delivery';
+import type { TextFailure, TextFailureCode } from '@snackbox/core/records/delivery';
 
 export interface OutgoingText {
   /** In E.164 format. */
@@ -12,4 +12,11 @@ export type SendResult =
 export interface Sender {
   /** Makes one gateway request and never retries it. Resolves within 10 s and never rejects. */
   readonly sendText: (text: OutgoingText) => Promise<SendResult>;
+}
+
+export function createFailedResult(
+  code: TextFailureCode,
+  detail: string | null = null,
+): SendResult {
+  return { status: 'failed', failure: { code, detail } };
 }

@@ -1,0 +1,36 @@
+import { subtle } from 'node:crypto';
+import { errors, jwtVerify, SignJWT } from 'jose';
+
+const ALGORITHM = 'HS256';
+
+/** A token only names a session. Whether that session is still valid is in the database. */
+export interface Tokens {
+  readonly signToken: (sessionId: string) => Promise<string>;
+  /** Returns the session id, or undefined if this server did not sign `token`. */
+  readonly verifyToken: (token: string) => Promise<string | undefined>;
+}
+
+export async function createTokens(secret: string): Promise<Tokens> {
+  // Given raw bytes, jose would import the key again for every token.
+  const keyAlgorithm = { name: 'HMAC', hash: 'SHA-256' };
+  const key = await subtle.importKey('raw', Buffer.from(secret), keyAlgorithm, false, [
+    'sign',
+    'verify',
+  ]);
+
+  function signToken(sessionId: string): Promise<string> {
+    return new SignJWT().setProtectedHeader({ alg: ALGORITHM }).setJti(sessionId).sign(key);
+  }
+
+  async function verifyToken(token: string): Promise<string | undefined> {
+    try {
+      const { payload } = await jwtVerify(token, key, { algorithms: [ALGORITHM] });
+      return payload.jti;
+    } catch (error) {
+      if (error instanceof errors.JOSEError) return undefined;
+      throw error;
+    }
+  }
+
+  return { signToken, verifyToken };
+}

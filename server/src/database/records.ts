@@ -1,0 +1,52 @@
+// A record's row has one column per field of its schema, named in snake case. A new field
+// therefore needs a migration that adds its column, and no mapping code.
+import { Box } from '@snackbox/core/records/box';
+import type { Changes } from '@snackbox/core/records/changes';
+import { Child } from '@snackbox/core/records/child';
+import { Favorites } from '@snackbox/core/records/favorites';
+import { Household } from '@snackbox/core/records/household';
+import { TABLE_NAMES, type TableName } from '@snackbox/core/records/household-state';
+import { Member } from '@snackbox/core/records/member';
+import { Recipient } from '@snackbox/core/records/recipient';
+import { Snack } from '@snackbox/core/records/snack';
+import { sql, type RawBuilder } from 'kysely';
+import { toSnakeCase } from './snake-case';
+
+const RECORD_SCHEMAS = {
+  households: Household,
+  members: Member,
+  children: Child,
+  snacks: Snack,
+  recipients: Recipient,
+  favorites: Favorites,
+  boxes: Box,
+};
+
+/** An SQL condition per table. A table without one is read whole. */
+export type RecordConditions = Partial<Record<TableName, RawBuilder<unknown>>>;
+
+function buildRecordObject(tableName: keyof typeof RECORD_SCHEMAS): RawBuilder<unknown> {
+  const fieldNames = Object.keys(RECORD_SCHEMAS[tableName].entries);
+  const pairs = fieldNames.map((name) => `'${name}', ${tableName}.${toSnakeCase(name)}`);
+  return sql.raw(`json_build_object(${pairs.join()})`);
+}
+
+/** Selects a table's records that belong to the `households` row of the enclosing query. */
+export function selectTableRecords<Name extends TableName>(
+  tableName: Name,
+  condition: RawBuilder<unknown> = sql`true`,
+): RawBuilder<NonNullable<Changes[Name]>> {
+  return sql`(
+    select coalesce(json_agg(${buildRecordObject(tableName)}), '[]')
+    from ${sql.raw(tableName)}
+    where household_id = households.id and (${condition})
+  )`;
+}
+
+/** Selects the `households` row of the enclosing query with its records. */
+export function selectHouseholdRecords(conditions: RecordConditions = {}): RawBuilder<Changes> {
+  const tables = TABLE_NAMES.map(
+    (name) => sql`${sql.lit(name)}, ${selectTableRecords(name, conditions[name])}`,
+  );
+  return sql`json_build_object('household', ${buildRecordObject('households')}, ${sql.join(tables)})`;
+}

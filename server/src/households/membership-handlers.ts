@@ -1,0 +1,74 @@
+import { ApiError } from '@snackbox/core/api/errors';
+import { ACKNOWLEDGEMENT, type Handlers } from '../http/endpoint-routes';
+import { getClientNetwork } from '../limits/client-network';
+import { HOUR_MS } from '../scheduling/clock';
+import type { Services } from '../services';
+import { findInvitingHouseholdId, getOrCreateInvite, InviteInvalidError } from './invites';
+import { createHousehold, joinHousehold, leaveHousehold, removeMember } from './membership';
+
+const JOIN_LIMITS = {
+  perClient: { name: 'invite attempts per client and hour', maxUses: 30, windowMs: HOUR_MS },
+  perEmail: { name: 'invite attempts per address and hour', maxUses: 10, windowMs: HOUR_MS },
+};
+
+export function createMembershipHandlers({
+  database,
+  writer,
+  authenticator,
+  rateLimiter,
+  clock,
+}: Services): Handlers<
+  'createHousehold' | 'joinHousehold' | 'getInvite' | 'leaveHousehold' | 'removeMember'
+> {
+  return {
+    createHousehold: async ({ caller, body }) => {
+      const householdId = await database
+        .transaction()
+        .execute((transaction) => createHousehold(transaction, caller, body, clock.getTime()));
+      return { householdId };
+    },
+
+    joinHousehold: async ({ caller, body: { inviteCode }, ipAddress }) => {
+      await rateLimiter.enforceLimit(JOIN_LIMITS.perClient, getClientNetwork(ipAddress));
+      await rateLimiter.enforceLimit(JOIN_LIMITS.perEmail, caller.email);
+
+      const householdId = await findInvitingHouseholdId(database, inviteCode, clock.getTime());
+      if (householdId) {
+        await writer.commitAlone({ householdId, sessionId: null }, (household, transaction) =>
+          joinHousehold(transaction, household, caller, inviteCode),
+        );
+        return { householdId };
+      }
+
+      // A repeated request finds its code used up, possibly only since it was authenticated.
+      const currentCaller = await authenticator.findCaller(caller.sessionId);
+      if (!currentCaller?.householdId) throw new InviteInvalidError();
+      return { householdId: currentCaller.householdId };
+    },
+
+    getInvite: async ({ caller }) => {
+      const { mutation } = await writer.commitAlone(caller, async (household, transaction) => {
+        const invite = await getOrCreateInvite(transaction, household.id, clock.getTime());
+        return { changes: {}, invite };
+      });
+      return mutation.invite;
+    },
+
+    leaveHousehold: async ({ caller, body }) => {
+      await writer.commitAlone(caller, (household, transaction) =>
+        leaveHousehold(transaction, household, caller.userId, body),
+      );
+      return ACKNOWLEDGEMENT;
+    },
+
+    removeMember: async ({ caller, params }) => {
+      if (params.id === caller.userId) {
+        throw new ApiError('invalid-request', 'params.id is the caller; use POST /household/leave');
+      }
+      await writer.commitAlone(caller, (household, transaction) =>
+        removeMember(transaction, household, params.id),
+      );
+      return ACKNOWLEDGEMENT;
+    },
+  };
+}

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+import { parseJson } from '@snackbox/core/json';
+import { sql, type RawBuilder } from 'kysely';
+import * as v from 'valibot';
+import { openListener, type Listener, type ListenerDependencies } from '../database/listener';
+
+const CHANNEL = 'server_events';
+
+/** Exclusive, and fixed by PostgreSQL. */
+const PAYLOAD_BYTE_LIMIT = 8000;
+
+const ServerEvent = v.variant('type', [
+  v.object({
+    type: v.literal('household-changed'),
+    householdId: v.string(),
+    version: v.number(),
+    /** Other processes do not receive a delta that exceeds `PAYLOAD_BYTE_LIMIT`. */
+    deltaJson: v.optional(v.string()),
+  }),
+  v.object({ type: v.literal('session-revoked'), sessionId: v.string() }),
+  v.object({ type: v.literal('texts-queued') }),
+  /** Local: events from other processes are lost until `isListening` is true again. */
+  v.object({ type: v.literal('listener-disconnected') }),
+]);
+export type ServerEvent = v.InferOutput<typeof ServerEvent>;
+
+const Notification = v.object({ originId: v.string(), event: ServerEvent });
+
+/** Carries events to all server processes that share the database. */
+export interface EventBus extends Listener {
+  /** Returns the statement that sends `events` to the other processes when it commits. */
+  readonly buildNotifyStatement: (events: readonly ServerEvent[]) => RawBuilder<unknown>;
+  /** Delivers committed `events` in this process, without a round trip to the database. */
+  readonly emitLocally: (events: readonly ServerEvent[]) => void;
+  readonly subscribe: (handleEvent: (event: ServerEvent) => void) => void;
+}
+
+export async function openEventBus(dependencies: ListenerDependencies): Promise<EventBus> {
+  const originId = randomUUID();
+  const subscribers: ((event: ServerEvent) => void)[] = [];
+
+  function serializeEvent(event: ServerEvent): string {
+    const payload = JSON.stringify({ originId, event });
+    if (Buffer.byteLength(payload) < PAYLOAD_BYTE_LIMIT) return payload;
+    return JSON.stringify({ originId, event: { ...event, deltaJson: undefined } });
+  }
+
+  function buildNotifyStatement(events: readonly ServerEvent[]): RawBuilder<unknown> {
+    return sql`
+      select count(pg_notify(${CHANNEL}, payload))
+      from json_array_elements_text(${JSON.stringify(events.map(serializeEvent))}) as payload`;
+  }
+
+  function emitLocally(events: readonly ServerEvent[]): void {
+    for (const event of events) {
+      for (const handleEvent of subscribers) handleEvent(event);
+    }
+  }
+
+  const listener = await openListener(dependencies, {
+    channel: CHANNEL,
+    onNotification: (payload) => {
+      const notification = parseJson(Notification, payload);
+      if (notification && notification.originId !== originId) emitLocally([notification.event]);
+    },
+    onDisconnect: () => emitLocally([{ type: 'listener-disconnected' }]),
+  });
+
+  return {
+    ...listener,
+    buildNotifyStatement,
+    emitLocally,
+    subscribe: (handleEvent) => subscribers.push(handleEvent),
+  };
+}

@@ -1,0 +1,75 @@
+import { parseJson } from '@snackbox/core/json';
+import type { TextFailureCode } from '@snackbox/core/records/delivery';
+import { normalizeName } from '@snackbox/core/records/name';
+import * as v from 'valibot';
+import type { Clock } from '../../scheduling/clock';
+import { createFailedResult, type OutgoingText, type Sender, type SendResult } from '../sender';
+
+const GATEWAY_TIMEOUT_MS = 10_000;
+const MAX_DETAIL_LENGTH = 200;
+
+const FAILURE_CODES_BY_STATUS = new Map<number, TextFailureCode>([
+  [402, 'no-credit'],
+  // A proxy stopped waiting, but the gateway behind it may have sent the text.
+  [504, 'may-have-arrived'],
+]);
+
+const ErrorBody = v.object({ code: v.optional(v.unknown()), message: v.optional(v.string()) });
+
+/** The errors of `fetch` that occur before any byte of the request is sent. */
+const ConnectionError = v.object({
+  cause: v.object({
+    code: v.picklist([
+      'ENOTFOUND',
+      'EAI_AGAIN',
+      'ECONNREFUSED',
+      'UND_ERR_CONNECT_TIMEOUT',
+      'CERT_HAS_EXPIRED',
+      'DEPTH_ZERO_SELF_SIGNED_CERT',
+      'ERR_TLS_CERT_ALTNAME_INVALID',
+    ]),
+  }),
+});
+
+/** What differs between SMS gateways. Each takes one POST per text and accepts it with a 2xx. */
+export interface Gateway {
+  readonly url: string;
+  readonly headers: Readonly<Record<string, string>>;
+  readonly buildBody: (text: OutgoingText) => string;
+  /** Maps the `code` in an error response to a failure that a parent can act on. */
+  readonly failureCodes?: ReadonlyMap<unknown, TextFailureCode>;
+}
+
+function parseRejection(gateway: Gateway, status: number, body: string): SendResult {
+  const { code, message = `HTTP ${status}` } = parseJson(ErrorBody, body) ?? {};
+  const failureCode = gateway.failureCodes?.get(code) ?? FAILURE_CODES_BY_STATUS.get(status);
+  const detail = normalizeName(message.slice(0, MAX_DETAIL_LENGTH));
+  return createFailedResult(failureCode ?? 'gateway-rejected', detail);
+}
+
+/** Uses `fetch` and not a vendor's SDK, which may retry a request and so send a text twice. */
+export function createGatewaySender(gateway: Gateway, clock: Clock): Sender {
+  async function sendText(text: OutgoingText): Promise<SendResult> {
+    const abortController = new AbortController();
+    const cancelTimeout = clock.startTimer(GATEWAY_TIMEOUT_MS, () => abortController.abort());
+    try {
+      const response = await fetch(gateway.url, {
+        method: 'POST',
+        headers: gateway.headers,
+        body: gateway.buildBody(text),
+        redirect: 'manual',
+        signal: abortController.signal,
+      });
+      // The status alone decides, so an unreadable body does not change the result.
+      const body = await response.text().catch(() => '');
+      return response.ok ? { status: 'accepted' } : parseRejection(gateway, response.status, body);
+    } catch (error) {
+      const isUnsent = v.is(ConnectionError, error);
+      return createFailedResult(isUnsent ? 'gateway-unreachable' : 'may-have-arrived');
+    } finally {
+      cancelTimeout();
+    }
+  }
+
+  return { sendText };
+}
