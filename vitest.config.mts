@@ -4,7 +4,19 @@ export default defineConfig({
   test: {
     projects: [
       { test: { name: 'unit', include: ['{core,server,dev,scripts}/**/*.test.ts'] } },
-      { test: { name: 'system', include: ['test/system/**/*.test.ts'], testTimeout: 30_000 } },
+      {
+        test: {
+          name: 'system',
+          include: ['test/system/**/*.test.ts'],
+          globalSetup: 'test/support/vitest/global-setup.ts',
+          testTimeout: 30_000,
+          hookTimeout: 30_000,
+          expect: { poll: { interval: 10, timeout: 20_000 } },
+          // Each test holds up to 13 of PostgreSQL's default 100 connections.
+          maxWorkers: 4,
+          sequence: { groupOrder: 1 },
+        },
+      },
     ],
   },
 });

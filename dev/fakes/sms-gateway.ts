@@ -70,7 +70,7 @@ export async function startFakeSmsGateway(): Promise<FakeSmsGateway> {
     texts,
     listTextsTo: (phone) =>
       texts.filter((text) => text.recipient === phone).map((text) => text.content),
-    setResponder: (responder) => {
+    setResponder: (responder): void => {
       getResponse = responder;
     },
     close,

@@ -62,7 +62,7 @@ export async function startFakeSmtpServer(): Promise<FakeSmtpServer> {
     events,
     listMailsTo,
     getLatestCode,
-    setFailing: (value) => {
+    setFailing: (value): void => {
       isFailing = value;
     },
     close: () => new Promise((resolve) => smtpServer.close(resolve)),

@@ -104,6 +104,7 @@ export async function seedDemoFamily(
   databaseUrl: string,
   serverUrl: string,
   smtpServer: FakeSmtpServer,
+  now: number,
 ): Promise<void> {
   if (await isDemoSeeded(databaseUrl)) return;
 
@@ -111,7 +112,6 @@ export async function seedDemoFamily(
   const { householdId } = await callApi('createHousehold', {
     body: { name: 'The Parkers', language: 'en' },
   });
-  const now = Date.now();
   await seedCommands(callApi, householdId, buildDemoCommands(now), now);
   await callApi('signOut', {});
   while (await hasQueuedTexts(databaseUrl, householdId)) await delay(POLL_INTERVAL_MS);

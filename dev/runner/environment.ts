@@ -56,7 +56,12 @@ async function runUntilShutdown(
   resources.add(server);
   await server.listen({ host: target.listenHost, port: serverPort });
   // Before the inbox starts, so that it does not show the texts of the demo's history.
-  await seedDemoFamily(databaseUrl, `http://${LOOPBACK_HOST}:${serverPort}`, smtpServer);
+  await seedDemoFamily(
+    databaseUrl,
+    `http://${LOOPBACK_HOST}:${serverPort}`,
+    smtpServer,
+    Date.now(),
+  );
   const inbox = await startInbox({ port: inboxPort, smtpServer, gateway, onMessage: printMessage });
   resources.add(inbox);
 

@@ -16,7 +16,7 @@ const LOCAL_CONFIG: ServerConfig = {
   multiplicationSign: '×',
 };
 
-interface LocalServerOptions extends Pick<ServerOptions, 'clock' | 'logger'> {
+export interface LocalServerOptions extends Pick<ServerOptions, 'clock' | 'logger'> {
   readonly databaseUrl: string;
   readonly smtpServer: FakeSmtpServer;
   readonly gateway: FakeSmsGateway;

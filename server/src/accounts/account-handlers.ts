@@ -1,7 +1,8 @@
+import type { EndpointResponse } from '@snackbox/core/api/endpoints';
 import { ApiError } from '@snackbox/core/api/errors';
 import type { Database } from '../database/database';
 import { leaveHousehold } from '../households/membership';
-import { ACKNOWLEDGEMENT, type Handlers } from '../http/endpoint-routes';
+import { ACKNOWLEDGEMENT, type Acknowledgement, type Handlers } from '../http/endpoint-routes';
 import type { Services } from '../services';
 import type { ServerEvent } from '../sync/event-bus';
 import type { Caller } from './authenticator';
@@ -39,14 +40,14 @@ export function createAccountHandlers({
   }
 
   return {
-    signOut: async ({ caller }) => {
+    signOut: async ({ caller }): Promise<Acknowledgement> => {
       await commitRevocation((transaction) =>
         revokeSessions(transaction, { id: caller.sessionId }),
       );
       return ACKNOWLEDGEMENT;
     },
 
-    deleteAccount: async ({ caller, body }) => {
+    deleteAccount: async ({ caller, body }): Promise<Acknowledgement> => {
       const { householdId, sessionId, userId } = caller;
       if (householdId === null) {
         await commitRevocation((transaction) => deleteNonMember(transaction, caller));
@@ -61,9 +62,11 @@ export function createAccountHandlers({
       return ACKNOWLEDGEMENT;
     },
 
-    listDevices: async ({ caller }) => ({ devices: await listDevices(database, caller) }),
+    listDevices: async ({ caller }): Promise<EndpointResponse<'listDevices'>> => ({
+      devices: await listDevices(database, caller),
+    }),
 
-    revokeSession: async ({ caller, params }) => {
+    revokeSession: async ({ caller, params }): Promise<Acknowledgement> => {
       await writer.commitAlone(caller, async (_household, transaction) => {
         const devices = await listDevices(transaction, caller);
         if (!devices.some((device) => device.sessionId === params.id)) {

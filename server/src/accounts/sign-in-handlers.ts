@@ -1,6 +1,6 @@
 import type { Session } from '@snackbox/core/api/endpoints';
 import { ApiError } from '@snackbox/core/api/errors';
-import { ACKNOWLEDGEMENT, type Handlers } from '../http/endpoint-routes';
+import { ACKNOWLEDGEMENT, type Acknowledgement, type Handlers } from '../http/endpoint-routes';
 import type { MailContent } from '../mail/mailer';
 import type { Services } from '../services';
 import { formatGateMail, formatSignInMail, formatSignUpClosedMail } from './code-mails';
@@ -52,7 +52,10 @@ export function createSignInHandlers(
   }
 
   return {
-    requestSignInCode: async ({ body: { email, language }, ipAddress }) => {
+    requestSignInCode: async ({
+      body: { email, language },
+      ipAddress,
+    }): Promise<Acknowledgement> => {
       // Every address gets a stored code and a mail, so the timing does not reveal an account.
       const code = await issueCode(services, { purpose: 'sign-in', email, ipAddress });
       const isAllowed = await canSignIn(email);
@@ -61,19 +64,22 @@ export function createSignInHandlers(
       return ACKNOWLEDGEMENT;
     },
 
-    verifySignInCode: async ({ body: { email, code, deviceName }, ipAddress }) => {
+    verifySignInCode: async ({
+      body: { email, code, deviceName },
+      ipAddress,
+    }): Promise<Session> => {
       await redeemCode(services, { purpose: 'sign-in', email, ipAddress }, code);
       if (!(await canSignIn(email))) throw new CodeInvalidError();
       return createSession(email, deviceName);
     },
 
-    requestGateCode: async ({ caller: { email }, body, ipAddress }) => {
+    requestGateCode: async ({ caller: { email }, body, ipAddress }): Promise<Acknowledgement> => {
       const code = await issueCode(services, { purpose: 'gate', email, ipAddress });
       await sendMail(email, formatGateMail(body.language, code));
       return ACKNOWLEDGEMENT;
     },
 
-    verifyGateCode: async ({ caller: { email }, body, ipAddress }) => {
+    verifyGateCode: async ({ caller: { email }, body, ipAddress }): Promise<Acknowledgement> => {
       await redeemCode(services, { purpose: 'gate', email, ipAddress }, body.code);
       return ACKNOWLEDGEMENT;
     },

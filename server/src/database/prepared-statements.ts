@@ -17,13 +17,14 @@ export function enablePreparedStatements(pool: Pool): PostgresPool {
   async function acquireClient(): Promise<PostgresPoolClient> {
     const client = await pool.connect();
 
-    function runQuery(text: string, values: unknown[] = []): Promise<QueryResult> {
+    function runQuery(text: string, values: unknown[]): Promise<QueryResult> {
       const name = values.length > 0 ? getStatementName(text) : undefined;
       return client.query({ name, text, values });
     }
 
     // The assertion omits the cursor overload, which Kysely calls only for `stream()`.
-    return { query: runQuery as PostgresPoolClient['query'], release: () => client.release() };
+    const query = runQuery as unknown as PostgresPoolClient['query'];
+    return { query, release: () => client.release() };
   }
 
   return { connect: acquireClient, end: () => pool.end() };

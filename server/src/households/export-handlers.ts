@@ -26,7 +26,7 @@ export function createExportHandlers({ database, clock }: Services): Handlers<'e
   }
 
   return {
-    exportHousehold: async ({ caller }) => {
+    exportHousehold: async ({ caller }): Promise<Readable> => {
       const { records } = await database
         .selectFrom('households')
         .select(selectHouseholdRecords().as('records'))

@@ -1,3 +1,4 @@
+import type { EndpointResponse } from '@snackbox/core/api/endpoints';
 import { sql } from 'kysely';
 import { selectTableRecords } from '../database/records';
 import type { Handlers } from '../http/endpoint-routes';
@@ -9,7 +10,10 @@ const DATES_PER_PAGE = 14;
 
 export function createHistoryHandlers({ database }: Services): Handlers<'listHistory'> {
   return {
-    listHistory: async ({ caller: { householdId }, query }) => {
+    listHistory: async ({
+      caller: { householdId },
+      query,
+    }): Promise<EndpointResponse<'listHistory'>> => {
       const dateRows = await database
         .selectFrom('boxes')
         .select('date')

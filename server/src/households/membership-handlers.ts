@@ -1,5 +1,6 @@
+import type { EndpointResponse } from '@snackbox/core/api/endpoints';
 import { ApiError } from '@snackbox/core/api/errors';
-import { ACKNOWLEDGEMENT, type Handlers } from '../http/endpoint-routes';
+import { ACKNOWLEDGEMENT, type Acknowledgement, type Handlers } from '../http/endpoint-routes';
 import { getClientNetwork } from '../limits/client-network';
 import { HOUR_MS } from '../scheduling/clock';
 import type { Services } from '../services';
@@ -21,14 +22,18 @@ export function createMembershipHandlers({
   'createHousehold' | 'joinHousehold' | 'getInvite' | 'leaveHousehold' | 'removeMember'
 > {
   return {
-    createHousehold: async ({ caller, body }) => {
+    createHousehold: async ({ caller, body }): Promise<EndpointResponse<'createHousehold'>> => {
       const householdId = await database
         .transaction()
         .execute((transaction) => createHousehold(transaction, caller, body, clock.getTime()));
       return { householdId };
     },
 
-    joinHousehold: async ({ caller, body: { inviteCode }, ipAddress }) => {
+    joinHousehold: async ({
+      caller,
+      body: { inviteCode },
+      ipAddress,
+    }): Promise<EndpointResponse<'joinHousehold'>> => {
       await rateLimiter.enforceLimit(JOIN_LIMITS.perClient, getClientNetwork(ipAddress));
       await rateLimiter.enforceLimit(JOIN_LIMITS.perEmail, caller.email);
 
@@ -46,7 +51,7 @@ export function createMembershipHandlers({
       return { householdId: currentCaller.householdId };
     },
 
-    getInvite: async ({ caller }) => {
+    getInvite: async ({ caller }): Promise<EndpointResponse<'getInvite'>> => {
       const { mutation } = await writer.commitAlone(caller, async (household, transaction) => {
         const invite = await getOrCreateInvite(transaction, household.id, clock.getTime());
         return { changes: {}, invite };
@@ -54,14 +59,14 @@ export function createMembershipHandlers({
       return mutation.invite;
     },
 
-    leaveHousehold: async ({ caller, body }) => {
+    leaveHousehold: async ({ caller, body }): Promise<Acknowledgement> => {
       await writer.commitAlone(caller, (household, transaction) =>
         leaveHousehold(transaction, household, caller.userId, body),
       );
       return ACKNOWLEDGEMENT;
     },
 
-    removeMember: async ({ caller, params }) => {
+    removeMember: async ({ caller, params }): Promise<Acknowledgement> => {
       if (params.id === caller.userId) {
         throw new ApiError('invalid-request', 'params.id is the caller; use POST /household/leave');
       }

@@ -16,6 +16,7 @@ import { NotAMemberError } from '../households/not-a-member-error';
 import { describeEndpoint } from './openapi';
 
 export const ACKNOWLEDGEMENT = { ok: true } as const;
+export type Acknowledgement = typeof ACKNOWLEDGEMENT;
 
 /** Exceptions to the default limit. Base64 makes a photo a third larger. */
 const BODY_LIMITS: Partial<Record<EndpointName, number>> = { uploadPhoto: 1.5 * PHOTO_BYTE_LIMIT };

@@ -12,7 +12,7 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
     socketTimeout: SMTP_TIMEOUT_MS,
   });
   return {
-    sendMail: async (address, { subject, text }) => {
+    sendMail: async (address, { subject, text }): Promise<void> => {
       await transport.sendMail({ from, to: { name: '', address }, subject, text });
     },
   };

@@ -27,7 +27,7 @@ export function createSyncHandlers({ database, writer, clock }: Services): Handl
   }
 
   return {
-    sync: async ({ caller, body }) => {
+    sync: async ({ caller, body }): Promise<SyncUpdate> => {
       if (body.householdId !== caller.householdId) throw new NotAMemberError();
       // A device is ahead of the server after the database was restored from a backup.
       const isDeviceAhead = body.version !== null && body.version > caller.householdVersion;

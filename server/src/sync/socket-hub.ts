@@ -1,5 +1,5 @@
+import type { WebSocket } from '@fastify/websocket';
 import { HEARTBEAT_INTERVAL_MS, type SocketMessage } from '@snackbox/core/sync/protocol';
-import type { WebSocket } from 'ws';
 import { startJob } from '../scheduling/job';
 import type { Services } from '../services';
 import type { ServerEvent } from './event-bus';

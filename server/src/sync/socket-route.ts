@@ -1,8 +1,7 @@
-import fastifyWebsocket from '@fastify/websocket';
+import fastifyWebsocket, { type WebSocket } from '@fastify/websocket';
 import { parseJson } from '@snackbox/core/json';
 import { LIVE_SOCKET_PATH, SocketHandshake } from '@snackbox/core/sync/protocol';
 import type { FastifyInstance } from 'fastify';
-import type { WebSocket } from 'ws';
 import type { Services } from '../services';
 import { startSocketHub } from './socket-hub';
 

@@ -1,3 +1,4 @@
+import type { EndpointResponse } from '@snackbox/core/api/endpoints';
 import { ApiError } from '@snackbox/core/api/errors';
 import { resendBox } from '@snackbox/core/commands/resend';
 import type { Handlers } from '../http/endpoint-routes';
@@ -5,7 +6,11 @@ import type { Services } from '../services';
 
 export function createTextHandlers({ writer }: Services): Handlers<'resendBox'> {
   return {
-    resendBox: async ({ caller, params: { id: boxKey }, body }) => {
+    resendBox: async ({
+      caller,
+      params: { id: boxKey },
+      body,
+    }): Promise<EndpointResponse<'resendBox'>> => {
       const { mutation: decision } = await writer.commitAlone(
         { ...caller, readSet: { boxKeys: [boxKey] } },
         ({ state }) => resendBox(state, boxKey, body),

@@ -15,7 +15,7 @@ export function createBrevoGateway({ url = BREVO_URL, sender, apiKey }: BrevoOpt
   return {
     url,
     headers: { 'content-type': 'application/json', 'api-key': apiKey },
-    buildBody: (text) => {
+    buildBody: (text): string => {
       // Without the flag Brevo replaces characters outside GSM-7; with it a text can cost more.
       const unicodeEnabled = !GSM_7_TEXT.test(text.content);
       return JSON.stringify({ sender, ...text, type: 'transactional', unicodeEnabled });

@@ -1,0 +1,136 @@
+import { HOUR_MS, MINUTE_MS } from '@snackbox/server/scheduling/clock';
+import { expect } from 'vitest';
+import type { TestDevice } from '../support/device';
+import { DAD, MUM } from '../support/family';
+import { pauseTextsTo, rejectTextsTo } from '../support/gateway-faults';
+import { recordSocket } from '../support/socket-recorder';
+import type { TestSystem } from '../support/system';
+import { test } from '../support/vitest/fixture';
+import { waitUntil } from '../support/wait-until';
+
+/** Leaves Leo's text at a paused gateway, and Mia's in the queue behind it. */
+async function queueBehindPausedText(system: TestSystem, tablet: TestDevice): Promise<() => void> {
+  const resumeTexts = pauseTextsTo(system.gateway, MUM);
+  await tablet.confirmBox('Leo', ['Water']);
+  await tablet.confirmBox('Mia', ['Apple']);
+  await tablet.requestSnapshot();
+  await waitUntil('the gateway has a text', () => system.gateway.texts.length > 0);
+  return resumeTexts;
+}
+
+test('each enabled recipient gets the text and the box becomes sent', async ({ system }) => {
+  const { tablet } = await system.createFamily({ recipients: [MUM, DAD] });
+
+  await tablet.confirmBox('Mia', ['Apple', 'Apple', 'Water']);
+  await system.waitUntilSynced();
+
+  const expectedTexts = ["Mia's lunchbox for 2027-01-07: Apple ×2, Water."];
+  expect(system.listTextsTo(MUM)).toEqual(expectedTexts);
+  expect(system.listTextsTo(DAD)).toEqual(expectedTexts);
+  expect(tablet.getBoxStatus('Mia')).toBe('sent');
+});
+
+test("a text is in the household's current language", async ({ system }) => {
+  const { tablet } = await system.createFamily();
+
+  await tablet.runCommand({ type: 'editHousehold', fields: { language: 'de' } });
+  await tablet.confirmBox('Mia', ['Apple']);
+  await system.waitUntilSynced();
+
+  expect(system.listTextsTo(MUM)).toEqual(['Brotdose von Mia für den 07.01.2027: Apple.']);
+});
+
+test("a test text's result reaches the device", async ({ system }) => {
+  const { tablet, recipient } = await system.createFamily();
+
+  await tablet.runCommand({ type: 'sendTestText', recipientId: recipient.id });
+  await system.waitUntilSynced();
+
+  expect(system.listTextsTo(recipient)).toEqual([expect.stringContaining('Snackbox test')]);
+  expect(tablet.getState().view.recipients.get(recipient.id)?.testDelivery?.status).toBe(
+    'accepted',
+  );
+});
+
+test('a slow gateway request delays no other recipient', async ({ system }) => {
+  const { tablet } = await system.createFamily({ recipients: [MUM, DAD] });
+
+  const resumeTexts = await queueBehindPausedText(system, tablet);
+
+  await expect.poll(() => system.listTextsTo(DAD)).toHaveLength(2);
+  expect(tablet.getBox('Leo').deliveries[0]?.status).toBe('pending');
+  resumeTexts();
+});
+
+test.for([
+  { change: 'deleted', command: { type: 'deleteRecipient' } },
+  { change: 'disabled', command: { type: 'editRecipient', fields: { enabled: false } } },
+  { change: 'renumbered', command: { type: 'editRecipient', fields: { phone: DAD.phone } } },
+] as const)(
+  'a queued text is cancelled if its recipient is $change',
+  async ({ command }, { system }) => {
+    const { parent, tablet, recipient } = await system.createFamily();
+    const resumeTexts = await queueBehindPausedText(system, tablet);
+
+    await parent.sendCommands([{ ...command, recipientId: recipient.id }]);
+    resumeTexts();
+    await system.waitUntilSynced();
+
+    expect(system.gateway.texts).toHaveLength(1);
+    expect(tablet.getBox('Mia').deliveries).toMatchObject([{ status: 'cancelled' }]);
+  },
+);
+
+test('a text that was queued for over an hour expires unsent', async ({ system }) => {
+  const { tablet } = await system.createFamily();
+  await queueBehindPausedText(system, tablet);
+
+  system.clock.advanceTime(HOUR_MS + 1);
+  await system.waitUntilSynced();
+
+  expect(system.gateway.texts).toHaveLength(1);
+  expect(tablet.getBox('Mia').deliveries).toMatchObject([{ failure: { code: 'expired' } }]);
+});
+
+test('a text left sending by a crashed process fails and is not repeated', async ({ system }) => {
+  const { tablet } = await system.createFamily();
+  await queueBehindPausedText(system, tablet);
+  await system.database.runQuery(
+    `update texts set status = 'sending', deadline = (select max(deadline) from texts)`,
+  );
+
+  system.clock.advanceTime(MINUTE_MS);
+  await system.waitUntilSynced();
+
+  expect(system.gateway.texts).toHaveLength(1);
+  expect(tablet.getBox('Mia').deliveries).toMatchObject([
+    { failure: { code: 'may-have-arrived' } },
+  ]);
+});
+
+test("an earlier text's result is not shown as the result of a later one", async ({ system }) => {
+  const { tablet } = await system.createFamily();
+  const resumeTexts = await queueBehindPausedText(system, tablet);
+  await tablet.confirmBox('Leo', ['Banana']);
+  await tablet.requestSnapshot();
+
+  rejectTextsTo(system.gateway, MUM);
+  resumeTexts();
+  await system.waitUntilSynced();
+
+  expect(tablet.getBox('Leo').deliveries).toMatchObject([{ attempt: 2, status: 'failed' }]);
+});
+
+test('a shutdown waits for the text in flight', async ({ system }) => {
+  const { parent, tablet } = await system.createFamily();
+  const socket = await recordSocket(parent);
+  const resumeTexts = await queueBehindPausedText(system, tablet);
+
+  const restart = system.server.restart();
+  await waitUntil('the shutdown has begun', socket.isClosed);
+  resumeTexts();
+  await restart;
+  await system.waitUntilSynced();
+
+  expect(tablet.getBoxStatus('Leo')).toBe('sent');
+});
