@@ -1,31 +1,22 @@
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { expect, onTestFinished, test } from 'vitest';
-import { findUnshippedModules } from './bundle-sources';
+import { expect, test } from 'vitest';
+import { findUnshippedSources, listEsbuildSources } from './bundle-sources';
 
-async function checkSources(sources: string[]): Promise<string[]> {
-  const rootDirectory = await mkdtemp(path.join(tmpdir(), 'snackbox-bundle-'));
-  onTestFinished(() => rm(rootDirectory, { recursive: true }));
-  const bundleDirectory = path.join(rootDirectory, 'dist/bundle');
-  await mkdir(bundleDirectory, { recursive: true });
-  await writeFile(path.join(bundleDirectory, 'main.js.map'), JSON.stringify({ sources }));
-  return findUnshippedModules(bundleDirectory, rootDirectory);
-}
+test('lists the modules that esbuild names in comments', () => {
+  const bundleCode = '// core/src/json.ts\nvar a = 1;\n\n// dev/mailbox.ts\nvar b = 2;\n';
 
-test('finds a module from dev/ in a Metro source map', async () => {
-  expect(await checkSources(['/core/src/json.ts', '/dev/lock.ts'])).toEqual(['dev/lock.ts']);
+  expect(listEsbuildSources(bundleCode)).toEqual(['core/src/json.ts', 'dev/mailbox.ts']);
 });
 
-test('finds a module from test/ in an esbuild source map', async () => {
-  const sources = ['../../core/src/json.ts', '../../test/clock.ts'];
-  expect(await checkSources(sources)).toEqual(['test/clock.ts']);
+test('finds modules from dev/ and test/', () => {
+  const sources = ['core/src/json.ts', 'dev/mailbox.ts', 'test/clock.ts'];
+
+  expect(findUnshippedSources(sources)).toEqual(['dev/mailbox.ts', 'test/clock.ts']);
 });
 
-test("ignores a dependency's own dev directory", async () => {
-  expect(await checkSources(['/core/src/json.ts', '/node_modules/a/dev/b.js'])).toEqual([]);
+test("ignores a dependency's own dev directory", () => {
+  expect(findUnshippedSources(['core/src/json.ts', 'node_modules/a/dev/b.js'])).toEqual([]);
 });
 
-test('rejects source maps whose paths it cannot resolve', async () => {
-  await expect(checkSources(['/elsewhere/core/src/json.ts'])).rejects.toThrow('No source map');
+test('throws if the paths are not relative to the repository', () => {
+  expect(() => findUnshippedSources(['../core/src/json.ts'])).toThrow('core/src/');
 });

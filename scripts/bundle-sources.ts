@@ -1,33 +1,28 @@
 import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 import { listFiles } from './list-files';
 
-const UNSHIPPED_DIRECTORIES = ['dev/', 'test/'];
+const UNSHIPPED_PATH_PATTERN = /^(dev|test)\//;
 
-/** Returns the map's sources relative to `rootDirectory`, with forward slashes. */
-async function readSources(mapFile: string, rootDirectory: string): Promise<string[]> {
-  const { sources } = JSON.parse(await readFile(mapFile, 'utf8')) as { sources: string[] };
-  return sources.map((source) => {
-    // Metro's paths start with a slash at the workspace root. esbuild's are relative to the map.
-    const baseDirectory = source.startsWith('/') ? rootDirectory : path.dirname(mapFile);
-    return path.relative(rootDirectory, path.join(baseDirectory, source)).replaceAll(path.sep, '/');
-  });
+/** Returns the modules of an Expo export, relative to the repository, from its source maps. */
+export async function listExportSources(exportDirectory: string): Promise<string[]> {
+  const sources: string[] = [];
+  for (const mapFile of await listFiles(exportDirectory, /\.map$/)) {
+    const sourceMap = JSON.parse(await readFile(mapFile, 'utf8')) as { sources: string[] };
+    sources.push(...sourceMap.sources.map((source) => source.replace(/^\//, '')));
+  }
+  return sources;
 }
 
-/** Returns the modules from dev/ and test/ that the source maps in `bundleDirectory` name. */
-export async function findUnshippedModules(
-  bundleDirectory: string,
-  rootDirectory: string,
-): Promise<string[]> {
-  const mapFiles = await listFiles(bundleDirectory, /\.map$/);
-  const sourceLists = await Promise.all(mapFiles.map((file) => readSources(file, rootDirectory)));
-  const sources = sourceLists.flat();
+/** Returns the modules of an unminified esbuild bundle, where each follows a `// path` comment. */
+export function listEsbuildSources(bundleCode: string): string[] {
+  return bundleCode.match(/(?<=^\/\/ )\S+$/gm) ?? [];
+}
 
+/** Returns those of a bundle's `sources` that are in dev/ or test/. */
+export function findUnshippedSources(sources: readonly string[]): string[] {
   // Every bundle has core. Without this check, missing maps or a new path format would pass.
   if (!sources.some((source) => source.startsWith('core/src/'))) {
-    throw new Error(`No source map in ${bundleDirectory} names a module in core/src/`);
+    throw new Error(`None of the bundle's ${sources.length} sources is in core/src/`);
   }
-  return sources.filter((source) =>
-    UNSHIPPED_DIRECTORIES.some((directory) => source.startsWith(directory)),
-  );
+  return sources.filter((source) => UNSHIPPED_PATH_PATTERN.test(source));
 }

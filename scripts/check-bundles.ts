@@ -1,16 +1,17 @@
-// Exports the phone bundles, then fails if they or the build in dist/ hold dev or test code.
+// Exports the phone bundles, and fails if they or the build in dist/ hold dev or test code.
 import { existsSync } from 'node:fs';
-import { stat } from 'node:fs/promises';
+import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { findUnshippedModules } from './bundle-sources';
+import { findUnshippedSources, listEsbuildSources, listExportSources } from './bundle-sources';
 import { exportExpoProject } from './expo-export';
 import { listFiles } from './list-files';
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '..');
-const BUILD_DIRECTORIES = ['dist/server', 'dist/web'];
+const SERVER_BUNDLE_FILE = path.join(ROOT_DIRECTORY, 'dist/server/main.mjs');
+const WEB_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist/web');
 const BYTES_PER_MEGABYTE = 1_000_000;
 
-/** Returns the output directory. */
+/** Prints the bundle's size and returns the output directory. */
 async function exportPhoneBundle(platform: 'ios' | 'android'): Promise<string> {
   const outputDirectory = path.join(ROOT_DIRECTORY, '.cache/bundles', platform);
   await exportExpoProject({ project: 'app', platform, outputDirectory });
@@ -21,25 +22,24 @@ async function exportPhoneBundle(platform: 'ios' | 'android'): Promise<string> {
   return outputDirectory;
 }
 
-async function checkBundle(label: string, bundleDirectory: string): Promise<void> {
-  const modules = await findUnshippedModules(bundleDirectory, ROOT_DIRECTORY);
-  if (modules.length === 0) {
-    console.log(`${label}: no module from dev/ or test/`);
+function checkSources(bundleName: string, sources: readonly string[]): void {
+  const unshippedSources = findUnshippedSources(sources);
+  if (unshippedSources.length === 0) {
+    console.log(`${bundleName}: no module from dev/ or test/`);
   } else {
-    console.error(`${label}: must not contain ${modules.join(', ')}`);
+    console.error(`${bundleName}: must not contain ${unshippedSources.join(', ')}`);
     process.exitCode = 1;
   }
 }
 
-for (const directory of BUILD_DIRECTORIES) {
-  const bundleDirectory = path.join(ROOT_DIRECTORY, directory);
-  if (!existsSync(bundleDirectory)) {
-    console.error(`${directory} does not exist. Run "npm run build" first.`);
-    process.exit(1);
-  }
-  await checkBundle(directory, bundleDirectory);
+if (!existsSync(SERVER_BUNDLE_FILE) || !existsSync(WEB_DIRECTORY)) {
+  console.error('dist/server or dist/web is missing. Run "npm run build" first.');
+  process.exit(1);
 }
 
+checkSources('server', listEsbuildSources(await readFile(SERVER_BUNDLE_FILE, 'utf8')));
+checkSources('web', await listExportSources(WEB_DIRECTORY));
 for (const platform of ['ios', 'android'] as const) {
-  await checkBundle(platform, await exportPhoneBundle(platform));
+  const exportDirectory = await exportPhoneBundle(platform);
+  checkSources(platform, await listExportSources(exportDirectory));
 }
