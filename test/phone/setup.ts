@@ -1,8 +1,9 @@
 // Replaces the native modules. Each fake resets its own state before every test.
+import { randomUUID } from 'node:crypto';
 import { jest } from '@jest/globals';
+import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 import safeAreaContext from 'react-native-safe-area-context/jest/mock';
-import { randomUUID } from 'node:crypto';
 import { backgroundTaskModule, taskManagerModule } from './fakes/background-task';
 import { imageManipulatorModule } from './fakes/image-manipulator';
 import { imagePickerModule } from './fakes/image-picker';
@@ -27,3 +28,6 @@ jest.doMock('expo-sqlite', () => sqliteModule);
 jest.doMock('expo-task-manager', () => taskManagerModule);
 jest.doMock('react-native-safe-area-context', () => safeAreaContext);
 jest.doMock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
+// With a cold cache, Babel compiles the app's lazy modules while a `findBy` query waits.
+configure({ asyncUtilTimeout: 60_000 });
