@@ -106,7 +106,10 @@ function renderPage<Name extends keyof ParentPages>(
   return (
     <Stack.Screen name={name}>
       {({ navigation, route }: StackProps<Name>) => (
-        <Page {...(route.params as ParentPages[Name])} onClose={() => navigation.goBack()} />
+        <Page
+          {...(route.params as ParentPages[Name] & object)}
+          onClose={() => navigation.goBack()}
+        />
       )}
     </Stack.Screen>
   );

@@ -41,11 +41,11 @@ function createFormSchema(
 ): v.GenericSchema<RecipientFields> {
   const phone = v.pipe(
     v.string(),
-    v.rawTransform(({ dataset, addIssue, NEVER }) => {
+    v.rawTransform(({ dataset, addIssue }) => {
       const number = checkPhone(dataset.value, region, others);
       if (number.ok) return number.value.e164;
       addIssue({ message: number.code });
-      return NEVER;
+      return dataset.value;
     }),
   );
   return v.object({ ...RecipientFields.entries, phone });

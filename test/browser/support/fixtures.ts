@@ -1,0 +1,83 @@
+import path from 'node:path';
+import {
+  test as baseTest,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+import { selectLanguage } from '@snackbox/core/records/language';
+import { startSystem, type TestSystem } from '../../support/system';
+import { AppDriver } from './app-driver';
+
+const DEV_APP_DIRECTORY = path.join(import.meta.dirname, '../../../.cache/dev-app');
+const DEFAULT_FONT_SIZE_PX = 16;
+
+/** A Thursday. */
+export const TODAY = '2027-01-07';
+
+export interface AppOptions extends BrowserContextOptions {
+  /** Sets the browser's default font size, as a user does in its settings. */
+  readonly textScale?: number;
+}
+
+interface Fixtures {
+  /** The local time at which the server's and the browsers' clocks start. */
+  startTime: string;
+  system: TestSystem;
+  /** Opens a fresh install of the dev entry in a browser context of its own. */
+  launchApp: (options?: AppOptions) => Promise<AppDriver>;
+  /** Like `launchApp`, and signs in. */
+  openApp: (account: { email: string }, options?: AppOptions) => Promise<AppDriver>;
+}
+
+async function setTextScale(page: Page, textScale: number): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.setFontSizes', {
+    fontSizes: { standard: DEFAULT_FONT_SIZE_PX * textScale },
+  });
+}
+
+export const test = baseTest.extend<Fixtures>({
+  startTime: [`${TODAY}T07:16:00`, { option: true }],
+
+  system: async ({ startTime }, provideFixture) => {
+    const config = { webDirectory: DEV_APP_DIRECTORY };
+    const system = await startSystem({ startTime: new Date(startTime).getTime(), config });
+    await provideFixture(system);
+    await system.close();
+  },
+
+  launchApp: async ({ browser, system }, provideFixture) => {
+    const contexts: BrowserContext[] = [];
+    const uncaughtErrors: Error[] = [];
+
+    await provideFixture(async ({ textScale, ...contextOptions } = {}) => {
+      const context = await browser.newContext(contextOptions);
+      contexts.push(context);
+      context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
+      await context.clock.install({ time: system.clock.getTime() });
+
+      const page = await context.newPage();
+      if (textScale) await setTextScale(page, textScale);
+      await page.goto(system.server.url);
+      return new AppDriver(
+        page,
+        system.smtpServer,
+        selectLanguage([contextOptions.locale ?? 'en']),
+      );
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(uncaughtErrors).toEqual([]);
+  },
+
+  openApp: async ({ launchApp }, provideFixture) => {
+    await provideFixture(async ({ email }, options) => {
+      const app = await launchApp(options);
+      await app.pressButton('Skip');
+      await app.signIn(email);
+      return app;
+    });
+  },
+});

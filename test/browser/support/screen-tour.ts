@@ -1,0 +1,190 @@
+import { expect } from '@playwright/test';
+import { FOODS, type FoodKey } from '@snackbox/core/foods/foods';
+import type { Language } from '@snackbox/core/records/language';
+import { addCalendarDays } from '@snackbox/core/rules/box-date';
+import { buildConfirmBox } from '@snackbox/dev/runner/seeding';
+import type { TestDevice } from '../../support/device';
+import { DAD, MUM } from '../../support/family';
+import { rejectTextsTo } from '../../support/gateway-faults';
+import type { TestSystem } from '../../support/system';
+import type { AppDriver } from './app-driver';
+import { TODAY } from './fixtures';
+
+const EMAIL = 'second.parent@example.com';
+
+const STOCKED_FOODS: FoodKey[] = [
+  'apple',
+  'banana',
+  'blueberries',
+  'strawberries',
+  'carrot',
+  'sandwich_cheese',
+  'cheese',
+  'yoghurt',
+  'crackers',
+  'pretzel',
+  'cookie',
+  'water',
+];
+const PAST_BOXES: FoodKey[][] = [
+  ['sandwich_cheese', 'crackers', 'blueberries', 'water'],
+  ['crackers', 'banana', 'cookie', 'water'],
+  ['pretzel', 'crackers', 'carrot', 'water'],
+];
+
+interface Tour {
+  readonly system: TestSystem;
+  readonly app: AppDriver;
+  /** Called once each screen is shown. */
+  readonly inspectScreen: (screenName: string) => Promise<void>;
+}
+
+function getFoodName(foodKey: FoodKey, language: Language): string {
+  return FOODS.find(({ key }) => key === foodKey)?.names[language] ?? foodKey;
+}
+
+/** Returns a second device of a family with twelve foods and three days of history. */
+async function seedFamily({ system, app: { language } }: Tour): Promise<TestDevice> {
+  const { tablet } = await system.createFamily({
+    email: 'first.parent@example.com',
+    language,
+    foods: STOCKED_FOODS,
+    recipients: [MUM, DAD],
+  });
+  const getSnack = (foodKey: FoodKey) => tablet.getSnack(getFoodName(foodKey, language));
+  for (const [index, foodKeys] of PAST_BOXES.entries()) {
+    const boxKey = { childId: tablet.getChild('Mia').id, date: addCalendarDays(TODAY, -1 - index) };
+    await tablet.runCommand(buildConfirmBox(boxKey, foodKeys.map(getSnack)));
+  }
+  await tablet.runCommand({
+    type: 'markStock',
+    snackId: getSnack('strawberries').id,
+    available: false,
+  });
+  await system.waitUntilSynced();
+  return tablet;
+}
+
+async function tourOnboarding(
+  { app, inspectScreen }: Tour,
+  otherDevice: TestDevice,
+): Promise<void> {
+  await expect(app.getButton('Get started')).toBeVisible();
+  await inspectScreen('welcome');
+  await app.pressButton('Get started');
+  await app.getField('Email').fill(EMAIL);
+  await inspectScreen('sign-in');
+  await app.pressButton('Send code');
+  await app.enterMailedCode(EMAIL);
+  await inspectScreen('sign-in-code');
+  await app.pressButton('Sign in');
+
+  const { inviteCode } = await otherDevice.parent.callApi('getInvite', {});
+  await app.getField('Invite code').fill(inviteCode);
+  await inspectScreen('household-setup');
+  await app.pressButton('Join household');
+  await app.pressButton('Lock');
+}
+
+async function tourChildScreens({ app, inspectScreen }: Tour): Promise<void> {
+  const foodKeys: FoodKey[] = ['apple', 'apple', 'water', 'crackers', 'banana'];
+  await app.pressButton('Mia');
+  await app.pickSnacks(foodKeys.map((foodKey) => getFoodName(foodKey, app.language)));
+  await inspectScreen('builder');
+  await app.pressButton('Confirm');
+  await expect(app.getButton('Yes')).toBeEnabled();
+  await inspectScreen('summary');
+
+  await app.pressButton('Yes');
+  await expect(app.getText('Sent to your grown-ups')).toBeVisible();
+  await app.page.clock.pauseAt(await app.page.evaluate(() => Date.now() + 2000));
+  await inspectScreen('done');
+  await app.page.clock.fastForward(5000);
+  await app.page.clock.resume();
+
+  await expect(app.getButton('Leo')).toBeVisible();
+  await inspectScreen('picker');
+  await app.pressButton('Mia');
+  await expect(app.getButton('Change')).toBeVisible();
+  await inspectScreen('read-only-box');
+  await app.pressButton('Home');
+}
+
+async function tourToday(
+  { system, app, inspectScreen }: Tour,
+  otherDevice: TestDevice,
+): Promise<void> {
+  const foodKeys: FoodKey[] = ['sandwich_cheese', 'banana', 'yoghurt'];
+  rejectTextsTo(system.gateway, DAD);
+  await otherDevice.confirmBox(
+    'Leo',
+    foodKeys.map((foodKey) => getFoodName(foodKey, app.language)),
+  );
+
+  await app.pressButton('Parent area');
+  await app.answerDeviceCheck('No passcode');
+  await expect(app.getButton('Try again')).toBeVisible();
+  await inspectScreen('gate-no-passcode');
+  await app.pressButton('Back');
+  await app.openParentArea();
+  await expect(app.getButton('Resend')).toBeVisible();
+  await inspectScreen('today');
+}
+
+/** Opens a screen from a tab, inspects it and goes back. */
+async function visitPage(
+  { app, inspectScreen }: Tour,
+  buttonName: string,
+  screenName: string,
+): Promise<void> {
+  await app.pressButton(buttonName);
+  await expect(app.getButton('Back')).toBeVisible();
+  await inspectScreen(screenName);
+  await app.pressButton('Back');
+}
+
+async function tourRecordTabs(tour: Tour): Promise<void> {
+  const { app, inspectScreen } = tour;
+  await app.selectTab('Snacks');
+  await inspectScreen('snacks');
+  await visitPage(tour, getFoodName('banana', app.language), 'snack-editor');
+  await visitPage(tour, 'Pick from common foods', 'common-foods');
+  await app.selectTab('Children');
+  await inspectScreen('children');
+  await visitPage(tour, 'Mia', 'child-editor');
+  await app.selectTab('Recipients');
+  await inspectScreen('recipients');
+  await visitPage(tour, 'Mum', 'recipient-editor');
+}
+
+async function tourSettings(tour: Tour): Promise<void> {
+  const { app, inspectScreen } = tour;
+  await app.selectTab('Settings');
+  await expect(app.getButton('Copy')).toBeVisible();
+  await inspectScreen('settings');
+  await visitPage(tour, 'Members and devices', 'members');
+  await visitPage(tour, 'Privacy and credits', 'about');
+  await app.pressButton('Leave household');
+  await expect(app.page.getByRole('dialog')).toBeVisible();
+  await inspectScreen('leave-dialog');
+  await app.pressDialogButton('Cancel');
+
+  await app.pressButton('Use a PIN instead');
+  await expect(app.getField('PIN')).toBeVisible();
+  await inspectScreen('pin-editor');
+  await app.choosePin('2468');
+  await app.pressButton('Lock');
+  await app.pressButton('Parent area');
+  await expect(app.getField('PIN')).toBeVisible();
+  await inspectScreen('gate-pin');
+}
+
+/** Walks a fresh install through every screen. */
+export async function tourScreens(tour: Tour): Promise<void> {
+  const otherDevice = await seedFamily(tour);
+  await tourOnboarding(tour, otherDevice);
+  await tourChildScreens(tour);
+  await tourToday(tour, otherDevice);
+  await tourRecordTabs(tour);
+  await tourSettings(tour);
+}
