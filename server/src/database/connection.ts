@@ -3,6 +3,9 @@ import type { ClientConfig } from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 
+/** With the system's default, a connection that died silently is noticed only after hours. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
+
 export function getConnectionConfig(databaseUrl: string): ClientConfig {
   const url = new URL(databaseUrl);
   // pg falls back to $USER, which containers and service managers often leave unset.
@@ -13,5 +16,6 @@ export function getConnectionConfig(databaseUrl: string): ClientConfig {
     connectionString: url.href,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   };
 }

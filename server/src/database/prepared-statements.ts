@@ -24,7 +24,7 @@ export function enablePreparedStatements(pool: Pool): PostgresPool {
 
     // The assertion omits the cursor overload, which Kysely calls only for `stream()`.
     const query = runQuery as unknown as PostgresPoolClient['query'];
-    return { query, release: () => client.release() };
+    return { query, release: client.release.bind(client) };
   }
 
   return { connect: acquireClient, end: () => pool.end() };

@@ -16,7 +16,7 @@ interface Subscriber {
 }
 
 /** Sends each household's changes and heartbeats to its sockets on this process. */
-export interface SocketHub {
+interface SocketHub {
   /** Closes `socket` unless the session belongs to a member of the household. */
   readonly subscribeSocket: (
     socket: WebSocket,

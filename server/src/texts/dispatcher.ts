@@ -12,7 +12,7 @@ const POLL_INTERVAL_MS = 5000;
 /** Per process. A household occupies at most one per recipient. */
 const MAX_CONCURRENT_SENDS = 500;
 
-export interface TextDispatcher {
+interface TextDispatcher {
   /** Claims no more texts, and resolves once the results of the claimed ones are stored. */
   readonly stop: () => Promise<void>;
 }

@@ -65,7 +65,7 @@ async function readState(database: Database, report: FailureReport): Promise<Hou
 function composeMail(state: HouseholdState, report: FailureReport): MailContent | null {
   const requests = report.requests.filter((request) => {
     const delivery = findCurrentDelivery(getBox(state.boxes, request), request.recipientId);
-    return delivery?.attempt === request.delivery.attempt;
+    return delivery?.status === 'failed' && delivery.attempt === request.delivery.attempt;
   });
   const labels = listByCreation(state.recipients)
     .filter((recipient) => requests.some((request) => request.recipientId === recipient.id))
