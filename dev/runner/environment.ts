@@ -23,7 +23,7 @@ interface AppTarget {
 }
 
 function printMessage({ kind, to, text }: InboxMessage): void {
-  console.log(`${kind} to ${to}: ${text.replace(/\n+/g, ' ')}`);
+  console.log(`${kind} to ${to}: ${text.replace(/\n+/g, ' | ')}`);
 }
 
 async function runUntilShutdown(

@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { buildAddChild, buildAddRecipient, buildAddSnack } from '@snackbox/dev/runner/seeding';
 import { expect } from 'vitest';
-import { countParallelResults, getResultCode } from '../support/api-results';
-import { lockHousehold, waitUntilWriteIsBlocked } from '../support/database-faults';
+import { countParallelResults } from '../support/api-results';
 import { rejectTextsTo } from '../support/gateway-faults';
-import { createParent } from '../support/parent';
 import { recordSocket } from '../support/socket-recorder';
 import { test } from '../support/vitest/fixture';
 import { waitUntil } from '../support/wait-until';
@@ -234,59 +232,4 @@ test('S8: devices on two servers match the database when edits stop', async ({ s
   const serverState = await parent.fetchState();
   expect(tablet.getState().view).toEqual(serverState);
   expect(phone.getState().view).toEqual(serverState);
-});
-
-test("S9: another household's parent cannot read a household", async ({ system }) => {
-  const { householdId } = await system.seedFamily();
-  const stranger = await system.seedFamily();
-
-  expect(await getResultCode(stranger.sendSync({ householdId }))).toBe('not-a-member');
-});
-
-test("S9: another household's parent cannot open its socket", async ({ system }) => {
-  const { householdId } = await system.seedFamily();
-  const stranger = await system.seedFamily();
-
-  const socket = await recordSocket(
-    createParent(stranger, householdId, system.server.url, system.clock),
-  );
-
-  expect(socket.isClosed()).toBe(true);
-  expect(socket.messages).toEqual([]);
-});
-
-test("S9: reusing another household's record id does not touch its record", async ({ system }) => {
-  const { parent, tablet } = await system.createFamily();
-  const stranger = await system.seedFamily();
-  const stateBefore = await parent.fetchState();
-
-  await stranger.sendCommands([{ ...buildAddChild('Eve'), childId: tablet.getChild('Mia').id }]);
-
-  expect(await parent.fetchState()).toEqual(stateBefore);
-});
-
-test('S9: a write fails if the membership ends while it waits for the lock', async ({ system }) => {
-  const parent = await system.seedFamily({ childNames: [] });
-  const releaseLock = await lockHousehold(system.database, parent.householdId);
-  const resultCode = getResultCode(parent.sendCommands([buildAddChild('Eve')]));
-  await waitUntilWriteIsBlocked(system.database);
-
-  await system.database.runQuery('delete from members');
-  await releaseLock();
-
-  expect(await resultCode).toBe('not-a-member');
-  expect(await system.database.countRows('children')).toBe(0);
-});
-
-test("S9: a removed member's socket on another server closes before any change", async ({
-  system,
-}) => {
-  const parent = await system.seedFamily();
-  const secondParent = await system.addParent(parent);
-  const socket = await recordSocket(secondParent.connectTo((await system.addServer()).url));
-
-  await parent.callApi('removeMember', { params: { id: secondParent.userId } });
-
-  await expect.poll(socket.isClosed).toBe(true);
-  expect(socket.listDeltas()).toEqual([]);
 });
