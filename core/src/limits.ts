@@ -16,3 +16,8 @@ export const MAX_SYNC_BYTES = 256 * 1024;
 
 export const MAX_DAILY_TEXTS_PER_HOUSEHOLD = 150;
 export const MAX_DAILY_TEST_TEXTS_PER_NUMBER = 5;
+
+export const MAX_NOTE_LENGTH = 80;
+export const MAX_ALLERGEN_NAME_LENGTH = 30;
+export const MAX_ALLERGENS_PER_CHILD = 30;
+export const MAX_ALLERGEN_ANSWERS_PER_SNACK = 100;

@@ -75,7 +75,7 @@ function buildDemoCommands(now: number): TimedCommand[] {
       addLeo,
       ...addSnacksByFood.values(),
       addUnavailableSnack,
-      { type: 'markStock', snackId: addUnavailableSnack.snackId, available: false },
+      { type: 'markStock', snackId: addUnavailableSnack.snackId, stock: 'out' },
       ...RECIPIENTS.map(buildAddRecipient),
     ],
     now - 7 * DAY_MS,

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { CallApi } from '@snackbox/core/api/client';
 import type { Command } from '@snackbox/core/commands/command';
+import { createSnackFields } from '@snackbox/core/foods/food-lookup';
 import { FOODS, type FoodKey } from '@snackbox/core/foods/foods';
 import { EMPTY_SLOTS, type BoxKey, type ChosenSnack } from '@snackbox/core/records/box';
 import {
-  DEFAULT_DAILY_CONFIRM_LIMIT,
+  DEFAULT_CHILD_OPTIONS,
   type AvatarKey,
   type ChildColor,
 } from '@snackbox/core/records/child';
-import { ALL_CHILDREN } from '@snackbox/core/records/child-selection';
 import { DEFAULT_LANGUAGE, type Language } from '@snackbox/core/records/language';
 import { getLocalDate } from '@snackbox/core/rules/box-date';
 import { PROTOCOL_VERSION, type SyncUpdate } from '@snackbox/core/sync/protocol';
@@ -20,7 +20,7 @@ export function buildAddChild(
   avatar: AvatarKey = 'fox',
   color: ChildColor = 'orange',
 ): CommandOfType<'addChild'> {
-  const fields = { name, avatar, color, dailyConfirmLimit: DEFAULT_DAILY_CONFIRM_LIMIT } as const;
+  const fields = { name, avatar, color, ...DEFAULT_CHILD_OPTIONS };
   return { type: 'addChild', childId: randomUUID(), fields };
 }
 
@@ -33,13 +33,7 @@ export function buildAddSnack(
   return {
     type: 'addSnack',
     snackId: randomUUID(),
-    fields: {
-      name: food.names[language],
-      picture: { kind: 'icon', iconKey: food.key },
-      category: food.category,
-      available: true,
-      offeredTo: ALL_CHILDREN,
-    },
+    fields: createSnackFields(food, language),
   };
 }
 

@@ -12,13 +12,11 @@ const anyBoxKey = fc.constantFrom(MIA_BOX_KEY, { childId: LEO.id, date: '2027-01
 const anyCommand = fc.oneof(
   fc.tuple(anySnacks, anyBoxKey).map(([snacks, boxKey]) => buildEditDraft(snacks, boxKey)),
   fc.tuple(anySnacks, anyBoxKey).map(([snacks, boxKey]) => buildConfirmBox(snacks, boxKey)),
-  fc
-    .tuple(anyBoxKey, fc.nat(3))
-    .map(([boxKey, index]): Command => ({
-      type: 'unlockBox',
-      ...boxKey,
-      confirmationId: buildId(index),
-    })),
+  fc.tuple(anyBoxKey, fc.nat(3)).map(([boxKey, index]): Command => ({
+    type: 'unlockBox',
+    ...boxKey,
+    confirmationId: buildId(index),
+  })),
   anySnack.map(buildMarkUnavailable),
   anySnack.map(({ id, name, picture, category, available, offeredTo }): Command => ({
     type: 'addSnack',

@@ -12,7 +12,7 @@ export function buildConfirmBox(snacks: readonly Snack[], boxKey: BoxKey = MIA_B
 }
 
 export function buildMarkUnavailable(snack: Snack): Command {
-  return { type: 'markStock', snackId: snack.id, available: false };
+  return { type: 'markStock', snackId: snack.id, stock: 'out' };
 }
 
 /** Gives each command the id and the timestamp of its index. */

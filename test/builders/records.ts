@@ -1,9 +1,10 @@
 import { EMPTY_SLOTS, type ChosenSlots, type Slots } from '@snackbox/core/records/box';
 import { applyChanges, type Changes } from '@snackbox/core/records/changes';
-import type { Child } from '@snackbox/core/records/child';
+import { DEFAULT_CHILD_OPTIONS, type Child } from '@snackbox/core/records/child';
 import type { Household } from '@snackbox/core/records/household';
 import { EMPTY_STATE, type HouseholdState } from '@snackbox/core/records/household-state';
 import type { Recipient } from '@snackbox/core/records/recipient';
+import { DEFAULT_SCHEDULE } from '@snackbox/core/records/schedule';
 import type { Snack } from '@snackbox/core/records/snack';
 
 /** Returns a deterministic UUID. The ids sort as their `index` does. */
@@ -17,7 +18,9 @@ export function buildChild(index: number, overrides: Partial<Child> = {}): Child
     name: `Child ${index}`,
     color: 'orange',
     avatar: 'fox',
-    dailyConfirmLimit: 2,
+    ...DEFAULT_CHILD_OPTIONS,
+    allergies: [],
+    layoutSnackIds: [],
     deleted: false,
     createdAt: 0,
     editedAt: {},
@@ -33,6 +36,9 @@ export function buildSnack(index: number, overrides: Partial<Snack> = {}): Snack
     category: 'fruit',
     available: true,
     offeredTo: { kind: 'all' },
+    note: '',
+    runningLow: false,
+    allergenAnswers: [],
     deleted: false,
     createdAt: 0,
     editedAt: {},
@@ -63,6 +69,7 @@ export const HOUSEHOLD: Household = {
   id: buildId(1),
   name: 'Weber',
   language: 'en',
+  ...DEFAULT_SCHEDULE,
   createdAt: 0,
   editedAt: {},
 };

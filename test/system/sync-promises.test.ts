@@ -224,7 +224,7 @@ test('S8: devices on two servers match the database when edits stop', async ({ s
   const snackId = tablet.getSnack('Apple').id;
 
   await tablet.confirmBox('Mia', ['Apple']);
-  await phone.runCommand({ type: 'markStock', snackId, available: false });
+  await phone.runCommand({ type: 'markStock', snackId, stock: 'out' });
   await tablet.runCommand({ type: 'editSnack', snackId, fields: { name: 'Red apple' } });
   await phone.runCommand({ type: 'deleteRecipient', recipientId: recipient.id });
   await system.waitUntilSynced();

@@ -13,6 +13,7 @@ interface QueuedBoxTexts {
 }
 
 export function queueBoxTexts(
+  kind: BoxDelivery['kind'],
   box: ConfirmedBox,
   child: Child,
   recipients: readonly Recipient[],
@@ -21,15 +22,17 @@ export function queueBoxTexts(
   const items = listPackingItems(box.confirmation.slots);
 
   const newDeliveries = recipients.map((recipient): BoxDelivery => ({
+    kind,
     recipientId: recipient.id,
     contentsKey,
     ...createPendingDelivery(recipient, countAttempts(box, recipient.id)),
   }));
-  const unchangedDeliveries = box.deliveries.filter((delivery) =>
-    recipients.every((recipient) => recipient.id !== delivery.recipientId),
+  const unchangedDeliveries = box.deliveries.filter(
+    (delivery) =>
+      delivery.kind !== kind || recipients.every(({ id }) => id !== delivery.recipientId),
   );
   const texts = newDeliveries.map((delivery): BoxTextRequest => ({
-    kind: 'box',
+    kind,
     recipientId: delivery.recipientId,
     delivery,
     childId: child.id,

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { BoxKey, ChosenSlots, Slots, type Box } from '../records/box';
+import { BoxKey, ChosenSlots, Slots } from '../records/box';
 import type { Favorites } from '../records/favorites';
 import {
   findActiveRecord,
@@ -7,12 +7,13 @@ import {
   listByCreation,
   type HouseholdState,
 } from '../records/household-state';
-import { Id } from '../records/primitives';
+import { createSuccess } from '../result';
 import { applyConfirmation, isDraft, type ConfirmedBox } from '../rules/confirmation';
 import { getSlotIds } from '../rules/contents';
 import { isTextDue } from '../rules/deliveries';
 import { addRecentBox } from '../rules/favorites';
 import { hasTooManyOfSnack, isBoxEmpty, listSnackIds } from '../rules/slots';
+import { applySwap, Swap } from '../rules/swap';
 import { queueBoxTexts } from './box-texts';
 import {
   acceptCommand,
@@ -48,6 +49,7 @@ export const ConfirmBox = v.object({
   ...BoxKey.entries,
   // The draft and the snacks may change on another device; the text must list what the child saw.
   slots: ChosenSlots,
+  swap: v.optional(Swap),
 });
 
 function updateFavorites(
@@ -79,41 +81,21 @@ export function confirmBox(
 
   const previousBox = getBox(state.boxes, command);
   const confirmation = { id: commandId, slots: command.slots, confirmedAt: timestamp };
-  const result = applyConfirmation(previousBox, child, confirmation);
+  const swappedBox =
+    command.swap &&
+    applySwap(previousBox, confirmation, command.swap, { snacks: state.snacks, child });
+  const result = swappedBox
+    ? createSuccess(swappedBox)
+    : applyConfirmation(previousBox, child, confirmation);
   if (!result.ok) {
     return rejectCommand(result.code, { boxes: [{ ...previousBox, conflict: result.code }] });
   }
   if (result.value === previousBox) return ignoreCommand();
 
+  // A swap always texts: it may hold the same snack ids again, under a new name or picture.
   const dueRecipients = listByCreation(state.recipients).filter((recipient) =>
-    isTextDue(result.value, recipient),
+    swappedBox ? recipient.enabled : isTextDue(result.value, recipient),
   );
-  const { box, texts } = queueBoxTexts(result.value, child, dueRecipients);
+  const { box, texts } = queueBoxTexts('box', result.value, child, dueRecipients);
   return acceptCommand({ boxes: [box], favorites: [updateFavorites(state, box)] }, texts);
-}
-
-export const UnlockBox = v.object({
-  type: v.literal('unlockBox'),
-  ...BoxKey.entries,
-  /** The confirmation that the parent saw. */
-  confirmationId: Id,
-});
-
-export function unlockBox(
-  command: v.InferOutput<typeof UnlockBox>,
-  { state, timestamp }: CommandContext,
-): Decision {
-  const box = getBox(state.boxes, command);
-  if (box.confirmation?.id !== command.confirmationId) return rejectCommand('box-changed');
-  // A second parent's Unlock must not discard the changes that the child has begun.
-  if (box.unlocked) return ignoreCommand();
-
-  const unlockedBox: Box = {
-    ...box,
-    unlocked: true,
-    confirmCount: 0,
-    conflict: null,
-    draftEditedAt: Math.max(box.draftEditedAt, timestamp),
-  };
-  return acceptCommand({ boxes: [unlockedBox] });
 }

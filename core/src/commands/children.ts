@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { MAX_CHILDREN } from '../limits';
+import { MAX_CHILDREN, MAX_SNACKS } from '../limits';
 import { ChildFields, type Child } from '../records/child';
 import { countActiveRecords, findActiveRecord } from '../records/household-state';
 import { Id } from '../records/primitives';
@@ -29,6 +29,8 @@ export function addChild(
   const child: Child = {
     id: childId,
     ...fields,
+    allergies: [],
+    layoutSnackIds: [],
     deleted: false,
     createdAt: timestamp,
     editedAt: {},
@@ -48,7 +50,31 @@ export function editChild(
 ): Decision {
   const child = findActiveRecord(state.children, childId);
   if (!child) return rejectCommand('child-not-found');
-  return acceptCommand({ children: [mergeFields(child, fields, timestamp)] });
+  const edited = mergeFields(child, fields, timestamp);
+  // Switching the fixed layout off and on again is how a parent closes its gaps.
+  const layoutSnackIds = edited.fixedLayout ? edited.layoutSnackIds : [];
+  return acceptCommand({ children: [{ ...edited, layoutSnackIds }] });
+}
+
+/** Leaves as much room for gaps as for snacks. */
+const MAX_LAYOUT_LENGTH = 2 * MAX_SNACKS;
+
+export const ExtendLayout = v.object({
+  type: v.literal('extendLayout'),
+  childId: Id,
+  snackIds: v.pipe(v.array(Id), v.maxLength(MAX_SNACKS)),
+});
+
+/** Gives each of `snackIds` that has no position in the child's fixed layout the next one. */
+export function extendLayout(
+  { childId, snackIds }: v.InferOutput<typeof ExtendLayout>,
+  { state }: CommandContext,
+): Decision {
+  const child = findActiveRecord(state.children, childId);
+  if (!child?.fixedLayout) return ignoreCommand();
+  const uniqueIds = new Set([...child.layoutSnackIds, ...snackIds]);
+  const layoutSnackIds = [...uniqueIds].slice(0, MAX_LAYOUT_LENGTH);
+  return acceptCommand({ children: [{ ...child, layoutSnackIds }] });
 }
 
 export const DeleteChild = v.object({ type: v.literal('deleteChild'), childId: Id });

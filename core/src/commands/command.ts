@@ -1,10 +1,28 @@
 import * as v from 'valibot';
 import type { HouseholdState } from '../records/household-state';
 import { Id, Timestamp } from '../records/primitives';
-import { ConfirmBox, confirmBox, EditDraft, editDraft, UnlockBox, unlockBox } from './boxes';
-import { AddChild, addChild, DeleteChild, deleteChild, EditChild, editChild } from './children';
+import {
+  AddAllergy,
+  addAllergy,
+  AnswerAllergen,
+  answerAllergen,
+  RemoveAllergy,
+  removeAllergy,
+} from './allergies';
+import { ConfirmBox, confirmBox, EditDraft, editDraft } from './boxes';
+import {
+  AddChild,
+  addChild,
+  DeleteChild,
+  deleteChild,
+  EditChild,
+  editChild,
+  ExtendLayout,
+  extendLayout,
+} from './children';
 import type { CommandContext, Decision } from './decision';
 import { EditHousehold, editHousehold } from './household';
+import { MarkPacked, markPacked, TickSnack, tickSnack, UnlockBox, unlockBox } from './packing';
 import {
   AddRecipient,
   addRecipient,
@@ -30,6 +48,7 @@ export const Command = v.variant('type', [
   EditHousehold,
   AddChild,
   EditChild,
+  ExtendLayout,
   DeleteChild,
   AddSnack,
   EditSnack,
@@ -42,6 +61,11 @@ export const Command = v.variant('type', [
   EditDraft,
   ConfirmBox,
   UnlockBox,
+  TickSnack,
+  MarkPacked,
+  AddAllergy,
+  RemoveAllergy,
+  AnswerAllergen,
 ]);
 export type Command = v.InferOutput<typeof Command>;
 
@@ -67,6 +91,8 @@ export function decideCommand(
       return addChild(command, context);
     case 'editChild':
       return editChild(command, context);
+    case 'extendLayout':
+      return extendLayout(command, context);
     case 'deleteChild':
       return deleteChild(command, context);
     case 'addSnack':
@@ -91,5 +117,15 @@ export function decideCommand(
       return confirmBox(command, context);
     case 'unlockBox':
       return unlockBox(command, context);
+    case 'tickSnack':
+      return tickSnack(command, context);
+    case 'markPacked':
+      return markPacked(command, context);
+    case 'addAllergy':
+      return addAllergy(command, context);
+    case 'removeAllergy':
+      return removeAllergy(command, context);
+    case 'answerAllergen':
+      return answerAllergen(command, context);
   }
 }

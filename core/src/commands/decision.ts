@@ -21,12 +21,15 @@ export const RejectionCode = v.picklist([
   'box-empty',
   'too-many-of-snack',
   'box-changed',
+  'allergen-changed',
+  'allergen-limit-reached',
   ...ConfirmationConflict.options,
 ]);
 export type RejectionCode = v.InferOutput<typeof RejectionCode>;
 
+/** Holds no allergy warnings: the server determines them just before it sends the text. */
 export interface BoxTextRequest extends BoxKey {
-  readonly kind: 'box';
+  readonly kind: BoxDelivery['kind'];
   readonly recipientId: string;
   readonly delivery: BoxDelivery;
   readonly childName: string;

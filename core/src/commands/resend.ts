@@ -47,6 +47,6 @@ export function resendBox(state: HouseholdState, boxKey: BoxKey, request: Resend
   });
   if (recipients.length === 0) return ignoreCommand();
 
-  const { box, texts } = queueBoxTexts(previousBox, child, recipients);
+  const { box, texts } = queueBoxTexts('box', previousBox, child, recipients);
   return acceptCommand({ boxes: [box] }, texts);
 }

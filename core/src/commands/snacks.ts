@@ -1,9 +1,12 @@
 import * as v from 'valibot';
 import { MAX_SNACKS } from '../limits';
+import { CalendarDate } from '../records/calendar-date';
 import { countActiveRecords, findActiveRecord } from '../records/household-state';
 import { Id } from '../records/primitives';
 import { SnackFields, type Snack } from '../records/snack';
+import { isSameFood } from '../rules/allergies';
 import { mergeFields } from '../rules/field-merge';
+import { acceptWithAllergyWarnings } from './allergy-warnings';
 import {
   acceptCommand,
   ignoreCommand,
@@ -11,16 +14,6 @@ import {
   type CommandContext,
   type Decision,
 } from './decision';
-
-function updateSnack(
-  snackId: string,
-  fields: Partial<SnackFields>,
-  { state, timestamp }: CommandContext,
-): Decision {
-  const snack = findActiveRecord(state.snacks, snackId);
-  if (!snack) return rejectCommand('snack-not-found');
-  return acceptCommand({ snacks: [mergeFields(snack, fields, timestamp)] });
-}
 
 export const AddSnack = v.object({
   type: v.literal('addSnack'),
@@ -37,6 +30,8 @@ export function addSnack(
   const snack: Snack = {
     id: snackId,
     ...fields,
+    runningLow: false,
+    allergenAnswers: [],
     deleted: false,
     createdAt: timestamp,
     editedAt: {},
@@ -48,26 +43,39 @@ export const EditSnack = v.object({
   type: v.literal('editSnack'),
   snackId: Id,
   fields: v.partial(v.omit(SnackFields, ['available'])),
+  today: CalendarDate,
 });
 
 export function editSnack(
-  { snackId, fields }: v.InferOutput<typeof EditSnack>,
-  context: CommandContext,
+  { snackId, fields, today }: v.InferOutput<typeof EditSnack>,
+  { state, timestamp }: CommandContext,
 ): Decision {
-  return updateSnack(snackId, fields, context);
+  const snack = findActiveRecord(state.snacks, snackId);
+  if (!snack) return rejectCommand('snack-not-found');
+  const edited = mergeFields(snack, fields, timestamp);
+  if (isSameFood(edited, snack)) return acceptCommand({ snacks: [edited] });
+
+  const allergenAnswers = snack.allergenAnswers.map((answer) => ({ ...answer, expired: true }));
+  return acceptWithAllergyWarnings(state, { snacks: [{ ...edited, allergenAnswers }] }, today);
 }
+
+const Stock = v.picklist(['full', 'low', 'out']);
+export type Stock = v.InferOutput<typeof Stock>;
 
 export const MarkStock = v.object({
   type: v.literal('markStock'),
   snackId: Id,
-  available: v.boolean(),
+  stock: Stock,
 });
 
 export function markStock(
-  { snackId, available }: v.InferOutput<typeof MarkStock>,
-  context: CommandContext,
+  { snackId, stock }: v.InferOutput<typeof MarkStock>,
+  { state, timestamp }: CommandContext,
 ): Decision {
-  return updateSnack(snackId, { available }, context);
+  const snack = findActiveRecord(state.snacks, snackId);
+  if (!snack) return rejectCommand('snack-not-found');
+  const fields = { available: stock !== 'out', runningLow: stock === 'low' };
+  return acceptCommand({ snacks: [mergeFields(snack, fields, timestamp)] });
 }
 
 export const DeleteSnack = v.object({ type: v.literal('deleteSnack'), snackId: Id });

@@ -36,5 +36,6 @@ export function createSnackFields(food: Food, language: Language): SnackFields {
     category: food.category,
     available: true,
     offeredTo: ALL_CHILDREN,
+    note: '',
   };
 }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { CalendarDate } from './calendar-date';
 import { BoxDelivery } from './delivery';
+import { NOT_PACKED, Packing } from './packing';
 import { Count, Id, Timestamp } from './primitives';
 import { Snack } from './snack';
 
@@ -31,12 +32,20 @@ export const Confirmation = v.object({
 });
 export type Confirmation = v.InferOutput<typeof Confirmation>;
 
-export const ConfirmationConflict = v.picklist(['confirmation-outdated', 'daily-limit-reached']);
+export const ConfirmationConflict = v.picklist([
+  'confirmation-outdated',
+  'daily-limit-reached',
+  'box-packed',
+]);
 export type ConfirmationConflict = v.InferOutput<typeof ConfirmationConflict>;
 
 /** Identifies a box: a child has at most one per date. */
 export const BoxKey = v.object({ childId: Id, date: CalendarDate });
 export type BoxKey = v.InferOutput<typeof BoxKey>;
+
+/** Names the confirmation that a parent saw, so that their command cannot affect a newer one. */
+export const ConfirmationKey = v.object({ ...BoxKey.entries, confirmationId: Id });
+export type ConfirmationKey = v.InferOutput<typeof ConfirmationKey>;
 
 export const Box = v.object({
   id: v.string(),
@@ -50,8 +59,9 @@ export const Box = v.object({
   unlocked: v.boolean(),
   /** Why a confirmation that arrived after `confirmation` was rejected. */
   conflict: v.nullable(ConfirmationConflict),
-  /** The latest attempt for each recipient. */
+  /** The latest attempt of each kind for each recipient. */
   deliveries: v.array(BoxDelivery),
+  packing: Packing,
 });
 export type Box = v.InferOutput<typeof Box>;
 
@@ -79,5 +89,6 @@ export function createEmptyBox({ childId, date }: BoxKey): Box {
     unlocked: false,
     conflict: null,
     deliveries: [],
+    packing: NOT_PACKED,
   };
 }

@@ -38,6 +38,8 @@ export const Delivery = v.object({
 export type Delivery = v.InferOutput<typeof Delivery>;
 
 export const BoxDelivery = v.object({
+  /** A `box` text lists the contents; a `warning` names only the snacks that allergies rule out. */
+  kind: v.picklist(['box', 'warning']),
   recipientId: Id,
   /** `getContentsKey` of the contents that the text lists. */
   contentsKey: v.string(),

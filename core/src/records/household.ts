@@ -3,6 +3,7 @@ import { MAX_HOUSEHOLD_NAME_LENGTH } from '../limits';
 import { Language } from './language';
 import { createNameSchema } from './name';
 import { FieldTimestamps, Id, Timestamp } from './primitives';
+import { Schedule } from './schedule';
 
 export const HouseholdFields = v.object({
   name: createNameSchema(MAX_HOUSEHOLD_NAME_LENGTH),
@@ -13,6 +14,7 @@ export const HouseholdFields = v.object({
 export const Household = v.object({
   id: Id,
   ...HouseholdFields.entries,
+  ...Schedule.entries,
   createdAt: Timestamp,
   editedAt: FieldTimestamps,
 });

@@ -16,12 +16,18 @@ export function normalizeName(input: string): string {
     .normalize('NFC');
 }
 
-/** `maxLength` counts code points, as PostgreSQL's `char_length` does. */
-export function createNameSchema(maxLength: number): v.GenericSchema<string> {
+/** A line that may be empty. `maxLength` counts code points, as PostgreSQL's `char_length` does. */
+export function createLineSchema(maxLength: number): v.GenericSchema<string> {
   return v.pipe(
     v.string(),
     v.transform(normalizeName),
+    v.check((line) => Array.from(line).length <= maxLength, 'name-too-long' satisfies NameIssue),
+  );
+}
+
+export function createNameSchema(maxLength: number): v.GenericSchema<string> {
+  return v.pipe(
+    createLineSchema(maxLength),
     v.check((name) => VISIBLE_CHARACTER.test(name), 'name-empty' satisfies NameIssue),
-    v.check((name) => Array.from(name).length <= maxLength, 'name-too-long' satisfies NameIssue),
   );
 }

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
-import { MAX_SNACK_NAME_LENGTH } from '../limits';
+import { MAX_NOTE_LENGTH, MAX_SNACK_NAME_LENGTH } from '../limits';
+import { AllergenAnswer } from './allergen';
 import { ChildSelection } from './child-selection';
-import { createNameSchema } from './name';
+import { createLineSchema, createNameSchema } from './name';
 import { FieldTimestamps, Id, Timestamp } from './primitives';
 
 /** In palette order. */
@@ -21,7 +22,12 @@ export type Category = (typeof CATEGORIES)[number];
 export const PhotoHash = v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/));
 
 // Not a picklist: an app must be able to parse the key of a food added in a later release.
-const IconKey = v.pipe(v.string(), v.regex(/^[a-z_]{1,40}$/));
+// The excluded values would find `Object.prototype` members in a lookup table.
+const IconKey = v.pipe(
+  v.string(),
+  v.regex(/^[a-z_]{1,40}$/),
+  v.notValues(['constructor', '__proto__']),
+);
 
 export const Picture = v.variant('kind', [
   v.object({ kind: v.literal('icon'), iconKey: IconKey }),
@@ -35,12 +41,16 @@ export const SnackFields = v.object({
   category: v.picklist(CATEGORIES),
   available: v.boolean(),
   offeredTo: ChildSelection,
+  /** For whoever packs the box. */
+  note: createLineSchema(MAX_NOTE_LENGTH),
 });
 export type SnackFields = v.InferOutput<typeof SnackFields>;
 
 export const Snack = v.object({
   id: Id,
   ...SnackFields.entries,
+  runningLow: v.boolean(),
+  allergenAnswers: v.array(AllergenAnswer),
   /** Soft deletion: a confirmation that was queued offline may still contain the snack. */
   deleted: v.boolean(),
   createdAt: Timestamp,

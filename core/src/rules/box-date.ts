@@ -1,7 +1,10 @@
 import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
+import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
 import type { CalendarDate } from '../records/calendar-date';
+import type { Schedule } from '../records/schedule';
 
 const WORKING_SET_DAYS = 30;
 const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
@@ -18,6 +21,26 @@ export function getStartOfDate(date: CalendarDate): Date {
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
   return getLocalDate(addDays(getStartOfDate(date), dayCount));
+}
+
+export function countDaysBetween(firstDate: CalendarDate, laterDate: CalendarDate): number {
+  return differenceInCalendarDays(getStartOfDate(laterDate), getStartOfDate(firstDate));
+}
+
+function isSchoolDay(date: CalendarDate, { schoolDays }: Schedule): boolean {
+  const weekday = getISODay(getStartOfDate(date));
+  return schoolDays.some((schoolDay) => schoolDay === weekday);
+}
+
+/** Returns the date of the box that children fill at `now`: the day on which it is eaten. */
+export function getBoxDate(now: number, schedule: Schedule): CalendarDate {
+  const today = getLocalDate(now);
+  if (schedule.choosingTime !== 'evening') return today;
+
+  const isBeforeSwitch = new Date(now).getHours() < schedule.switchHour;
+  let date = isBeforeSwitch ? today : addCalendarDays(today, 1);
+  while (!isSchoolDay(date, schedule)) date = addCalendarDays(date, 1);
+  return date;
 }
 
 /** Returns the date of the oldest boxes that a device stores. Older ones are paged in. */

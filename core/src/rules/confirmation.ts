@@ -1,4 +1,10 @@
-import type { Box, ChosenSlots, Confirmation, ConfirmationConflict } from '../records/box';
+import type {
+  Box,
+  ChosenSlots,
+  Confirmation,
+  ConfirmationConflict,
+  ConfirmationKey,
+} from '../records/box';
 import type { Child } from '../records/child';
 import { createFailure, createSuccess, type Result } from '../result';
 import { getContentsKey, getSlotIds } from './contents';
@@ -14,8 +20,14 @@ export function isDraft(box: Box): boolean {
   return !hasConfirmation(box) || box.unlocked;
 }
 
-export function hasReachedDailyLimit(box: Box, child: Child): boolean {
-  return box.confirmCount >= child.dailyConfirmLimit;
+export function getConfirmationKey({ childId, date, confirmation }: ConfirmedBox): ConfirmationKey {
+  return { childId, date, confirmationId: confirmation.id };
+}
+
+/** Returns why the child cannot change the box, or null if they can. */
+export function findChangeConflict(box: Box, child: Child): ConfirmationConflict | null {
+  if (box.packing.packed) return 'box-packed';
+  return box.confirmCount >= child.dailyConfirmLimit ? 'daily-limit-reached' : null;
 }
 
 export function hasSameContents(confirmation: Confirmation, slots: ChosenSlots): boolean {
@@ -31,6 +43,13 @@ function storeConfirmation(box: Box, confirmation: Confirmation): ConfirmedBox {
     unlocked: false,
     conflict: null,
   };
+}
+
+/** Stores new contents, whose packing starts from the beginning. */
+export function replaceContents(box: Box, confirmation: Confirmation): ConfirmedBox {
+  const outdated = box.packing.outdated || box.packing.packed;
+  const packing = { ...box.packing, ticks: [], packed: false, outdated };
+  return { ...storeConfirmation(box, confirmation), packing };
 }
 
 /** Applies a confirmation of unchanged contents, which does not count toward the daily limit. */
@@ -61,9 +80,10 @@ export function applyConfirmation(
       return createFailure('confirmation-outdated');
     }
   }
-  if (hasReachedDailyLimit(box, child)) return createFailure('daily-limit-reached');
+  const conflict = findChangeConflict(box, child);
+  if (conflict) return createFailure(conflict);
   return createSuccess({
-    ...storeConfirmation(box, confirmation),
+    ...replaceContents(box, confirmation),
     confirmCount: box.confirmCount + 1,
   });
 }

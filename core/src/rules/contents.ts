@@ -11,8 +11,12 @@ export function getSlotIds(slots: ChosenSlots): Slots {
 }
 
 /** Returns a key that is equal for the same snacks in the same quantities, in any order. */
+export function getSnackIdsKey(snackIds: readonly string[]): string {
+  return [...snackIds].sort().join(',');
+}
+
 export function getContentsKey(slots: ChosenSlots): string {
-  return listSnackIds(getSlotIds(slots)).sort().join(',');
+  return getSnackIdsKey(listSnackIds(getSlotIds(slots)));
 }
 
 /** Groups `slots` by snack, in the order of each snack's first slot. */

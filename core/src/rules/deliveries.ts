@@ -6,19 +6,22 @@ import { getContentsKey } from './contents';
 
 export type BoxStatus = 'draft' | 'confirmed' | 'sent' | 'failed';
 
-function findLatestDelivery(box: Box, recipientId: string): BoxDelivery | undefined {
-  return box.deliveries.find((delivery) => delivery.recipientId === recipientId);
-}
-
-/** Returns the number of texts queued so far for this box and recipient. */
+/** Returns the number of texts of any kind queued so far for this box and recipient. */
 export function countAttempts(box: Box, recipientId: string): number {
-  return findLatestDelivery(box, recipientId)?.attempt ?? 0;
+  const deliveries = box.deliveries.filter((delivery) => delivery.recipientId === recipientId);
+  return Math.max(0, ...deliveries.map((delivery) => delivery.attempt));
 }
 
-/** Returns the recipient's latest attempt if it lists the contents that are confirmed now. */
-export function findCurrentDelivery(box: Box, recipientId: string): BoxDelivery | undefined {
+/** Returns the recipient's latest attempt if it concerns the contents that are confirmed now. */
+export function findCurrentDelivery(
+  box: Box,
+  recipientId: string,
+  kind: BoxDelivery['kind'] = 'box',
+): BoxDelivery | undefined {
   if (!hasConfirmation(box)) return undefined;
-  const delivery = findLatestDelivery(box, recipientId);
+  const delivery = box.deliveries.find(
+    (entry) => entry.recipientId === recipientId && entry.kind === kind,
+  );
   return delivery?.contentsKey === getContentsKey(box.confirmation.slots) ? delivery : undefined;
 }
 
@@ -30,17 +33,28 @@ export function findDeliveryToCurrentNumber(
   return delivery?.phoneRevision === recipient.phoneRevision ? delivery : undefined;
 }
 
+/** Returns the allergy warning's delivery, unless a later box text has carried the warning too. */
+export function findWarningDelivery(box: Box, recipientId: string): BoxDelivery | undefined {
+  const delivery = findCurrentDelivery(box, recipientId, 'warning');
+  return delivery?.attempt === countAttempts(box, recipientId) ? delivery : undefined;
+}
+
+function isBoxTextMissing(box: Box, recipient: Recipient): boolean {
+  const status = findDeliveryToCurrentNumber(box, recipient)?.status;
+  return hasConfirmation(box) && status !== 'accepted' && status !== 'pending';
+}
+
 /** Whether Resend would text `recipient`. */
 export function isTextMissing(box: Box, recipient: Recipient): boolean {
-  if (!recipient.enabled || !hasConfirmation(box)) return false;
-  const status = findDeliveryToCurrentNumber(box, recipient)?.status;
-  return status !== 'accepted' && status !== 'pending';
+  const hasWarningFailed = findWarningDelivery(box, recipient.id)?.status === 'failed';
+  return recipient.enabled && (isBoxTextMissing(box, recipient) || hasWarningFailed);
 }
 
 /** Whether a confirmation texts `recipient`. Only a parent repeats a text that may have arrived. */
 export function isTextDue(box: Box, recipient: Recipient): boolean {
-  const failure = findDeliveryToCurrentNumber(box, recipient)?.failure;
-  return isTextMissing(box, recipient) && failure?.code !== 'may-have-arrived';
+  const mayHaveArrived =
+    findDeliveryToCurrentNumber(box, recipient)?.failure?.code === 'may-have-arrived';
+  return recipient.enabled && isBoxTextMissing(box, recipient) && !mayHaveArrived;
 }
 
 /** Returns the current delivery of each enabled recipient that has one. */

@@ -125,8 +125,9 @@ export function startPhotoSync({
 
   // Only at start-up, when no open editor can hold a photo that no record refers to yet.
   const { view, wasStorageCorrupt } = syncStore.getState();
-  if (!wasStorageCorrupt)
+  if (!wasStorageCorrupt) {
     void Promise.allSettled([cache.deleteOtherPhotos(getReferencedHashes(view))]);
+  }
   void transferPhotos();
 
   return {

@@ -50,3 +50,12 @@ export function selectHouseholdRecords(conditions: RecordConditions = {}): RawBu
   );
   return sql`json_build_object('household', ${buildRecordObject('households')}, ${sql.join(tables)})`;
 }
+
+/** Selects the ids of the snacks in the confirmations of the enclosing query's household. */
+export function selectConfirmedSnackIds(boxCondition: RawBuilder<unknown>): RawBuilder<string[]> {
+  return sql`array(
+    select (jsonb_path_query(confirmation, '$.slots[*].id') #>> '{}')::uuid
+    from boxes
+    where household_id = households.id and (${boxCondition})
+  )`;
+}

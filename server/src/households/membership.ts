@@ -3,6 +3,7 @@ import type { EndpointRequest } from '@snackbox/core/api/endpoints';
 import { ApiError } from '@snackbox/core/api/errors';
 import { MAX_MEMBERS } from '@snackbox/core/limits';
 import type { HouseholdFields } from '@snackbox/core/records/household';
+import { DEFAULT_SCHEDULE } from '@snackbox/core/records/schedule';
 import type * as v from 'valibot';
 import type { Caller } from '../accounts/authenticator';
 import { revokeSessions } from '../accounts/sessions';
@@ -28,7 +29,13 @@ export async function createHousehold(
   const currentHouseholdId = await lockUser(transaction, caller);
   if (currentHouseholdId) return currentHouseholdId;
 
-  const household = { id: randomUUID(), ...fields, createdAt: now, editedAt: {} };
+  const household = {
+    id: randomUUID(),
+    ...fields,
+    ...DEFAULT_SCHEDULE,
+    createdAt: now,
+    editedAt: {},
+  };
   const member = { id: caller.userId, email: caller.email, joinedAt: now };
   const householdRow = { ...household, version: INITIAL_VERSION, latestTimestamp: now };
   const memberRow = { ...member, version: INITIAL_VERSION, householdId: household.id };

@@ -4,7 +4,11 @@ import { getWorkingSetStart } from '@snackbox/core/rules/box-date';
 import type { Delta, SyncUpdate } from '@snackbox/core/sync/protocol';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../database/database';
-import { selectHouseholdRecords, type RecordConditions } from '../database/records';
+import {
+  selectConfirmedSnackIds,
+  selectHouseholdRecords,
+  type RecordConditions,
+} from '../database/records';
 import type { Tables } from '../database/tables';
 import { NotAMemberError } from '../households/not-a-member-error';
 
@@ -42,9 +46,11 @@ function selectRemovedIds(
 }
 
 export async function readSnapshot(source: UpdateSource, today: CalendarDate): Promise<SyncUpdate> {
+  const isInWorkingSet = sql`date >= ${getWorkingSetStart(today)}`;
   const row = await selectUpdate(source, {
-    snacks: sql`not deleted`,
-    boxes: sql`date >= ${getWorkingSetStart(today)}`,
+    // A deleted snack's allergen answers still decide whether its box needs a warning.
+    snacks: sql`not deleted or id = any(${selectConfirmedSnackIds(isInWorkingSet)})`,
+    boxes: isInWorkingSet,
   }).executeTakeFirstOrThrow(NotAMemberError);
   return { type: 'snapshot', ...row, outcomes: [] };
 }

@@ -3,9 +3,13 @@ import {
   MAX_DAILY_TEXTS_PER_HOUSEHOLD,
 } from '@snackbox/core/limits';
 import type { TextFailureCode } from '@snackbox/core/records/delivery';
+import { getBox } from '@snackbox/core/records/household-state';
+import type { AllergyWarning } from '@snackbox/core/rules/allergies';
+import { countAttempts } from '@snackbox/core/rules/deliveries';
 import { parseTextableNumber } from '@snackbox/core/rules/phone-number';
 import { DAY_MS, HOUR_MS } from '../scheduling/clock';
 import type { Services } from '../services';
+import { listTextWarnings, readBoxState } from './box-state';
 import { formatText } from './formatting';
 import type { ClaimedText } from './queue';
 import { createFailedResult, type SendResult } from './sender';
@@ -14,7 +18,7 @@ const MAX_QUEUE_TIME_MS = HOUR_MS;
 
 export type TextResult = SendResult | { readonly status: 'cancelled' };
 
-type AttemptServices = Pick<Services, 'sender' | 'rateLimiter' | 'clock' | 'config'>;
+type AttemptServices = Pick<Services, 'database' | 'sender' | 'rateLimiter' | 'clock' | 'config'>;
 
 /** Counts from the narrowest limit to the widest, so a refused text uses up no one else's. */
 async function findExceededLimit(
@@ -49,6 +53,18 @@ async function findReasonNotToSend(
   return findExceededLimit(services, text, phone);
 }
 
+/** Returns none for a warning text that a later text to the same recipient repeats anyway. */
+async function readWarnings(
+  { database }: AttemptServices,
+  { householdId, request, hasAllergies }: ClaimedText,
+): Promise<AllergyWarning[]> {
+  if (request.kind === 'test' || !hasAllergies) return [];
+  const state = await readBoxState(database, householdId, [request]);
+  const attemptCount = countAttempts(getBox(state.boxes, request), request.recipientId);
+  const isSuperseded = request.kind === 'warning' && request.delivery.attempt < attemptCount;
+  return isSuperseded ? [] : listTextWarnings(state, request);
+}
+
 /** Makes the text's one attempt, unless a check on the current state forbids it. */
 export async function attemptText(
   services: AttemptServices,
@@ -58,10 +74,13 @@ export async function attemptText(
   if (!recipient?.enabled || recipient.phoneRevision !== request.delivery.phoneRevision) {
     return { status: 'cancelled' };
   }
+  const warnings = await readWarnings(services, text);
+  if (request.kind === 'warning' && warnings.length === 0) return { status: 'cancelled' };
+
   const failureCode = await findReasonNotToSend(services, text, recipient.phone);
   if (failureCode) return createFailedResult(failureCode);
 
   const { multiplicationSign } = services.config;
-  const content = formatText(request, { language, multiplicationSign });
+  const content = formatText(request, { language, multiplicationSign }, warnings);
   return services.sender.sendText({ recipient: recipient.phone, content });
 }

@@ -26,8 +26,11 @@ function completeBoxDelivery(
   completion: Completion,
 ): Changes {
   const box = getBox(state.boxes, request);
-  const pending = box.deliveries.find(({ recipientId }) => recipientId === request.recipientId);
-  if (!pending || !isAwaitingResult(pending, request)) return {};
+  const pending = box.deliveries.find(
+    (delivery) =>
+      delivery.recipientId === request.recipientId && isAwaitingResult(delivery, request),
+  );
+  if (!pending) return {};
   const deliveries = box.deliveries.map((delivery) =>
     delivery === pending ? { ...delivery, ...completion } : delivery,
   );
@@ -52,6 +55,7 @@ function completeDelivery(
 ): Changes {
   switch (request.kind) {
     case 'box':
+    case 'warning':
       return completeBoxDelivery(state, request, completion);
     case 'test':
       return completeTestDelivery(state, request, completion);
@@ -80,7 +84,7 @@ export async function completeText(
   const logFields = { householdId, textId: text.id, status, failureCode: failure?.code };
   logger[failure ? 'warn' : 'info'](logFields, 'Text completed');
 
-  const readSet = { boxKeys: request.kind === 'box' ? [request] : [] };
+  const readSet = { boxKeys: request.kind === 'test' ? [] : [request] };
   try {
     await writer.commitBatched({ householdId, sessionId: null, readSet }, (household) => {
       const completion = { status, failure, completedAt: household.serverTime };

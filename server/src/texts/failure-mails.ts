@@ -1,7 +1,5 @@
 import type { BoxTextRequest } from '@snackbox/core/commands/decision';
-import { applyChanges } from '@snackbox/core/records/changes';
 import {
-  EMPTY_STATE,
   getBox,
   listByCreation,
   type HouseholdState,
@@ -9,11 +7,11 @@ import {
 import { findCurrentDelivery } from '@snackbox/core/rules/deliveries';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
-import { selectHouseholdRecords } from '../database/records';
 import type { MailContent } from '../mail/mailer';
 import { HOUR_MS, MINUTE_MS } from '../scheduling/clock';
 import { startJob, type Job } from '../scheduling/job';
 import type { Services } from '../services';
+import { listTextWarnings, readBoxState } from './box-state';
 import { formatFailureMail } from './formatting';
 
 const RETRY_DELAY_MS = 5 * MINUTE_MS;
@@ -51,20 +49,14 @@ async function claimReport(database: Database, now: number): Promise<FailureRepo
   return rows[0];
 }
 
-async function readState(database: Database, report: FailureReport): Promise<HouseholdState> {
-  const conditions = { snacks: sql`false`, boxes: sql`id = ${report.boxId}` };
-  const row = await database
-    .selectFrom('households')
-    .select(selectHouseholdRecords(conditions).as('records'))
-    .where('id', '=', report.householdId)
-    .executeTakeFirst();
-  return applyChanges(EMPTY_STATE, row?.records ?? {});
-}
-
 /** Returns null if each text has since been resent, or lists contents that the child changed. */
 function composeMail(state: HouseholdState, report: FailureReport): MailContent | null {
   const requests = report.requests.filter((request) => {
-    const delivery = findCurrentDelivery(getBox(state.boxes, request), request.recipientId);
+    const delivery = findCurrentDelivery(
+      getBox(state.boxes, request),
+      request.recipientId,
+      request.kind,
+    );
     return delivery?.status === 'failed' && delivery.attempt === request.delivery.attempt;
   });
   const labels = listByCreation(state.recipients)
@@ -73,7 +65,8 @@ function composeMail(state: HouseholdState, report: FailureReport): MailContent 
 
   const [firstRequest] = requests;
   if (!state.household || !firstRequest || labels.length === 0) return null;
-  return formatFailureMail(firstRequest, labels, state.household.language);
+  const warnings = listTextWarnings(state, firstRequest);
+  return formatFailureMail(firstRequest, warnings, labels, state.household.language);
 }
 
 /** Returns false if the report should be retried. One accepted mail is enough. */
@@ -82,7 +75,7 @@ async function sendReport(
   report: FailureReport,
 ): Promise<boolean> {
   const { householdId } = report;
-  const state = await readState(database, report);
+  const state = await readBoxState(database, householdId, report.requests);
   const mail = composeMail(state, report);
   if (!mail) return true;
   if (!(await rateLimiter.tryConsume(MAIL_LIMIT, householdId))) return false;

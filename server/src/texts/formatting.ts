@@ -1,6 +1,7 @@
 import type { BoxTextRequest, TextRequest } from '@snackbox/core/commands/decision';
 import type { CalendarDate } from '@snackbox/core/records/calendar-date';
 import type { Language } from '@snackbox/core/records/language';
+import type { AllergenRisk, AllergyWarning } from '@snackbox/core/rules/allergies';
 import type { PackingItem } from '@snackbox/core/rules/contents';
 import { escapeUserText, getI18n } from '../locales/i18n';
 import type { MailContent } from '../mail/mailer';
@@ -32,8 +33,8 @@ function formatItem({ snack, count }: PackingItem, multiplicationSign: Multiplic
 }
 
 /** Lists the first `listedCount` items by name, and the rest as a number. */
-function formatBoxSentence(
-  { childName, date, items }: BoxTextRequest,
+function formatContents(
+  items: readonly PackingItem[],
   { language, multiplicationSign }: TextStyle,
   listedCount: number,
 ): string {
@@ -43,31 +44,107 @@ function formatBoxSentence(
     const count = items.length - listedCount;
     parts.push(i18n._({ id: 'text.box.more', message: '+{count} more', values: { count } }));
   }
-  return i18n._({
-    id: 'text.box',
-    message: "{childName}'s lunchbox for {date}: {contents}.",
-    values: {
-      childName: escapeUserText(childName),
-      date: formatDate(date, language),
-      contents: escapeUserText(parts.join(', ')),
-    },
-  });
+  return escapeUserText(parts.join(', '));
 }
 
-function formatBoxText(request: BoxTextRequest, style: TextStyle): string {
-  for (let listedCount = request.items.length; listedCount > 1; listedCount -= 1) {
-    const text = formatBoxSentence(request, style, listedCount);
-    if (text.length <= MAX_TEXT_LENGTH) return text;
+function formatWarnings(
+  { childName, date }: BoxTextRequest,
+  warnings: readonly AllergyWarning[],
+  language: Language,
+): string {
+  const i18n = getI18n(language);
+  function listNames(risk: AllergenRisk): string {
+    const names = warnings
+      .filter((warning) => warning.risk === risk)
+      .map(({ snack }) => snack.name);
+    return escapeUserText(names.join(', '));
   }
-  // The limits on names guarantee that one item fits.
-  return formatBoxSentence(request, style, 1);
+  const containing = listNames('contains');
+  const unchecked = listNames('unchecked');
+
+  const sentences = [
+    i18n._({
+      id: 'text.warning',
+      message: "ALLERGY WARNING for {childName}'s lunchbox for {date}.",
+      values: { childName: escapeUserText(childName), date: formatDate(date, language) },
+    }),
+  ];
+  if (containing) {
+    sentences.push(
+      i18n._({
+        id: 'text.warning.contains',
+        message: 'Do not pack: {containing}.',
+        values: { containing },
+      }),
+    );
+  }
+  if (unchecked) {
+    sentences.push(
+      i18n._({
+        id: 'text.warning.unchecked',
+        message: 'Not checked for allergens: {unchecked}.',
+        values: { unchecked },
+      }),
+    );
+  }
+  return sentences.join(' ');
 }
 
-export function formatText(request: TextRequest, style: TextStyle): string {
+function listUnwarnedItems(
+  { items }: BoxTextRequest,
+  warnings: readonly AllergyWarning[],
+): PackingItem[] {
+  return items.filter((item) => warnings.every(({ snack }) => snack.id !== item.snack.id));
+}
+
+/** Exceeds `MAX_TEXT_LENGTH` only if the warnings alone do: they are never shortened. */
+function formatBoxText(
+  request: BoxTextRequest,
+  style: TextStyle,
+  warnings: readonly AllergyWarning[],
+): string {
+  const { language } = style;
+  const i18n = getI18n(language);
+  const items = listUnwarnedItems(request, warnings);
+  if (items.length === 0) return formatWarnings(request, warnings, language);
+
+  function formatSentences(listedCount: number): string {
+    const contents = formatContents(items, style, listedCount);
+    if (warnings.length > 0) {
+      const rest = i18n._({
+        id: 'text.warning.rest',
+        message: 'The rest: {contents}.',
+        values: { contents },
+      });
+      return `${formatWarnings(request, warnings, language)} ${rest}`;
+    }
+    return i18n._({
+      id: 'text.box',
+      message: "{childName}'s lunchbox for {date}: {contents}.",
+      values: {
+        childName: escapeUserText(request.childName),
+        date: formatDate(request.date, language),
+        contents,
+      },
+    });
+  }
+
+  let listedCount = items.length;
+  while (listedCount > 0 && formatSentences(listedCount).length > MAX_TEXT_LENGTH) listedCount -= 1;
+  return formatSentences(listedCount);
+}
+
+export function formatText(
+  request: TextRequest,
+  style: TextStyle,
+  warnings: readonly AllergyWarning[],
+): string {
   const i18n = getI18n(style.language);
   switch (request.kind) {
     case 'box':
-      return formatBoxText(request, style);
+      return formatBoxText(request, style, warnings);
+    case 'warning':
+      return formatWarnings(request, warnings, style.language);
     case 'test':
       return i18n._({
         id: 'text.test',
@@ -79,6 +156,7 @@ export function formatText(request: TextRequest, style: TextStyle): string {
 /** The mail that replaces a failed text. It lists every item, whatever the length. */
 export function formatFailureMail(
   request: BoxTextRequest,
+  warnings: readonly AllergyWarning[],
   recipientLabels: readonly string[],
   language: Language,
 ): MailContent {
@@ -97,10 +175,14 @@ export function formatFailureMail(
     message: 'There was a problem with the text to {recipients}. Here is what {childName} chose:',
     values: { recipients, childName },
   });
-  const packingList = request.items.map((item) => `- ${formatItem(item, '×')}`).join('\n');
+  const warning = warnings.length > 0 ? formatWarnings(request, warnings, language) : '';
+  const packingList = listUnwarnedItems(request, warnings)
+    .map((item) => `- ${formatItem(item, '×')}`)
+    .join('\n');
   const advice = i18n._({
     id: 'mail.textFailed.advice',
     message: 'To see why or to resend the text, open Today in the Snackbox parent area.',
   });
-  return { subject, text: [introduction, packingList, advice].join('\n\n') };
+  const paragraphs = [introduction, warning, packingList, advice].filter((text) => text !== '');
+  return { subject, text: paragraphs.join('\n\n') };
 }

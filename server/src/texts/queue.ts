@@ -16,6 +16,8 @@ export interface QueuedText {
 export interface ClaimedText extends QueuedText {
   readonly queuedAt: number;
   readonly language: Language;
+  /** Whether the box's child has allergies, as of the claim. */
+  readonly hasAllergies: boolean;
   /** As of the claim. Null if the recipient was deleted. */
   readonly recipient: Pick<Recipient, 'phone' | 'phoneRevision' | 'enabled'> | null;
 }
@@ -45,6 +47,12 @@ export async function claimQueuedTexts(
     returning
       household_id, id, request, queued_at,
       (select language from households where id = texts.household_id),
+      exists (
+        select from children
+        where household_id = texts.household_id
+          and id = (request ->> 'childId')::uuid
+          and allergies <> '[]'
+      ) as has_allergies,
       (
         select json_build_object('phone', phone, 'phoneRevision', phone_revision, 'enabled', enabled)
         from recipients

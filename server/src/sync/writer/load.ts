@@ -5,7 +5,7 @@ import { EMPTY_STATE, type HouseholdState } from '@snackbox/core/records/househo
 import type { CommandOutcome } from '@snackbox/core/sync/protocol';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
-import { selectHouseholdRecords } from '../../database/records';
+import { selectConfirmedSnackIds, selectHouseholdRecords } from '../../database/records';
 import type { Clock } from '../../scheduling/clock';
 
 export interface WriteTarget {
@@ -29,9 +29,13 @@ export interface LockedHousehold {
 
 type HouseholdRow = Omit<LockedHousehold, 'state'> & { readonly records: Changes };
 
+const IS_BOX_IN_READ_SET = sql`id = any(target.box_ids) or date >= target.boxes_from`;
+
 const READ_SET_RECORDS = selectHouseholdRecords({
-  snacks: sql`id = any(target.snack_ids) or (target.reads_all_active_snacks and not deleted)`,
-  boxes: sql`id = any(target.box_ids)`,
+  snacks: sql`
+    id = any(target.snack_ids || ${selectConfirmedSnackIds(IS_BOX_IN_READ_SET)})
+    or (target.reads_all_active_snacks and not deleted)`,
+  boxes: IS_BOX_IN_READ_SET,
 });
 
 function toTargetRow({ householdId, sessionId, readSet = {}, commandIds }: WriteTarget): object {
@@ -41,6 +45,7 @@ function toTargetRow({ householdId, sessionId, readSet = {}, commandIds }: Write
     snack_ids: readSet.snackIds,
     reads_all_active_snacks: readSet.readsAllActiveSnacks,
     box_ids: readSet.boxKeys?.map(getBoxId),
+    boxes_from: readSet.boxesFrom,
     command_ids: commandIds,
   };
 }
@@ -80,7 +85,7 @@ export async function loadHouseholds(
       ) as stored_outcomes
     from json_to_recordset(${JSON.stringify(targets.map(toTargetRow))}) as target (
       id uuid, session_id uuid, snack_ids uuid[], reads_all_active_snacks boolean,
-      box_ids text[], command_ids uuid[]
+      box_ids text[], boxes_from date, command_ids uuid[]
     )
     join households on households.id = target.id
     where target.session_id is null or target.id = (

@@ -45,7 +45,7 @@ function listTextRows({ household, mutation }: Commit): Rows<'texts'> {
   return (mutation.texts ?? []).map((request) => ({
     householdId: household.id,
     recipientId: request.recipientId,
-    boxId: request.kind === 'box' ? getBoxId(request) : null,
+    boxId: request.kind === 'test' ? null : getBoxId(request),
     request,
     queuedAt: household.serverTime,
   }));

@@ -1,0 +1,85 @@
+import * as v from 'valibot';
+import { ConfirmationKey, type Box } from '../records/box';
+import { getBox } from '../records/household-state';
+import { Id } from '../records/primitives';
+import { getSlotIds } from '../rules/contents';
+import {
+  acceptCommand,
+  ignoreCommand,
+  rejectCommand,
+  type CommandContext,
+  type Decision,
+} from './decision';
+
+export const TickSnack = v.object({
+  type: v.literal('tickSnack'),
+  ...ConfirmationKey.entries,
+  snackId: Id,
+  ticked: v.boolean(),
+});
+
+export function tickSnack(
+  command: v.InferOutput<typeof TickSnack>,
+  { state, timestamp }: CommandContext,
+): Decision {
+  const { snackId, ticked } = command;
+  const box = getBox(state.boxes, command);
+  if (box.confirmation?.id !== command.confirmationId) return rejectCommand('box-changed');
+  if (!getSlotIds(box.confirmation.slots).includes(snackId)) return rejectCommand('box-changed');
+
+  const previous = box.packing.ticks.find((tick) => tick.snackId === snackId);
+  if (previous && timestamp < previous.editedAt) return ignoreCommand();
+
+  const otherTicks = box.packing.ticks.filter((tick) => tick !== previous);
+  const ticks = [...otherTicks, { snackId, ticked, editedAt: timestamp }];
+  return acceptCommand({ boxes: [{ ...box, packing: { ...box.packing, ticks } }] });
+}
+
+export const MarkPacked = v.object({ type: v.literal('markPacked'), ...ConfirmationKey.entries });
+
+export function markPacked(
+  command: v.InferOutput<typeof MarkPacked>,
+  { state, timestamp }: CommandContext,
+): Decision {
+  const box = getBox(state.boxes, command);
+  if (!box.confirmation) return rejectCommand('box-changed');
+  if (box.confirmation.id !== command.confirmationId) {
+    return rejectCommand('box-changed', {
+      boxes: [{ ...box, packing: { ...box.packing, outdated: true } }],
+    });
+  }
+  if (timestamp < box.packing.editedAt) return ignoreCommand();
+
+  const packedBox: Box = {
+    ...box,
+    unlocked: false,
+    draftSlots: getSlotIds(box.confirmation.slots),
+    packing: { ...box.packing, packed: true, outdated: false, editedAt: timestamp },
+  };
+  return acceptCommand({ boxes: [packedBox] });
+}
+
+export const UnlockBox = v.object({ type: v.literal('unlockBox'), ...ConfirmationKey.entries });
+
+export function unlockBox(
+  command: v.InferOutput<typeof UnlockBox>,
+  { state, timestamp }: CommandContext,
+): Decision {
+  const box = getBox(state.boxes, command);
+  const wasPackedLater = box.packing.packed && timestamp < box.packing.editedAt;
+  if (box.confirmation?.id !== command.confirmationId || wasPackedLater) {
+    return rejectCommand('box-changed');
+  }
+  // A second parent's Unlock must not discard the changes that the child has begun.
+  if (box.unlocked) return ignoreCommand();
+
+  const unlockedBox: Box = {
+    ...box,
+    unlocked: true,
+    confirmCount: 0,
+    conflict: null,
+    draftEditedAt: Math.max(box.draftEditedAt, timestamp),
+    packing: { ...box.packing, packed: false, editedAt: timestamp },
+  };
+  return acceptCommand({ boxes: [unlockedBox] });
+}

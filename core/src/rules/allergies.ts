@@ -1,0 +1,83 @@
+import type { Allergen } from '../records/allergen';
+import type { ChosenSlots, ChosenSnack } from '../records/box';
+import type { Child } from '../records/child';
+import type { Table } from '../records/household-state';
+import { getPictureKey, type Snack } from '../records/snack';
+import { listPackingItems } from './contents';
+import { getSearchKey } from './search';
+
+export type AllergenRisk = 'contains' | 'unchecked';
+
+export interface AllergyWarning {
+  readonly snack: ChosenSnack;
+  readonly risk: AllergenRisk;
+}
+
+/** Custom allergens that differ only in case, accents or spacing have the same key. */
+export function getAllergenKey(allergen: Allergen): string {
+  return allergen.kind === 'standard' ? allergen.key : `custom:${getSearchKey(allergen.name)}`;
+}
+
+/** Finds the allergy or answer that concerns `allergen`. */
+export function findByAllergen<Entry extends { allergen: Allergen }>(
+  entries: readonly Entry[],
+  allergen: Allergen,
+): Entry | undefined {
+  const allergenKey = getAllergenKey(allergen);
+  return entries.find((entry) => getAllergenKey(entry.allergen) === allergenKey);
+}
+
+/** Returns each allergen of any of `children` once. */
+export function listAllergens(children: readonly Child[]): Allergen[] {
+  const allergens = children.flatMap((child) => child.allergies).map(({ allergen }) => allergen);
+  return [...new Map(allergens.map((allergen) => [getAllergenKey(allergen), allergen])).values()];
+}
+
+/** A snack with another name or picture may be another food. */
+export function isSameFood(first: ChosenSnack, second: ChosenSnack): boolean {
+  return (
+    first.name === second.name && getPictureKey(first.picture) === getPictureKey(second.picture)
+  );
+}
+
+/** Returns null only if a parent has answered that `snack`, as it is now, is free of `allergen`. */
+export function getAllergenRisk(snack: Snack, allergen: Allergen): AllergenRisk | null {
+  const answer = findByAllergen(snack.allergenAnswers, allergen);
+  if (!answer || answer.expired) return 'unchecked';
+  return answer.contains ? 'contains' : null;
+}
+
+export function isUnchecked(snack: Snack, allergens: readonly Allergen[]): boolean {
+  return allergens.some((allergen) => getAllergenRisk(snack, allergen) === 'unchecked');
+}
+
+/** Returns the worst risk of `snack` over all of the child's allergies. */
+export function getAllergyRisk(snack: Snack, child: Child): AllergenRisk | null {
+  const risks = child.allergies.map(({ allergen }) => getAllergenRisk(snack, allergen));
+  if (risks.includes('contains')) return 'contains';
+  return risks.includes('unchecked') ? 'unchecked' : null;
+}
+
+function getChosenSnackRisk(
+  chosen: ChosenSnack,
+  snacks: Table<Snack>,
+  child: Child,
+): AllergenRisk | null {
+  if (child.allergies.length === 0) return null;
+  const snack = snacks.get(chosen.id);
+  if (!snack) return 'unchecked';
+  // An answer that was given after a rename says nothing about the food that the child chose.
+  return getAllergyRisk(snack, child) ?? (isSameFood(snack, chosen) ? null : 'unchecked');
+}
+
+/** Returns the snacks of a box that the child's allergies rule out. */
+export function listAllergyWarnings(
+  slots: ChosenSlots,
+  snacks: Table<Snack>,
+  child: Child,
+): AllergyWarning[] {
+  return listPackingItems(slots).flatMap(({ snack }) => {
+    const risk = getChosenSnackRisk(snack, snacks, child);
+    return risk ? [{ snack, risk }] : [];
+  });
+}

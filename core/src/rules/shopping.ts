@@ -1,0 +1,5 @@
+import type { Snack } from '../records/snack';
+
+export function isOnShoppingList(snack: Snack): boolean {
+  return !snack.available || snack.runningLow;
+}
