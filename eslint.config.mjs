@@ -43,5 +43,5 @@ export default defineConfig(
     },
   },
   { files: ['**/*.{js,cjs}'], languageOptions: { sourceType: 'commonjs' } },
-  { rules: { eqeqeq: 'error', 'no-nested-ternary': 'error' } },
+  { rules: { curly: ['error', 'multi-line'], eqeqeq: 'error', 'no-nested-ternary': 'error' } },
 );

@@ -2,20 +2,28 @@ import {
   CommonActions,
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
   type NavigationContainerProps,
+  type NavigationContainerRef,
   type NavigationState,
 } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import { useContext, useState, type ComponentType, type ReactNode } from 'react';
+import { useContext, useMemo, useState, type ComponentType, type ReactNode, type Ref } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 import type * as AdultScreens from './screens/adult-screens';
 import { BuilderScreen } from './screens/child/builder-screen';
 import { PickerScreen } from './screens/child/picker-screen';
 import type { ParentTabKey } from './screens/parent/parent-area-screen';
-import type { ParentPages } from './screens/parent/parent-links';
+import {
+  ParentLinksContext,
+  type PageProps,
+  type ParentLinks,
+  type ParentPages,
+} from './screens/parent/parent-links';
 import { ActivityObserver } from './state/activity-observer';
 import { useLazyModule } from './state/use-lazy-module';
 import {
@@ -52,7 +60,11 @@ function LoadingScreen(): ReactNode {
   );
 }
 
-function ScreenStack({ children, ...containerProps }: NavigationContainerProps): ReactNode {
+interface ScreenStackProps extends NavigationContainerProps {
+  readonly ref?: Ref<NavigationContainerRef<Routes>>;
+}
+
+function ScreenStack({ children, ...containerProps }: ScreenStackProps): ReactNode {
   const { colors, isMotionReduced } = useTheme();
   const theme = {
     ...DefaultTheme,
@@ -101,7 +113,7 @@ function ChildFlow({ screens }: Partial<FlowProps>): ReactNode {
 /** Registers a screen that takes its route's params as props, and closes by going back. */
 function renderPage<Name extends keyof ParentPages>(
   name: Name,
-  Page: ComponentType<NoInfer<ParentPages[Name]> & { readonly onClose: () => void }>,
+  Page: ComponentType<PageProps<Name>>,
 ): ReactNode {
   return (
     <Stack.Screen name={name}>
@@ -121,31 +133,42 @@ interface ParentFlowProps
 }
 
 function ParentFlow({ screens, onLeave, ...containerProps }: ParentFlowProps): ReactNode {
+  const navigationRef = useNavigationContainerRef<Routes>();
+  const leaveParentArea = useLatestCallback(onLeave);
+  const links = useMemo(
+    (): ParentLinks => ({
+      openPage: (name, params) => navigationRef.dispatch(CommonActions.navigate(name, params)),
+      leaveParentArea,
+    }),
+    [navigationRef, leaveParentArea],
+  );
+
   return (
     <ActivityObserver>
-      <ScreenStack {...containerProps}>
-        <Stack.Screen name="ParentArea" initialParams={{ tabKey: 'today' }}>
-          {({ navigation, route }: StackProps<'ParentArea'>) => (
-            <screens.ParentAreaScreen
-              tabKey={route.params.tabKey}
-              links={{
-                openPage: (name, params) =>
-                  navigation.dispatch(CommonActions.navigate(name, params)),
-                leaveParentArea: onLeave,
-              }}
-              onSelectTab={(tabKey) => navigation.setParams({ tabKey })}
-            />
-          )}
-        </Stack.Screen>
-        {renderPage('SnackEditor', screens.SnackEditorScreen)}
-        {renderPage('ChildEditor', screens.ChildEditorScreen)}
-        {renderPage('RecipientEditor', screens.RecipientEditorScreen)}
-        {renderPage('CommonFoods', screens.CommonFoodsScreen)}
-        {renderPage('PinEditor', screens.PinEditorScreen)}
-        {renderPage('Members', screens.MembersScreen)}
-        {renderPage('About', screens.AboutScreen)}
-        {renderPage('Welcome', screens.WelcomeScreen)}
-      </ScreenStack>
+      <ParentLinksContext value={links}>
+        <ScreenStack {...containerProps} ref={navigationRef}>
+          <Stack.Screen name="ParentArea" initialParams={{ tabKey: 'today' }}>
+            {({ navigation, route }: StackProps<'ParentArea'>) => (
+              <screens.ParentAreaScreen
+                tabKey={route.params.tabKey}
+                onSelectTab={(tabKey) => navigation.setParams({ tabKey })}
+              />
+            )}
+          </Stack.Screen>
+          {renderPage('SnackEditor', screens.SnackEditorScreen)}
+          {renderPage('ChildEditor', screens.ChildEditorScreen)}
+          {renderPage('RecipientEditor', screens.RecipientEditorScreen)}
+          {renderPage('CommonFoods', screens.CommonFoodsScreen)}
+          {renderPage('ParentBuilder', screens.ParentBuilderScreen)}
+          {renderPage('Allergies', screens.AllergiesScreen)}
+          {renderPage('AllergenCheck', screens.AllergenCheckScreen)}
+          {renderPage('FoodCard', screens.FoodCardScreen)}
+          {renderPage('PinEditor', screens.PinEditorScreen)}
+          {renderPage('Members', screens.MembersScreen)}
+          {renderPage('About', screens.AboutScreen)}
+          {renderPage('Welcome', screens.WelcomeScreen)}
+        </ScreenStack>
+      </ParentLinksContext>
     </ActivityObserver>
   );
 }

@@ -1,14 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Box, ChosenSlots } from '@snackbox/core/records/box';
 import type { Child } from '@snackbox/core/records/child';
-import type { Snack } from '@snackbox/core/records/snack';
-import { clearSlot, fillNextSlot, isBoxEmpty } from '@snackbox/core/rules/slots';
+import type { Swap } from '@snackbox/core/rules/swap';
+import { findUsualSlots } from '@snackbox/core/rules/usual-box';
 import Check from 'lucide-react-native/icons/check';
+import Heart from 'lucide-react-native/icons/heart';
 import { useMemo, type ReactNode } from 'react';
 import { Animated } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { Lunchbox } from '../pictures/lunchbox';
-import { useDevice } from '../state/use-services';
+import { useRecentBoxes } from '../state/use-household';
 import { useShake } from '../ui/motion';
 import { RoundButton } from '../ui/round-button';
 import { useScreenSize } from '../ui/screen';
@@ -17,67 +18,63 @@ import { getBuilderLayout } from './builder-layout';
 import { EditorPanes } from './editor-panes';
 import { Palette } from './palette';
 import { Slot } from './slot';
+import { useBoxTaps } from './use-box-taps';
 import { useDraft } from './use-draft';
-import { useSlotLabel } from './use-slot-label';
+
+/** What the child asks to confirm. */
+export interface Choice {
+  readonly slots: ChosenSlots;
+  /** The snacks that the child put in, as opposed to those that a swap keeps. */
+  readonly pickedSnackIds: readonly string[];
+  readonly swap: Swap | undefined;
+}
 
 interface BoxEditorProps {
   readonly child: Child;
   readonly box: Box;
-  readonly onConfirm: (slots: ChosenSlots) => void;
+  readonly swap: Swap | undefined;
+  readonly onConfirm: (choice: Choice) => void;
 }
 
-export function BoxEditor({ child, box, onConfirm }: BoxEditorProps): ReactNode {
+export function BoxEditor({ child, box, swap, onConfirm }: BoxEditorProps): ReactNode {
   const { t } = useLingui();
-  const { announceToScreenReader, playLightHaptic } = useDevice();
-  const getSlotLabel = useSlotLabel();
-  const { shakeStyle, startShake } = useShake();
   const { textScale } = useTheme();
   const { width, height } = useScreenSize();
   const layout = useMemo(
     () => getBuilderLayout({ width, height }, textScale),
     [width, height, textScale],
   );
-  const draft = useDraft(box);
-  const nextSlotIndex = draft.slots.indexOf(null);
-  const canConfirm = !isBoxEmpty(draft.slots);
+  const { shakeStyle, startShake } = useShake();
+  const draft = useDraft(box, child, swap);
+  const { pickSnack, emptySlot } = useBoxTaps(child, draft, startShake);
+  const recentBoxes = useRecentBoxes(child.id);
+  const isEmpty = draft.chosenSlots.every((snack) => snack === null);
+  const usualSlots = isEmpty && !swap ? findUsualSlots(recentBoxes) : undefined;
 
-  // These callbacks are stable, so that the memoized palette and slots skip rendering.
-  const pickSnack = useLatestCallback((snack: Snack): void => {
-    const result = fillNextSlot(draft.slots, snack);
-    if (!result.ok) {
-      startShake();
-      announceToScreenReader(
-        result.code === 'box-full' ? t`Your box is full.` : t`You have enough of that one.`,
-      );
-      return;
-    }
-    draft.setSlots(result.value);
-    playLightHaptic();
-    announceToScreenReader(getSlotLabel(nextSlotIndex, snack));
+  const confirmDraft = useLatestCallback((): void => {
+    const pickedSnackIds = draft.editableIndexes.flatMap(
+      (index) => draft.chosenSlots[index]?.id ?? [],
+    );
+    onConfirm({ slots: draft.chosenSlots, pickedSnackIds, swap });
   });
-
-  const emptySlot = useLatestCallback((slotIndex: number): void => {
-    if (draft.slots[slotIndex] === null) return;
-    draft.setSlots(clearSlot(draft.slots, slotIndex));
-    announceToScreenReader(getSlotLabel(slotIndex, null));
-  });
-
-  const confirmDraft = useLatestCallback((): void => onConfirm(draft.snacks));
 
   function renderSlot(slotIndex: number, slotSize: number): ReactNode {
+    const isSwapSlot = swap !== undefined && draft.editableIndexes.includes(slotIndex);
     return (
       <Slot
         index={slotIndex}
-        snack={draft.snacks[slotIndex] ?? null}
+        snack={draft.chosenSlots[slotIndex] ?? null}
+        lostSnack={isSwapSlot ? box.confirmation?.slots[slotIndex] : undefined}
         color={child.color}
         size={slotSize}
-        isNext={slotIndex === nextSlotIndex}
-        wasCleared={draft.clearedSlotIndexes.includes(slotIndex)}
+        isNext={slotIndex === draft.nextIndex}
+        wasCleared={draft.clearedIndexes.includes(slotIndex)}
         onPress={emptySlot}
       />
     );
   }
 
+  const buttonProps = { size: layout.actionSize, caption: layout.actionCaption };
   return (
     <EditorPanes
       layout={layout}
@@ -87,17 +84,33 @@ export function BoxEditor({ child, box, onConfirm }: BoxEditorProps): ReactNode 
         </Animated.View>
       }
       actions={
-        <RoundButton
-          label={t`Confirm`}
-          icon={Check}
-          size={layout.actionSize}
-          caption={layout.actionCaption}
-          isPrimary={canConfirm}
-          isDisabled={!canConfirm}
-          onPress={confirmDraft}
+        <>
+          <RoundButton
+            {...buttonProps}
+            label={t`Confirm`}
+            icon={Check}
+            isPrimary={!isEmpty}
+            isDisabled={isEmpty}
+            onPress={confirmDraft}
+          />
+          {usualSlots && (
+            <RoundButton
+              {...buttonProps}
+              label={t`My usual`}
+              icon={Heart}
+              onPress={() => draft.setSlots(usualSlots)}
+            />
+          )}
+        </>
+      }
+      palette={
+        <Palette
+          child={child}
+          layout={layout.palette}
+          fullCategories={draft.fullCategories}
+          onPick={pickSnack}
         />
       }
-      palette={<Palette childId={child.id} layout={layout.palette} onPick={pickSnack} />}
     />
   );
 }

@@ -2,16 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import type { CalendarDate } from '@snackbox/core/records/calendar-date';
 import type { Child } from '@snackbox/core/records/child';
 import House from 'lucide-react-native/icons/house';
-import Sun from 'lucide-react-native/icons/sun';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../pictures/avatar';
-import { useDateFormats } from '../state/use-date-formats';
 import { layoutStyles, Row } from '../ui/layout';
 import { RoundButton } from '../ui/round-button';
-import { StatusLine } from '../ui/status';
 import { Heading } from '../ui/text';
 import { SPACING, TOUCH_TARGET, useTheme } from '../ui/theme';
+import { BoxDay } from './box-day';
 import { BUILDER_PADDING } from './builder-layout';
 
 interface BuilderHeaderProps {
@@ -27,14 +25,13 @@ export const BuilderHeader = memo(function BuilderHeader({
 }: BuilderHeaderProps): ReactNode {
   const { t } = useLingui();
   const { isNarrow } = useTheme();
-  const weekday = useDateFormats().formatWeekday(date);
   return (
     <Row style={styles.header}>
       <RoundButton label={t`Home`} icon={House} onPress={onHome} />
       {!isNarrow && <Avatar child={child} size={TOUCH_TARGET.child} />}
       <View style={layoutStyles.fill}>
         <Heading variant={isNarrow ? 'label' : 'title'}>{child.name}</Heading>
-        <StatusLine tone="neutral" icon={Sun} text={t`Today, ${weekday}`} />
+        <BoxDay date={date} />
       </View>
     </Row>
   );

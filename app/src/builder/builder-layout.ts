@@ -15,12 +15,13 @@ const MAX_BOX_WIDTH = 560;
 // Heights at a text scale of 1.
 const HEADER_TEXT_HEIGHT = 50;
 const CAPTION_HEIGHT = 28;
-const TILE_LABEL_HEIGHT = 44;
 
 /** Twelve foods fit a landscape tablet without scrolling. */
 const TABLET_GRID = { columnCount: 4, rowCount: 3 };
 
 export interface PaletteLayout extends GridLayout {
+  /** A tile grows beyond this when its name needs more lines. */
+  readonly tileHeight: number;
   readonly pictureSize: number;
   readonly visibleRowCount: number;
   readonly labelVariant: 'body' | 'caption';
@@ -99,11 +100,21 @@ function getPaletteLayout(viewport: Viewport, paletteSize: Size): PaletteLayout 
   const minTileWidth = Math.floor(Math.max(isTablet ? tabletTileWidth : 88, 70 * textScale));
   const grid = getGridLayout(width, minTileWidth);
 
-  const maxTabletPictureSize = height / TABLET_GRID.rowCount - TILE_LABEL_HEIGHT - SPACING.xl;
-  const maxPictureSize = isTablet && isLandscape ? maxTabletPictureSize : minTileWidth * 0.75;
-  const pictureSize = Math.floor(Math.min(grid.tileWidth * 0.66, maxPictureSize));
-  const visibleRowCount = Math.max(1, Math.ceil(height / (pictureSize + TILE_LABEL_HEIGHT)));
-  return { ...grid, pictureSize, visibleRowCount, labelVariant: isTablet ? 'body' : 'caption' };
+  const fittingTileHeight = (height + GRID_GAP) / TABLET_GRID.rowCount - GRID_GAP;
+  const tileHeight = Math.floor(
+    isTablet && isLandscape
+      ? Math.min(fittingTileHeight, grid.tileWidth * 1.4)
+      : Math.min(grid.tileWidth, minTileWidth * 1.2),
+  );
+  const pictureSize = Math.floor(Math.min(grid.tileWidth * 0.72, tileHeight * 0.62));
+  const visibleRowCount = Math.max(1, Math.ceil(height / tileHeight));
+  return {
+    ...grid,
+    tileHeight,
+    pictureSize,
+    visibleRowCount,
+    labelVariant: isTablet ? 'body' : 'caption',
+  };
 }
 
 export function getBuilderLayout(screen: Size, textScale: number): BuilderLayout {

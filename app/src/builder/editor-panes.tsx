@@ -43,7 +43,14 @@ const useStyles = createStyleHook((colors) => ({
   boxScroller: { flexGrow: 0 },
   boxPane: { alignItems: 'center', paddingHorizontal: BUILDER_PADDING, paddingBottom: SPACING.sm },
   boxAndActions: { alignItems: 'center', gap: SPACING.sm, maxWidth: '100%' },
-  sideActions: { flex: 1, alignSelf: 'flex-end', alignItems: 'center', gap: SPACING.md },
+  // Reversed, so that Confirm stays at the bottom whether or not a second button is shown.
+  sideActions: {
+    flex: 1,
+    flexDirection: 'column-reverse',
+    alignSelf: 'flex-end',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
   bottomActions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

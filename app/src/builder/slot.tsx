@@ -1,5 +1,6 @@
+import { useLingui } from '@lingui/react/macro';
+import type { ChosenSnack } from '@snackbox/core/records/box';
 import type { ChildColor } from '@snackbox/core/records/child';
-import type { Snack } from '@snackbox/core/records/snack';
 import { memo, useEffect, useState, type ReactNode } from 'react';
 import { Animated, View } from 'react-native';
 import { SLOT_PICTURE_RATIO, SlotSurface } from '../pictures/lunchbox';
@@ -11,9 +12,14 @@ import { useSlotLabel } from './use-slot-label';
 
 const DROP_DURATION_MS = 180;
 
+/** Fits inside the marker of the next slot. */
+const GREYED_PICTURE_RATIO = 0.68;
+
 interface SlotProps {
   readonly index: number;
-  readonly snack: Snack | null;
+  readonly snack: ChosenSnack | null;
+  /** During a swap, the snack that was here. It shows greyed out while the slot is empty. */
+  readonly lostSnack: ChosenSnack | null | undefined;
   readonly color: ChildColor;
   readonly size: number;
   /** Whether the next snack goes here. */
@@ -25,12 +31,14 @@ interface SlotProps {
 export const Slot = memo(function Slot({
   index,
   snack,
+  lostSnack,
   color,
   size,
   isNext,
   wasCleared,
   onPress,
 }: SlotProps): ReactNode {
+  const { t } = useLingui();
   const styles = useStyles();
   const getSlotLabel = useSlotLabel();
   const { shakeStyle, startShake } = useShake();
@@ -41,8 +49,12 @@ export const Slot = memo(function Slot({
     if (wasCleared) startShake();
   }, [wasCleared, startShake]);
 
+  const greyedSnack = snack ? undefined : lostSnack;
+  const label = greyedSnack
+    ? `${getSlotLabel(index, greyedSnack)}, ${t`unavailable`}`
+    : getSlotLabel(index, snack);
   return (
-    <Touchable label={getSlotLabel(index, snack)} onPress={() => onPress(index)}>
+    <Touchable label={label} onPress={() => onPress(index)}>
       <Animated.View style={shakeStyle}>
         <SlotSurface color={color} size={size} isFilled={snack !== null}>
           {snack && (
@@ -54,6 +66,13 @@ export const Slot = memo(function Slot({
               <SnackPicture picture={snack.picture} size={size * SLOT_PICTURE_RATIO} />
             </ScaleIn>
           )}
+          {greyedSnack && (
+            <SnackPicture
+              picture={greyedSnack.picture}
+              size={size * GREYED_PICTURE_RATIO}
+              isUnavailable
+            />
+          )}
           {isNext && <View style={[styles.nextMarker, { borderRadius: size * 0.15 }]} />}
         </SlotSurface>
       </Animated.View>
@@ -63,6 +82,7 @@ export const Slot = memo(function Slot({
 
 const useStyles = createStyleHook((colors) => ({
   nextMarker: {
+    position: 'absolute',
     width: '86%',
     height: '86%',
     borderWidth: 2,

@@ -17,6 +17,8 @@ const BADGE_SIZE = 22;
 interface SnackTileProps {
   readonly snack: Snack;
   readonly isFavorite: boolean;
+  /** The box holds as many of this category as the house rules allow. */
+  readonly isCategoryFull: boolean;
   readonly layout: PaletteLayout;
   readonly onPick: (snack: Snack) => void;
 }
@@ -24,32 +26,39 @@ interface SnackTileProps {
 export const SnackTile = memo(function SnackTile({
   snack,
   isFavorite,
+  isCategoryFull,
   layout,
   onPick,
 }: SnackTileProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
 
+  // Keeps its colors and has no strike pattern, unlike an unavailable snack.
+  const isDimmed = snack.available && isCategoryFull;
   const labelParts = [snack.name, t(CATEGORY_NAMES[snack.category]).toLowerCase()];
   if (isFavorite) labelParts.push(t`favorite`);
   if (!snack.available) labelParts.push(t`unavailable`);
+  if (isDimmed) labelParts.push(t`enough for this box`);
 
   return (
     <Touchable
       label={labelParts.join(', ')}
-      disabled={!snack.available}
+      disabled={!snack.available || isDimmed}
       onPress={() => onPick(snack)}
       style={[
         styles.tile,
         snack.available ? styles.available : styles.unavailable,
-        { width: layout.tileWidth },
+        isDimmed && styles.dimmed,
+        { width: layout.tileWidth, minHeight: layout.tileHeight },
       ]}
     >
-      <SnackPicture
-        picture={snack.picture}
-        size={layout.pictureSize}
-        isUnavailable={!snack.available}
-      />
+      <View style={isDimmed && styles.dimmedPicture}>
+        <SnackPicture
+          picture={snack.picture}
+          size={layout.pictureSize}
+          isUnavailable={!snack.available}
+        />
+      </View>
       <Text
         variant={layout.labelVariant}
         color={snack.available ? 'text' : 'quietText'}
@@ -70,9 +79,14 @@ export const SnackTile = memo(function SnackTile({
   );
 });
 
+export function TileGap({ layout }: { readonly layout: PaletteLayout }): ReactNode {
+  return <View style={{ width: layout.tileWidth, minHeight: layout.tileHeight }} />;
+}
+
 const useStyles = createStyleHook((colors) => ({
   tile: {
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 2,
     paddingTop: 10,
     paddingBottom: SPACING.xs,
@@ -85,6 +99,8 @@ const useStyles = createStyleHook((colors) => ({
     boxShadow: `0 3px 0 ${colors.line}`,
   },
   unavailable: { borderColor: colors.line },
+  dimmed: { borderColor: colors.background, backgroundColor: colors.background, boxShadow: 'none' },
+  dimmedPicture: { opacity: 0.4 },
   badge: { position: 'absolute', top: SPACING.xs, left: SPACING.xs },
   star: { position: 'absolute', top: SPACING.xs, right: SPACING.xs },
 }));

@@ -16,6 +16,7 @@ import { SPACING } from '../ui/theme';
 import { useHasElapsed } from '../ui/timing';
 import { useSingleAction } from '../ui/use-single-action';
 import { BoxDisplay } from './box-display';
+import { useSpokenText } from './use-speech';
 
 /** The second tap of a double tap on Confirm lands within this time. */
 const DOUBLE_TAP_GUARD_MS = 600;
@@ -40,6 +41,8 @@ export function Summary({ child, slots, onConfirm, onBack }: SummaryProps): Reac
   const isCoolingDown = !useHasElapsed(cooldownMs) && cooldownMs > 0;
   const acceptsTaps = useHasElapsed(DOUBLE_TAP_GUARD_MS);
 
+  useSpokenText(child, slots.flatMap((snack) => snack?.name ?? []).join(', '));
+
   const { runAction: confirmOnce, isRunning } = useSingleAction(async () => {
     if (await onConfirm()) lastConfirmTimes.set(child.id, getTime());
   });
@@ -47,7 +50,7 @@ export function Summary({ child, slots, onConfirm, onBack }: SummaryProps): Reac
   return (
     <Overlay label={t`Is your box ready?`} onClose={onBack}>
       <CenteredScrollView>
-        <BoxDisplay color={child.color} slots={slots} header={<Avatar child={child} size={88} />}>
+        <BoxDisplay child={child} slots={slots} header={<Avatar child={child} size={88} />}>
           <Row style={styles.buttons}>
             <RoundButton
               label={t`Back`}

@@ -1,52 +1,87 @@
 import { useLingui } from '@lingui/react/macro';
-import type { Box, Slots } from '@snackbox/core/records/box';
-import type { Snack } from '@snackbox/core/records/snack';
+import { EMPTY_SLOTS, type Box, type ChosenSlots, type Slots } from '@snackbox/core/records/box';
+import type { Child } from '@snackbox/core/records/child';
+import { CATEGORIES, type Category } from '@snackbox/core/records/snack';
 import { isDraft } from '@snackbox/core/rules/confirmation';
 import { getSlotIds } from '@snackbox/core/rules/contents';
-import { resolveDraftSlots } from '@snackbox/core/rules/offer';
-import { useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { isCategoryFull, resolveDraftSlots } from '@snackbox/core/rules/offer';
+import { listSwapSlotIndexes, type Swap } from '@snackbox/core/rules/swap';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useRecords, useSubmitCommand } from '../state/use-household';
 import { useDevice } from '../state/use-services';
 
+const ALL_SLOT_INDEXES = [...EMPTY_SLOTS.keys()];
+
 export interface Draft {
-  readonly snacks: readonly (Snack | null)[];
-  readonly slots: Slots;
-  /** Slots whose snack the child can no longer pick. They already read as empty in `slots`. */
-  readonly clearedSlotIndexes: readonly number[];
+  readonly chosenSlots: ChosenSlots;
+  /** During a swap, only the slots that are being swapped. */
+  readonly editableIndexes: readonly number[];
+  /** -1 if no slot can be filled. */
+  readonly nextIndex: number;
+  /** Slots that were emptied because the child cannot pick their snack. */
+  readonly clearedIndexes: readonly number[];
+  readonly fullCategories: readonly Category[];
   readonly setSlots: (slots: Slots) => void;
 }
 
-/** A draft syncs with every tap. A change to a confirmed box stays on this screen until "Yes". */
-export function useDraft(box: Box): Draft {
+/** A draft syncs with every tap. A change or swap stays on this screen until "Yes". */
+export function useDraft(box: Box, child: Child, swap: Swap | undefined): Draft {
   const { t } = useLingui();
   const { announceToScreenReader } = useDevice();
   const submitCommand = useSubmitCommand();
-  const allSnacks = useRecords('snacks');
-  const [changedSlots, setChangedSlots] = useState(box.draftSlots);
+  const snacks = useRecords('snacks');
+  const [localSlots, setLocalSlots] = useState(swap ? EMPTY_SLOTS : box.draftSlots);
+  const [skippedIndexes, setSkippedIndexes] = useState<readonly number[]>([]);
 
-  const { childId, date } = box;
-  const storedSlots = isDraft(box) ? box.draftSlots : changedSlots;
-  const snacks = useMemo(
-    () => resolveDraftSlots(storedSlots, allSnacks, childId),
-    [storedSlots, allSnacks, childId],
-  );
-  const slots = getSlotIds(snacks);
-  const clearedSlotIndexes = [...slots.keys()].filter(
-    (index) => slots[index] !== storedSlots[index],
-  );
+  const { childId, date, confirmation } = box;
+  const storedSlots = isDraft(box) ? box.draftSlots : localSlots;
+  const editableIndexes =
+    swap && confirmation ? listSwapSlotIndexes(confirmation, swap) : ALL_SLOT_INDEXES;
 
-  function setSlots(newSlots: Slots): void {
-    if (isDraft(box)) void submitCommand({ type: 'editDraft', childId, date, slots: newSlots });
-    else setChangedSlots(newSlots);
+  function listUnpickableIndexes(slots: Slots): number[] {
+    const resolvedSnacks = resolveDraftSlots(slots, snacks, child);
+    return editableIndexes.filter(
+      (index) => slots[index] !== null && resolvedSnacks[index] === null,
+    );
   }
 
-  // Stored, so that a snack does not reappear in the box when it is restocked.
-  const storeClearedSlots = useEffectEvent(() => {
-    if (clearedSlotIndexes.length === 0) return;
-    announceToScreenReader(t`A snack is no longer available and has left your box.`);
-    if (isDraft(box)) void submitCommand({ type: 'editDraft', childId, date, slots });
-  });
-  useEffect(() => storeClearedSlots(), [allSnacks]);
+  function announceClearedSlot(): void {
+    announceToScreenReader(t`A snack is not available, so its slot is empty.`);
+  }
 
-  return { snacks, slots, clearedSlotIndexes, setSlots };
+  function submitDraft(requestedSlots: Slots): void {
+    const slots = getSlotIds(resolveDraftSlots(requestedSlots, snacks, child));
+    void submitCommand({ type: 'editDraft', childId, date, slots });
+  }
+
+  function setSlots(requestedSlots: Slots): void {
+    const slots = requestedSlots.map((id, index) => (editableIndexes.includes(index) ? id : null));
+    const unpickableIndexes = listUnpickableIndexes(slots);
+    setSkippedIndexes(unpickableIndexes);
+    if (unpickableIndexes.length > 0) announceClearedSlot();
+    if (isDraft(box)) submitDraft(slots);
+    else setLocalSlots(slots);
+  }
+
+  const staleIndexes = listUnpickableIndexes(storedSlots);
+  const clearStaleSlots = useEffectEvent(() => {
+    if (staleIndexes.length === 0) return;
+    announceClearedSlot();
+    // Stored, so that a snack does not reappear in the box when it is restocked.
+    if (isDraft(box)) submitDraft(storedSlots);
+  });
+  useEffect(() => clearStaleSlots(), [snacks, child]);
+
+  const chosenSlots = resolveDraftSlots(storedSlots, snacks, child).map((snack, index) =>
+    editableIndexes.includes(index) ? snack : (confirmation?.slots[index] ?? null),
+  );
+  const boxSnacks = chosenSlots.map((chosen) => (chosen && snacks.get(chosen.id)) ?? null);
+  return {
+    chosenSlots,
+    editableIndexes,
+    nextIndex: editableIndexes.find((index) => chosenSlots[index] === null) ?? -1,
+    clearedIndexes: [...skippedIndexes, ...staleIndexes],
+    fullCategories: CATEGORIES.filter((category) => isCategoryFull(boxSnacks, category, child)),
+    setSlots,
+  };
 }

@@ -1,37 +1,61 @@
-import { listByCreation } from '@snackbox/core/records/household-state';
+import type { Child } from '@snackbox/core/records/child';
 import type { Snack } from '@snackbox/core/records/snack';
 import { getFavoriteIds } from '@snackbox/core/rules/favorites';
 import { isSnackOffered } from '@snackbox/core/rules/offer';
 import { sortSnacks } from '@snackbox/core/rules/snack-order';
-import { useMemo, useState } from 'react';
-import { useRecords } from '../state/use-household';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useRecentBoxes, useRecords, useSubmitCommand } from '../state/use-household';
 import { useSetting } from '../state/use-services';
 
+export interface PaletteCell {
+  readonly id: string;
+  /** Undefined for a gap, which keeps the later tiles where they are. */
+  readonly snack: Snack | undefined;
+}
+
 interface PaletteContents {
-  readonly snacks: readonly Snack[];
+  readonly cells: readonly PaletteCell[];
   readonly favoriteIds: ReadonlySet<string>;
 }
 
-/** Fixes the order at mount. A snack that is added while the builder is open goes last. */
-export function usePalette(childId: string): PaletteContents {
+/** No tile moves while the builder is open. With a fixed layout, none moves between days either. */
+export function usePalette(child: Child): PaletteContents {
   const language = useSetting('language');
-  const allSnacks = useRecords('snacks');
-  const favorites = useRecords('favorites');
-  const offeredSnacks = useMemo(
-    () => listByCreation(allSnacks).filter((snack) => isSnackOffered(snack, childId)),
-    [allSnacks, childId],
-  );
+  const submitCommand = useSubmitCommand();
+  const snacks = useRecords('snacks');
+  const recentBoxes = useRecentBoxes(child.id);
+  const [favoriteIds] = useState(() => getFavoriteIds(recentBoxes));
 
-  const [favoriteIds] = useState(() => getFavoriteIds(favorites.get(childId)?.recentBoxes ?? []));
-  const [initialIndexes] = useState(() => {
-    const sortedSnacks = sortSnacks(offeredSnacks, language, favoriteIds);
-    return new Map(sortedSnacks.map((snack, index) => [snack.id, index]));
+  function listUnplacedIds(placedIds: readonly string[]): string[] {
+    const placedIdSet = new Set(placedIds);
+    const unplacedSnacks = [...snacks.values()].filter(
+      (snack) => !placedIdSet.has(snack.id) && isSnackOffered(snack, child),
+    );
+    return sortSnacks(unplacedSnacks, language, child.fixedLayout ? undefined : favoriteIds).map(
+      ({ id }) => id,
+    );
+  }
+
+  const [snackIds, setSnackIds] = useState(() => [
+    ...child.layoutSnackIds,
+    ...listUnplacedIds(child.layoutSnackIds),
+  ]);
+  const newIds = listUnplacedIds(snackIds);
+  if (newIds.length > 0) setSnackIds([...snackIds, ...newIds]);
+
+  const storeLayout = useEffectEvent(() => {
+    if (!child.fixedLayout) return;
+    const storedIds = new Set(child.layoutSnackIds);
+    const unstoredIds = snackIds.filter((id) => !storedIds.has(id));
+    if (unstoredIds.length > 0) {
+      void submitCommand({ type: 'extendLayout', childId: child.id, snackIds: unstoredIds });
+    }
   });
+  useEffect(() => storeLayout(), [snackIds]);
 
-  const snacks = useMemo(() => {
-    const getIndex = (snack: Snack): number => initialIndexes.get(snack.id) ?? initialIndexes.size;
-    return [...offeredSnacks].sort((first, second) => getIndex(first) - getIndex(second));
-  }, [offeredSnacks, initialIndexes]);
-
-  return { snacks, favoriteIds };
+  const cells = snackIds.map((id): PaletteCell => {
+    const snack = snacks.get(id);
+    return { id, snack: snack && isSnackOffered(snack, child) ? snack : undefined };
+  });
+  return { cells: cells.some(({ snack }) => snack) ? cells : [], favoriteIds };
 }

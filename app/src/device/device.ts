@@ -53,6 +53,10 @@ export interface Sharing {
   readonly shareText: (text: string) => Promise<'opened' | 'copied'>;
   /** Opens the share sheet on a phone and downloads the file in a browser. */
   readonly shareFile: (file: TextFile) => Promise<void>;
+  /** Opens the print dialog for an HTML document. */
+  readonly printPage: (html: string) => Promise<void>;
+  /** Shares an HTML document: as a PDF on a phone, and as a download in a browser. */
+  readonly sharePage: (html: string) => Promise<void>;
 }
 
 export interface ServerAddress {
@@ -84,6 +88,8 @@ export interface Device {
   /** Tells screen readers the app's language, where the platform allows it. */
   readonly setContentLanguage: (languageTag: string) => void;
   readonly announceToScreenReader: (message: string) => void;
+  /** Replaces whatever is being said. Silent without a voice, and with a screen reader. */
+  readonly speakText: (text: string, languageTag: string) => void;
   readonly playLightHaptic: () => void;
   /** Schedules or cancels sending the queue while the app is closed, where the platform can. */
   readonly setBackgroundSyncEnabled: (isEnabled: boolean) => void;

@@ -11,7 +11,7 @@ import { useShowToast } from '../state/use-services';
 import { Button } from '../ui/button';
 import { Intro } from '../ui/intro';
 import { ErrorMessage } from '../ui/status';
-import { useSendCooldown } from '../ui/timing';
+import { useCooldown } from '../ui/timing';
 import { useSingleAction } from '../ui/use-single-action';
 import { FormTextField } from './form-text-field';
 
@@ -39,7 +39,7 @@ export function CodeForm({
   const verification = useServerAction(verifyCode, { isIdempotent: false, errorMessages });
   const newCodeRequest = useServerAction(requestNewCode, { isIdempotent: false, errorMessages });
   const submission = useSingleAction(form.handleSubmit(({ code }) => verification.runAction(code)));
-  const { isCoolingDown, startCooldown } = useSendCooldown();
+  const { isCoolingDown, startCooldown } = useCooldown();
 
   async function sendNewCode(): Promise<void> {
     startCooldown();

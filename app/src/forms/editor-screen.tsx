@@ -16,6 +16,8 @@ export interface RecordEditorProps {
   readonly onClose: () => void;
 }
 
+type EditorStep = 'editing' | 'confirm-discard' | 'confirm-delete' | 'saved' | 'abandoned';
+
 interface Deletion {
   readonly title: string;
   readonly message: string;
@@ -28,6 +30,7 @@ interface EditorScreenProps<Values extends FieldValues> {
   readonly editor: Editor<Values>;
   /** Resolves to whether the values were saved. If not, the form stays open as it is. */
   readonly onSave: (values: Values) => Promise<boolean>;
+  readonly onSavedAndClosed?: () => void;
   readonly deletion?: Deletion;
   readonly onClose: () => void;
   readonly children: ReactNode;
@@ -38,31 +41,34 @@ export function EditorScreen<Values extends FieldValues>({
   title,
   editor,
   onSave,
+  onSavedAndClosed,
   deletion,
   onClose,
   children,
 }: EditorScreenProps<Values>): ReactNode {
   const { t } = useLingui();
   const { form, getChangedFields } = editor;
-  const [step, setStep] = useState<'editing' | 'confirm-discard' | 'confirm-delete' | 'closing'>(
-    'editing',
-  );
+  const [step, setStep] = useState<EditorStep>('editing');
+  const isClosing = step === 'saved' || step === 'abandoned';
   const hasChanges = useWatch({
     control: form.control,
     compute: (values: Values) => Object.keys(getChangedFields(values)).length > 0,
   });
 
   // Covers the Back button, Android's back button and the iOS swipe alike.
-  usePreventRemove(hasChanges && step !== 'closing', () => setStep('confirm-discard'));
+  usePreventRemove(hasChanges && !isClosing, () => setStep('confirm-discard'));
 
   // In an effect, because `usePreventRemove` must see the new step before the screen is removed.
-  const closeScreen = useEffectEvent(onClose);
+  const closeScreen = useEffectEvent(() => {
+    onClose();
+    if (step === 'saved') onSavedAndClosed?.();
+  });
   useEffect(() => {
-    if (step === 'closing') closeScreen();
-  }, [step]);
+    if (isClosing) closeScreen();
+  }, [isClosing]);
 
-  async function closeOnSuccess(operation: Promise<boolean>): Promise<void> {
-    setStep((await operation) ? 'closing' : 'editing');
+  async function closeOnSuccess(operation: Promise<boolean>, finalStep: EditorStep): Promise<void> {
+    setStep((await operation) ? finalStep : 'editing');
   }
 
   return (
@@ -84,8 +90,8 @@ export function EditorScreen<Values extends FieldValues>({
             <Button
               variant="primary"
               label={t`Save`}
-              isDisabled={step === 'closing'}
-              onPress={form.handleSubmit((values) => closeOnSuccess(onSave(values)))}
+              isDisabled={isClosing}
+              onPress={form.handleSubmit((values) => closeOnSuccess(onSave(values), 'saved'))}
             />
           </Stack>
         </Row>
@@ -96,7 +102,7 @@ export function EditorScreen<Values extends FieldValues>({
           message={t`What you entered here has not been saved.`}
           confirmLabel={t`Discard`}
           cancelLabel={t`Keep editing`}
-          onConfirm={() => setStep('closing')}
+          onConfirm={() => setStep('abandoned')}
           onCancel={() => setStep('editing')}
         />
       )}
@@ -105,7 +111,7 @@ export function EditorScreen<Values extends FieldValues>({
           title={deletion.title}
           message={deletion.message}
           confirmLabel={t`Delete`}
-          onConfirm={() => closeOnSuccess(deletion.deleteRecord())}
+          onConfirm={() => closeOnSuccess(deletion.deleteRecord(), 'abandoned')}
           onCancel={() => setStep('editing')}
         />
       )}

@@ -1,6 +1,12 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
-import { MAX_CHILDREN, MAX_RECIPIENTS, MAX_SNACKS } from '@snackbox/core/limits';
+import {
+  MAX_ALLERGEN_ANSWERS_PER_SNACK,
+  MAX_ALLERGENS_PER_CHILD,
+  MAX_CHILDREN,
+  MAX_RECIPIENTS,
+  MAX_SNACKS,
+} from '@snackbox/core/limits';
 import { MAX_SLOTS_PER_SNACK } from '@snackbox/core/rules/slots';
 import type { SubmitError } from '@snackbox/core/sync/local-state';
 
@@ -21,6 +27,9 @@ export const REJECTION_MESSAGES: Readonly<Record<SubmitError, MessageDescriptor>
   'box-empty': msg`A box needs at least one snack.`,
   'too-many-of-snack': msg`A box can hold the same snack up to ${MAX_SLOTS_PER_SNACK} times.`,
   'box-changed': msg`That box has changed in the meantime. Have another look at it first.`,
+  'box-packed': msg`That box has already been packed, so it stays as it is.`,
+  'allergen-changed': msg`That allergy information was changed on another device. Have another look at it first.`,
+  'allergen-limit-reached': msg`A child can have up to ${MAX_ALLERGENS_PER_CHILD} allergies, and a household up to ${MAX_ALLERGEN_ANSWERS_PER_SNACK}.`,
   'confirmation-outdated': msg`A newer box was chosen on another device, so that one stays.`,
   'daily-limit-reached': msg`That box can't be changed any more, so the earlier one stays.`,
 };

@@ -38,7 +38,7 @@ interface LunchboxFrameProps {
   readonly children: ReactNode;
 }
 
-function LunchboxFrame({ color, width, children }: LunchboxFrameProps): ReactNode {
+export function LunchboxFrame({ color, width, children }: LunchboxFrameProps): ReactNode {
   const { colors } = useTheme();
   const { main } = useChildShades(color);
   const handleStyle: ViewStyle = {

@@ -7,6 +7,7 @@ import { Path, Svg } from 'react-native-svg';
 import { Icon } from '../ui/icon';
 import { layoutStyles } from '../ui/layout';
 import { useTheme } from '../ui/theme';
+import { getPhotoUri } from './data-uris';
 import { Drawing } from './drawing';
 import { usePictureSources } from './picture-sources';
 
@@ -46,7 +47,7 @@ function Photo({ hash, size }: AppearanceProps & { readonly hash: string }): Rea
   if (jpegBase64 === undefined) return <PicturePlaceholder size={size} />;
   return (
     <Image
-      source={{ uri: `data:image/jpeg;base64,${jpegBase64}` }}
+      source={{ uri: getPhotoUri(jpegBase64) }}
       fadeDuration={0}
       style={{ width: size, height: size, borderRadius: size * 0.18 }}
     />

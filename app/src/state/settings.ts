@@ -29,8 +29,9 @@ export async function openSettings({
   const entries = await storage.readEntries(SETTINGS_KEY);
   const text = entries.get(SETTINGS_KEY);
   const savedSettings = text === undefined ? undefined : decodeEntry(DeviceSettings, text);
-  if (text !== undefined && !savedSettings)
+  if (text !== undefined && !savedSettings) {
     await quarantineEntries(storage, entries, runtime.createId());
+  }
 
   const defaultSettings: DeviceSettings = {
     language: selectLanguage(languageTags),

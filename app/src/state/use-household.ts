@@ -1,19 +1,24 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Command } from '@snackbox/core/commands/command';
 import { createEmptyBox, getBoxId, type Box, type BoxKey } from '@snackbox/core/records/box';
+import type { CalendarDate } from '@snackbox/core/records/calendar-date';
 import type { Child } from '@snackbox/core/records/child';
+import type { RecentBox } from '@snackbox/core/records/favorites';
 import {
+  findActiveRecord,
   listActiveRecords,
   listByCreation,
   type HouseholdState,
 } from '@snackbox/core/records/household-state';
 import type { Recipient } from '@snackbox/core/records/recipient';
+import { DEFAULT_SCHEDULE, type Schedule } from '@snackbox/core/records/schedule';
+import { getBoxDate } from '@snackbox/core/rules/box-date';
 import type { SyncState } from '@snackbox/core/sync/local-state';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { REJECTION_MESSAGES } from '../locales/rejection-messages';
 import type { HouseholdConnection } from './household-connection';
-import { useAccount, useShowToast } from './use-services';
+import { useAccount, useServices, useShowToast } from './use-services';
 
 export function useConnection(): HouseholdConnection {
   const { connection } = useAccount();
@@ -34,6 +39,31 @@ export function useRecords<Name extends keyof HouseholdState>(name: Name): House
 export function useChildren(): Child[] {
   const children = useRecords('children');
   return useMemo(() => listActiveRecords(children), [children]);
+}
+
+/** Returns undefined, and calls `onClose`, once the child has been deleted on any device. */
+export function useChildOrClose(childId: string, onClose: () => void): Child | undefined {
+  const child = findActiveRecord(useRecords('children'), childId);
+  const isDeleted = child === undefined;
+  const closeScreen = useEffectEvent(onClose);
+  useEffect(() => {
+    if (isDeleted) closeScreen();
+  }, [isDeleted]);
+  return child;
+}
+
+export function useRecentBoxes(childId: string): readonly RecentBox[] {
+  return useRecords('favorites').get(childId)?.recentBoxes ?? [];
+}
+
+export function useSchedule(): Schedule {
+  return useRecords('household') ?? DEFAULT_SCHEDULE;
+}
+
+/** Returns the date of the box that children fill now. */
+export function useBoxDate(): CalendarDate {
+  const schedule = useSchedule();
+  return useStore(useServices().clock.store, ({ now }) => getBoxDate(now, schedule));
 }
 
 export function useRecipients(): Recipient[] {

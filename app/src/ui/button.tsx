@@ -19,6 +19,8 @@ interface ButtonProps {
   readonly label: string;
   /** Tells apart buttons that show the same `label`. It must contain `label`. */
   readonly spokenLabel?: string;
+  /** A short value after the label, such as a count. */
+  readonly badge?: string;
   readonly icon?: Glyph;
   readonly variant?: ButtonVariant;
   readonly isLabelHidden?: boolean;
@@ -31,6 +33,7 @@ interface ButtonProps {
 export function Button({
   label,
   spokenLabel = label,
+  badge,
   icon,
   variant = 'secondary',
   isLabelHidden = false,
@@ -46,7 +49,7 @@ export function Button({
 
   return (
     <Touchable
-      label={spokenLabel}
+      label={badge === undefined ? spokenLabel : `${spokenLabel}, ${badge}`}
       disabled={isDisabled}
       aria-busy={isWorking}
       onPress={runAction}
@@ -60,7 +63,7 @@ export function Button({
       {icon && <Icon glyph={icon} color={color} />}
       {!isLabelHidden && (
         <Text variant="label" color={color} isCentered>
-          {label}
+          {badge === undefined ? label : `${label} (${badge})`}
         </Text>
       )}
     </Touchable>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { createStyleHook, RADIUS, READABLE_WIDTH, SPACING } from './theme';
+import { createStyleHook, RADIUS, READABLE_WIDTH, SPACING, useTheme } from './theme';
 
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
@@ -29,6 +29,20 @@ interface RowProps extends StackProps {
 export function Row({ gap = 'sm', wraps = false, style, ...props }: RowProps): ReactNode {
   return (
     <Stack {...props} gap={gap} style={[layoutStyles.row, wraps && layoutStyles.wrap, style]} />
+  );
+}
+
+interface FlexColumnProps {
+  /** At a text scale of 1. */
+  readonly minWidth: number;
+  readonly children: ReactNode;
+}
+
+/** Shares a wrapping `Row`'s width, and moves to the next line if it cannot have `minWidth`. */
+export function FlexColumn({ minWidth, children }: FlexColumnProps): ReactNode {
+  const { textScale } = useTheme();
+  return (
+    <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth * textScale }}>{children}</View>
   );
 }
 

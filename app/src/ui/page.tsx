@@ -5,7 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { Button } from './button';
 import { Card, layoutStyles, Row, Stack } from './layout';
 import { Heading } from './text';
-import { createStyleHook } from './theme';
+import { createStyleHook, useTheme } from './theme';
 
 interface ContainerProps {
   readonly children: ReactNode;
@@ -19,10 +19,11 @@ export function PageHeader({
   readonly onBack: () => void;
 }): ReactNode {
   const { t } = useLingui();
+  const { isNarrow } = useTheme();
   return (
     <Row gap="md" style={layoutStyles.page}>
       <Button label={t`Back`} icon={ArrowLeft} isLabelHidden onPress={onBack} />
-      <Heading>{title}</Heading>
+      <Heading variant={isNarrow ? 'label' : 'title'}>{title}</Heading>
     </Row>
   );
 }

@@ -57,9 +57,13 @@ export function CenteredScrollView({ children }: ScreenProps): ReactNode {
 }
 
 /** A screen with one narrow, centered column, for a short form or message. */
-export function FormScreen({ children }: ScreenProps): ReactNode {
+export function FormScreen({
+  corner,
+  children,
+}: ScreenProps & { readonly corner?: ReactNode }): ReactNode {
   return (
     <Screen>
+      {corner && <View style={styles.corner}>{corner}</View>}
       <CenteredScrollView>
         <Stack gap="lg" style={styles.form}>
           {children}
@@ -76,5 +80,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: SPACING.lg,
   },
+  corner: { alignItems: 'flex-start', paddingTop: SPACING.md, paddingLeft: SPACING.md },
   form: { width: '100%', maxWidth: FORM_WIDTH },
 });

@@ -18,6 +18,7 @@ export function useHasElapsed(durationMs: number): boolean {
   return hasElapsed;
 }
 
+/** For buttons that send a text or mail, whose request can finish within a burst of taps. */
 const SEND_COOLDOWN_MS = 3000;
 
 interface Cooldown {
@@ -25,9 +26,8 @@ interface Cooldown {
   readonly startCooldown: () => void;
 }
 
-/** For buttons that send a text or mail, whose request can finish within a burst of taps. */
-export function useSendCooldown(): Cooldown {
+export function useCooldown(durationMs = SEND_COOLDOWN_MS): Cooldown {
   const [isCoolingDown, setIsCoolingDown] = useState(false);
-  useTimeout(isCoolingDown ? SEND_COOLDOWN_MS : null, () => setIsCoolingDown(false));
+  useTimeout(isCoolingDown ? durationMs : null, () => setIsCoolingDown(false));
   return { isCoolingDown, startCooldown: () => setIsCoolingDown(true) };
 }

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon } from './icon';
+import { Icon, type Glyph } from './icon';
 import { layoutStyles, Stack } from './layout';
 import { Text } from './text';
 import { createStyleHook, RADIUS, SPACING } from './theme';
@@ -77,6 +77,27 @@ export function Checkbox({ label, value, onChange, children }: ToggleProps): Rea
   );
 }
 
+/** A checkbox that is drawn as a round icon, filled when it is on. */
+export function IconToggle({
+  label,
+  value,
+  icon,
+  onChange,
+}: ToggleProps & { readonly icon: Glyph }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="checkbox"
+      label={label}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={[layoutStyles.centered, value && styles.iconToggleOn]}
+    >
+      <Icon glyph={icon} color={value ? 'warning' : 'controlLine'} />
+    </Touchable>
+  );
+}
+
 const useStyles = createStyleHook((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   track: { width: 52, padding: 3, borderRadius: RADIUS.full, backgroundColor: colors.controlLine },
@@ -89,6 +110,12 @@ const useStyles = createStyleHook((colors) => ({
     borderWidth: 2,
     borderColor: colors.controlLine,
     backgroundColor: colors.card,
+  },
+  iconToggleOn: {
+    borderRadius: RADIUS.full,
+    borderWidth: 2,
+    borderColor: colors.warning,
+    backgroundColor: colors.warningBackground,
   },
   boxChecked: { borderColor: colors.action, backgroundColor: colors.action },
 }));

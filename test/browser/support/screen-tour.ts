@@ -26,9 +26,10 @@ const STOCKED_FOODS: FoodKey[] = [
   'cookie',
   'water',
 ];
+const DAIRY_FOODS: FoodKey[] = ['sandwich_cheese', 'cheese', 'yoghurt'];
 const PAST_BOXES: FoodKey[][] = [
   ['sandwich_cheese', 'crackers', 'blueberries', 'water'],
-  ['crackers', 'banana', 'cookie', 'water'],
+  ['sandwich_cheese', 'crackers', 'blueberries', 'water'],
   ['pretzel', 'crackers', 'carrot', 'water'],
 ];
 
@@ -59,7 +60,7 @@ async function seedFamily({ system, app: { language } }: Tour): Promise<TestDevi
   await tablet.runCommand({
     type: 'markStock',
     snackId: getSnack('strawberries').id,
-    available: false,
+    stock: 'out',
   });
   await system.waitUntilSynced();
   return tablet;
@@ -89,6 +90,8 @@ async function tourOnboarding(
 async function tourChildScreens({ app, inspectScreen }: Tour): Promise<void> {
   const foodKeys: FoodKey[] = ['apple', 'apple', 'water', 'crackers', 'banana'];
   await app.pressButton('Mia');
+  await expect(app.getButton('My usual')).toBeVisible();
+  await inspectScreen('builder-empty');
   await app.pickSnacks(foodKeys.map((foodKey) => getFoodName(foodKey, app.language)));
   await inspectScreen('builder');
   await app.pressButton('Confirm');
@@ -149,6 +152,8 @@ async function tourRecordTabs(tour: Tour): Promise<void> {
   await inspectScreen('snacks');
   await visitPage(tour, getFoodName('banana', app.language), 'snack-editor');
   await visitPage(tour, 'Pick from common foods', 'common-foods');
+  await app.pressButton('Shopping list');
+  await inspectScreen('shopping-list');
   await app.selectTab('Children');
   await inspectScreen('children');
   await visitPage(tour, 'Mia', 'child-editor');
@@ -157,10 +162,54 @@ async function tourRecordTabs(tour: Tour): Promise<void> {
   await visitPage(tour, 'Mum', 'recipient-editor');
 }
 
+async function tourAllergies(tour: Tour): Promise<void> {
+  const { app, inspectScreen } = tour;
+  await app.selectTab('Children');
+  await app.pressButton('Allergies', app.getByRole('group', 'Leo'));
+  await app.getByRole('checkbox', 'Milk').click();
+  for (const foodKey of STOCKED_FOODS.filter((key) => key !== 'cookie')) {
+    const question = app.page.getByRole('radiogroup', {
+      name: new RegExp(`^${getFoodName(foodKey, app.language)}\\s?:`),
+    });
+    await app
+      .getByRole('radio', DAIRY_FOODS.includes(foodKey) ? 'Contains it' : 'Free of it', question)
+      .click();
+  }
+  await inspectScreen('allergen-check');
+  await app.pressButton('Back');
+  await expect(app.getButton('Check now')).toBeVisible();
+  await inspectScreen('allergies');
+  await app.pressButton('Back');
+  await app.pressButton('Food card', app.getByRole('group', 'Leo'));
+  await expect(app.getButton('Print')).toBeVisible();
+  await inspectScreen('food-card');
+  await app.pressButton('Back');
+}
+
+async function tourPackingAndSwap({ app, inspectScreen }: Tour): Promise<void> {
+  await app.selectTab('Today');
+  await app.pressButton('Packed');
+  await app.getButton('Unlock', app.getByRole('group', 'Leo')).scrollIntoViewIfNeeded();
+  await inspectScreen('today-allergy-warning');
+  await app.pressButton('Lock');
+  await expect(app.getButton('Leo')).toBeVisible();
+  await inspectScreen('picker-marks');
+  await app.pressButton('Mia');
+  await expect(app.getText('Your box is packed')).toBeVisible();
+  await inspectScreen('packed-box');
+  await app.pressButton('Home');
+  await app.pressButton('Leo');
+  await expect(app.getButton('Confirm')).toBeVisible();
+  await inspectScreen('swap');
+  await app.pressButton('Home');
+  await app.openParentArea();
+}
+
 async function tourSettings(tour: Tour): Promise<void> {
   const { app, inspectScreen } = tour;
   await app.selectTab('Settings');
   await expect(app.getButton('Copy')).toBeVisible();
+  await app.getByRole('radio', 'The evening before').click();
   await inspectScreen('settings');
   await visitPage(tour, 'Members and devices', 'members');
   await visitPage(tour, 'Privacy and credits', 'about');
@@ -186,5 +235,7 @@ export async function tourScreens(tour: Tour): Promise<void> {
   await tourChildScreens(tour);
   await tourToday(tour, otherDevice);
   await tourRecordTabs(tour);
+  await tourAllergies(tour);
+  await tourPackingAndSwap(tour);
   await tourSettings(tour);
 }

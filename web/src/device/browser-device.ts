@@ -7,6 +7,7 @@ import { createIndexedDbStore } from './indexed-db-store';
 import { createAnnouncer } from './live-region';
 import { createSecretStore } from './secret-store';
 import { browserSharing } from './sharing';
+import { createSpeaker } from './speech';
 
 const DEFAULT_FONT_SIZE_PX = 16;
 
@@ -60,6 +61,7 @@ export function createBrowserDevice(serverUrl: string, ownership: TabOwnership):
     createWebSocket: (url) => new WebSocket(url),
     announceToScreenReader: createAnnouncer(),
     setContentLanguage,
+    speakText: createSpeaker(),
     playLightHaptic: skipUnsupportedFeature,
     setBackgroundSyncEnabled: skipUnsupportedFeature,
   };

@@ -29,4 +29,26 @@ function downloadFile({ fileName, mimeType, content }: TextFile): Promise<void> 
   return Promise.resolve();
 }
 
-export const browserSharing: Sharing = { copyText, shareText, shareFile: downloadFile };
+async function printPage(html: string): Promise<void> {
+  const frame = document.createElement('iframe');
+  frame.hidden = true;
+  frame.srcdoc = html;
+  await new Promise((resolve) => {
+    frame.addEventListener('load', resolve);
+    document.body.append(frame);
+  });
+  frame.contentWindow?.addEventListener('afterprint', () => frame.remove());
+  frame.contentWindow?.print();
+}
+
+function downloadPage(html: string): Promise<void> {
+  return downloadFile({ fileName: 'snackbox.html', mimeType: 'text/html', content: html });
+}
+
+export const browserSharing: Sharing = {
+  copyText,
+  shareText,
+  shareFile: downloadFile,
+  printPage,
+  sharePage: downloadPage,
+};

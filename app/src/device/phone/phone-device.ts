@@ -10,6 +10,7 @@ import { getPhoneLocale } from './locale';
 import { getPhoneName } from './phone-name';
 import { createSecureStore } from './secure-store';
 import { phoneSharing } from './sharing';
+import { speakText } from './speech';
 import { createSqliteStore } from './sqlite-store';
 
 function setContentLanguage(): void {
@@ -38,6 +39,7 @@ export function createPhoneDevice(defaultServerUrl: string): Device {
     createWebSocket: (url) => new WebSocket(url),
     announceToScreenReader: (message) => AccessibilityInfo.announceForAccessibility(message),
     setContentLanguage,
+    speakText,
     playLightHaptic,
     setBackgroundSyncEnabled: defineBackgroundSync({ storage, secrets, runtime, fetch }),
   };

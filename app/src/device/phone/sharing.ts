@@ -1,5 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { File, Paths } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Sharing, TextFile } from '../device';
@@ -21,4 +22,20 @@ async function shareFile({ fileName, mimeType, content }: TextFile): Promise<voi
   await shareAsync(file.uri, { mimeType });
 }
 
-export const phoneSharing: Sharing = { copyText, shareText, shareFile };
+async function printPage(html: string): Promise<void> {
+  try {
+    await printAsync({ html });
+  } catch (error) {
+    // iOS reports a cancelled print dialog as an error.
+    const isCancelled =
+      error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
+    if (!isCancelled) throw error;
+  }
+}
+
+async function sharePage(html: string): Promise<void> {
+  const { uri } = await printToFileAsync({ html });
+  await shareAsync(uri, { mimeType: 'application/pdf' });
+}
+
+export const phoneSharing: Sharing = { copyText, shareText, shareFile, printPage, sharePage };

@@ -1,10 +1,9 @@
 import type { ChosenSlots } from '@snackbox/core/records/box';
 import type { CalendarDate } from '@snackbox/core/records/calendar-date';
-import { findActiveRecord } from '@snackbox/core/records/household-state';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Builder } from '../../builder/builder';
-import { useRecords } from '../../state/use-household';
-import { useToday } from '../../state/use-services';
+import { useBoxDate, useChildOrClose } from '../../state/use-household';
+import { ReducedMotionScope } from '../../ui/reduced-motion-scope';
 import { Screen } from '../../ui/screen';
 import { Done } from './done';
 
@@ -14,35 +13,32 @@ interface BuilderScreenProps {
 }
 
 export function BuilderScreen({ childId, onClose }: BuilderScreenProps): ReactNode {
-  const date = useToday();
-  const child = findActiveRecord(useRecords('children'), childId);
+  const date = useBoxDate();
+  const child = useChildOrClose(childId, onClose);
   const [confirmed, setConfirmed] = useState<{ date: CalendarDate; slots: ChosenSlots }>();
-
-  const isChildDeleted = child === undefined;
-  useEffect(() => {
-    if (isChildDeleted) onClose();
-  }, [isChildDeleted, onClose]);
-  if (isChildDeleted) return <Screen />;
+  if (!child) return <Screen />;
 
   return (
     <Screen>
-      {confirmed ? (
-        <Done
-          child={child}
-          date={confirmed.date}
-          slots={confirmed.slots}
-          onRejected={() => setConfirmed(undefined)}
-          onClose={onClose}
-        />
-      ) : (
-        <Builder
-          key={date}
-          child={child}
-          date={date}
-          onHome={onClose}
-          onDone={(slots) => setConfirmed({ date, slots })}
-        />
-      )}
+      <ReducedMotionScope isActive={child.calm}>
+        {confirmed ? (
+          <Done
+            child={child}
+            date={confirmed.date}
+            slots={confirmed.slots}
+            onRejected={() => setConfirmed(undefined)}
+            onClose={onClose}
+          />
+        ) : (
+          <Builder
+            key={date}
+            child={child}
+            date={date}
+            onHome={onClose}
+            onDone={(slots) => setConfirmed({ date, slots })}
+          />
+        )}
+      </ReducedMotionScope>
     </Screen>
   );
 }

@@ -2,13 +2,16 @@ import { useLingui } from '@lingui/react/macro';
 import type { CalendarDate } from '@snackbox/core/records/calendar-date';
 import type { Child } from '@snackbox/core/records/child';
 import { isDraft } from '@snackbox/core/rules/confirmation';
+import { findSwap } from '@snackbox/core/rules/swap';
 import { hasQueuedConfirmation } from '@snackbox/core/sync/send-progress';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import BriefcaseBusiness from 'lucide-react-native/icons/briefcase-business';
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../pictures/avatar';
 import { TEXT_ON_CHILD_COLOR, useChildShades } from '../../pictures/child-colors';
-import { useBox, useSyncState } from '../../state/use-household';
+import { useBox, useRecords, useSyncState } from '../../state/use-household';
 import { Icon, type Glyph } from '../../ui/icon';
 import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -24,13 +27,21 @@ interface BoxMark {
   readonly isComplete: boolean;
 }
 
-function useBoxMark(childId: string, date: CalendarDate): BoxMark | null {
+function useBoxMark(child: Child, date: CalendarDate): BoxMark | null {
   const { t } = useLingui();
-  const box = useBox({ childId, date });
+  const box = useBox({ childId: child.id, date });
+  const snacks = useRecords('snacks');
   const isQueued = useSyncState(({ queue }) => hasQueuedConfirmation(queue, box));
   if (isDraft(box)) return null;
-  if (isQueued)
+  if (findSwap(box, snacks, child)) {
+    return { icon: ArrowLeftRight, description: t`something to swap`, isComplete: false };
+  }
+  if (box.packing.packed) {
+    return { icon: BriefcaseBusiness, description: t`box packed`, isComplete: true };
+  }
+  if (isQueued) {
     return { icon: Hourglass, description: t`box waiting to be sent`, isComplete: false };
+  }
   return { icon: Check, description: t`box ready`, isComplete: true };
 }
 
@@ -45,7 +56,7 @@ export function ChildTile({ child, date, width, onPress }: ChildTileProps): Reac
   const styles = useStyles();
   const { isNarrow } = useTheme();
   const { main } = useChildShades(child.color);
-  const mark = useBoxMark(child.id, date);
+  const mark = useBoxMark(child, date);
   return (
     <Touchable
       label={mark ? `${child.name}, ${mark.description}` : child.name}

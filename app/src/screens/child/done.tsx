@@ -13,6 +13,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { BoxDisplay } from '../../builder/box-display';
+import { useSpokenText } from '../../builder/use-speech';
 import { Avatar } from '../../pictures/avatar';
 import { Drawing } from '../../pictures/drawing';
 import { useBox, useSyncState } from '../../state/use-household';
@@ -70,7 +71,7 @@ export function Done({ child, date, slots, onRejected, onClose }: DoneProps): Re
   const box = useBox({ childId: child.id, date });
   const status = useSendStatus(box);
   const acceptsTaps = useHasElapsed(TAP_GUARD_MS);
-  useTimeout(AUTO_CLOSE_MS, onClose);
+  useTimeout(child.calm ? null : AUTO_CLOSE_MS, onClose);
 
   const childName = child.name;
   const title = t`Your box is ready, ${childName}!`;
@@ -81,6 +82,7 @@ export function Done({ child, date, slots, onRejected, onClose }: DoneProps): Re
   useEffect(() => {
     if (!isRejected) announceToScreenReader(`${title} ${status.text}`);
   }, [isRejected, title, status.text, announceToScreenReader]);
+  useSpokenText(child, isRejected ? null : title);
   if (isRejected) return null;
 
   const header = (
@@ -93,7 +95,7 @@ export function Done({ child, date, slots, onRejected, onClose }: DoneProps): Re
   );
   return (
     <CenteredScrollView>
-      <BoxDisplay color={child.color} slots={slots} header={header}>
+      <BoxDisplay child={child} slots={slots} header={header}>
         <StatusPill isLarge {...status} />
       </BoxDisplay>
       <Touchable

@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Drawing } from '../../pictures/drawing';
 import { LOGO } from '../../pictures/logo.generated';
-import { useChildren, useSyncState } from '../../state/use-household';
-import { useSetting, useToday } from '../../state/use-services';
+import { useBoxDate, useChildren, useSyncState } from '../../state/use-household';
+import { useSetting } from '../../state/use-services';
 import { Intro } from '../../ui/intro';
 import { Row, Stack } from '../../ui/layout';
 import { RoundButton } from '../../ui/round-button';
@@ -27,7 +27,7 @@ interface ChildTilesProps {
 function ChildTiles({ onPickChild }: ChildTilesProps): ReactNode {
   const { t } = useLingui();
   const { textScale } = useTheme();
-  const date = useToday();
+  const date = useBoxDate();
   const visibleChildren = useSetting('visibleChildren');
   const children = useChildren().filter((child) => isChildSelected(visibleChildren, child.id));
   const tileWidth = Math.min(useScreenSize().width - 2 * SPACING.lg, MAX_TILE_WIDTH * textScale);

@@ -30,8 +30,9 @@ export function DeviceCheck({ lock, onSuccess, onCancel }: DeviceCheckProps): Re
   const startCheck = useEffectEvent(authenticateOwner);
   useEffect(() => startCheck(), []);
 
-  if (!failure)
+  if (!failure) {
     return <Intro icon={ScanFace} title={t`Parent area`} message={t`Confirm that it's you.`} />;
+  }
   const message =
     failure === 'no-passcode'
       ? t`Set a device passcode to protect the parent area`

@@ -3,7 +3,6 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useState, type ReactNode } from 'react';
 import { useHasPin, useServices } from '../../state/use-services';
 import { Button } from '../../ui/button';
-import { Row } from '../../ui/layout';
 import { RoundButton } from '../../ui/round-button';
 import { FormScreen } from '../../ui/screen';
 import { DeviceCheck } from './device-check';
@@ -24,10 +23,7 @@ export function GateScreen({ onCancel }: { readonly onCancel: () => void }): Rea
   }
 
   return (
-    <FormScreen>
-      <Row>
-        <RoundButton label={t`Back`} icon={ArrowLeft} onPress={onCancel} />
-      </Row>
+    <FormScreen corner={<RoundButton label={t`Back`} icon={ArrowLeft} onPress={onCancel} />}>
       {renderCheck()}
       {!usesEmail && (
         <Button

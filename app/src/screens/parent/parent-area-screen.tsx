@@ -17,7 +17,7 @@ import { Heading } from '../../ui/text';
 import { SPACING, useTheme } from '../../ui/theme';
 import { useTimeout } from '../../ui/timing';
 import { ChildrenTab } from './children/children-tab';
-import { ParentLinksContext, type ParentLinks } from './parent-links';
+import { useParentLinks } from './parent-links';
 import { RecipientsTab } from './recipients/recipients-tab';
 import { SettingsTab } from './settings/settings-tab';
 import { SnacksTab } from './snacks/snacks-tab';
@@ -59,13 +59,13 @@ function useTabs(): Tab<ParentTabKey>[] {
 
 interface ParentAreaScreenProps {
   readonly tabKey: ParentTabKey;
-  readonly links: ParentLinks;
   readonly onSelectTab: (tabKey: ParentTabKey) => void;
 }
 
-export function ParentAreaScreen({ tabKey, links, onSelectTab }: ParentAreaScreenProps): ReactNode {
+export function ParentAreaScreen({ tabKey, onSelectTab }: ParentAreaScreenProps): ReactNode {
   const { t } = useLingui();
   const { isNarrow } = useTheme();
+  const { leaveParentArea } = useParentLinks();
   const tabs = useTabs();
   const acceptsTaps = useAcceptsTaps();
   const title = tabs.find(({ key }) => key === tabKey)?.label;
@@ -78,19 +78,12 @@ export function ParentAreaScreen({ tabKey, links, onSelectTab }: ParentAreaScree
           <Heading variant={isNarrow ? 'label' : 'title'} style={[layoutStyles.fill, styles.title]}>
             {title}
           </Heading>
-          <Button
-            label={t`Lock`}
-            icon={Lock}
-            isLabelHidden={isNarrow}
-            onPress={links.leaveParentArea}
-          />
+          <Button label={t`Lock`} icon={Lock} isLabelHidden={isNarrow} onPress={leaveParentArea} />
         </Row>
         <Tabs tabs={tabs} selectedKey={tabKey} onSelect={onSelectTab} />
       </Stack>
       <View role="tabpanel" aria-label={title} style={layoutStyles.fill}>
-        <ParentLinksContext value={links}>
-          <TabComponent />
-        </ParentLinksContext>
+        <TabComponent />
       </View>
       {!acceptsTaps && <View style={StyleSheet.absoluteFill} />}
     </Screen>

@@ -1,3 +1,5 @@
+import type { Allergen } from '@snackbox/core/records/allergen';
+import type { BoxKey } from '@snackbox/core/records/box';
 import { createContext, useContext } from 'react';
 
 interface RecordParams {
@@ -11,11 +13,19 @@ export interface ParentPages {
   readonly ChildEditor: RecordParams;
   readonly RecipientEditor: RecordParams;
   readonly CommonFoods: object;
+  readonly ParentBuilder: BoxKey;
+  readonly Allergies: { readonly childId: string };
+  readonly AllergenCheck: { readonly allergen?: Allergen; readonly snackId?: string };
+  readonly FoodCard: { readonly childId: string };
   readonly PinEditor: object;
   readonly Members: object;
   readonly About: object;
   readonly Welcome: object;
 }
+
+export type PageProps<Name extends keyof ParentPages> = ParentPages[Name] & {
+  readonly onClose: () => void;
+};
 
 export interface ParentLinks {
   readonly openPage: <Name extends keyof ParentPages>(
@@ -29,6 +39,6 @@ export const ParentLinksContext = createContext<ParentLinks | null>(null);
 
 export function useParentLinks(): ParentLinks {
   const links = useContext(ParentLinksContext);
-  if (!links) throw new Error('useParentLinks must be called inside <ParentAreaScreen>');
+  if (!links) throw new Error('useParentLinks must be called inside <ParentLinksContext>');
   return links;
 }

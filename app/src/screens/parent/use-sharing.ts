@@ -1,13 +1,15 @@
 import { useLingui } from '@lingui/react/macro';
 import { useServices, useShowToast } from '../../state/use-services';
 
-interface TextSharing {
+interface SharingActions {
   readonly copyText: (text: string) => Promise<void>;
   readonly shareText: (text: string) => Promise<void>;
+  readonly printPage: (html: string) => Promise<void>;
+  readonly sharePage: (html: string) => Promise<void>;
 }
 
 /** The returned functions report their result in a toast. */
-export function useTextSharing(): TextSharing {
+export function useSharing(): SharingActions {
   const { t } = useLingui();
   const { sharing } = useServices().device;
   const showToast = useShowToast();
@@ -27,5 +29,7 @@ export function useTextSharing(): TextSharing {
   return {
     copyText: (text) => sharing.copyText(text).then(reportCopied, reportFailure),
     shareText: (text) => shareOrCopy(text).catch(reportFailure),
+    printPage: (html) => sharing.printPage(html).catch(reportFailure),
+    sharePage: (html) => sharing.sharePage(html).catch(reportFailure),
   };
 }

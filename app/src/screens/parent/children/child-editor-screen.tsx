@@ -5,7 +5,7 @@ import {
   CHILD_COLORS,
   ChildFields,
   DAILY_CONFIRM_LIMITS,
-  DEFAULT_DAILY_CONFIRM_LIMIT,
+  DEFAULT_CHILD_OPTIONS,
   type Child,
 } from '@snackbox/core/records/child';
 import { useState, type ReactNode } from 'react';
@@ -18,6 +18,7 @@ import { useDevice } from '../../../state/use-services';
 import { PageBody } from '../../../ui/page';
 import { RadioGroup } from '../../../ui/radio-group';
 import { AVATAR_NAMES, COLOR_NAMES } from './child-look-names';
+import { ChildOptions } from './child-options';
 
 /** Starts with a color and an avatar that no sibling has, since a non-reader finds their tile by them. */
 function createNewChildFields(siblings: readonly Child[]): ChildFields {
@@ -27,7 +28,7 @@ function createNewChildFields(siblings: readonly Child[]): ChildFields {
     name: '',
     color: color ?? CHILD_COLORS[0],
     avatar: avatar ?? AVATARS[0],
-    dailyConfirmLimit: DEFAULT_DAILY_CONFIRM_LIMIT,
+    ...DEFAULT_CHILD_OPTIONS,
   };
 }
 
@@ -92,6 +93,7 @@ export function ChildEditorScreen({ recordId, onClose }: RecordEditorProps): Rea
           options={limitOptions}
           {...dailyConfirmLimit}
         />
+        <ChildOptions control={control} />
       </PageBody>
     </EditorScreen>
   );

@@ -12,7 +12,7 @@ import { Intro } from '../../../ui/intro';
 import { Row, Stack } from '../../../ui/layout';
 import { ListCell, ListIcon, ListRow } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
-import { useSendCooldown } from '../../../ui/timing';
+import { useCooldown } from '../../../ui/timing';
 import { Switch } from '../../../ui/toggles';
 import { DeliveryStatus } from '../delivery-status';
 import { NoRecipientBanner } from '../no-recipient-banner';
@@ -26,7 +26,7 @@ interface RecipientProps {
 function TestText({ recipient }: RecipientProps): ReactNode {
   const { t } = useLingui();
   const submitCommand = useSubmitCommand();
-  const { isCoolingDown, startCooldown } = useSendCooldown();
+  const { isCoolingDown, startCooldown } = useCooldown();
   const { id: recipientId, label, testDelivery, phoneRevision } = recipient;
   const delivery = testDelivery?.phoneRevision === phoneRevision ? testDelivery : undefined;
 

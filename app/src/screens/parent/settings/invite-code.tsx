@@ -12,13 +12,13 @@ import { Row, Stack } from '../../../ui/layout';
 import { Spinner } from '../../../ui/spinner';
 import { Text } from '../../../ui/text';
 import { useDateFormats } from '../../../state/use-date-formats';
-import { useTextSharing } from '../use-text-sharing';
+import { useSharing } from '../use-sharing';
 
 const REFRESH_INTERVAL_MS = 60_000;
 
 function LiveInvite({ inviteCode, expiresAt }: EndpointResponse<'getInvite'>): ReactNode {
   const { t } = useLingui();
-  const { copyText, shareText } = useTextSharing();
+  const { copyText, shareText } = useSharing();
   const { serverUrl } = useAccount().session;
   const expiry = useDateFormats().formatDateTime(expiresAt);
   const invitation = t`Join our household in Snackbox (${serverUrl}) with the invite code ${inviteCode}.`;

@@ -3,10 +3,11 @@ import Hand from 'lucide-react-native/icons/hand';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TabletSmartphone from 'lucide-react-native/icons/tablet-smartphone';
 import type { ReactNode } from 'react';
-import { useRecords } from '../../../state/use-household';
+import { useRecords, useSchedule } from '../../../state/use-household';
 import { ListIcon, ListRow } from '../../../ui/list-row';
 import { PageBody, Section } from '../../../ui/page';
 import { useParentLinks } from '../parent-links';
+import { ChoosingTimeField, SchoolDaysField, SwitchHourField } from '../schedule-fields';
 import { SyncBanners } from '../sync-banners';
 import { AccountSection } from './account-section';
 import { DeviceSection } from './device-section';
@@ -16,11 +17,21 @@ import { InviteCode } from './invite-code';
 export function SettingsTab(): ReactNode {
   const { t } = useLingui();
   const links = useParentLinks();
+  const { choosingTime } = useSchedule();
   const householdName = useRecords('household')?.name ?? '';
   return (
     <PageBody>
       <SyncBanners />
       <DisplaySection />
+      <Section title={t`School week`}>
+        <ChoosingTimeField value={choosingTime ?? 'morning'} />
+        {choosingTime === 'evening' && (
+          <>
+            <SwitchHourField />
+            <SchoolDaysField />
+          </>
+        )}
+      </Section>
       <DeviceSection />
       <Section title={t`Household: ${householdName}`}>
         <InviteCode />

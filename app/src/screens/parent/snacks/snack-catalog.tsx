@@ -7,24 +7,22 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useRecords } from '../../../state/use-household';
 import { useSetting } from '../../../state/use-services';
 import { Button } from '../../../ui/button';
 import { Intro } from '../../../ui/intro';
-import { Row } from '../../../ui/layout';
+import { FlexColumn, Row } from '../../../ui/layout';
 import { ListCell } from '../../../ui/list-row';
 import { SearchField } from '../../../ui/text-field';
-import { useTheme } from '../../../ui/theme';
+import { UncheckedBanner } from '../allergies/unchecked-banner';
 import { useParentLinks } from '../parent-links';
 import { TabList } from '../tab-list';
 import { SnackRow } from './snack-row';
 
 const MIN_SEARCH_WIDTH = 140;
 
-export function SnacksTab(): ReactNode {
+export function SnackCatalog(): ReactNode {
   const { t } = useLingui();
-  const { textScale } = useTheme();
   const { openPage } = useParentLinks();
   const language = useSetting('language');
   const snackTable = useRecords('snacks');
@@ -40,10 +38,12 @@ export function SnacksTab(): ReactNode {
     <TabList
       header={
         <>
+          <UncheckedBanner />
           <Row wraps>
-            <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_SEARCH_WIDTH * textScale }}>
+            <FlexColumn minWidth={MIN_SEARCH_WIDTH}>
+              {' '}
               <SearchField label={t`Search`} value={query} onChangeText={setQuery} />
-            </View>
+            </FlexColumn>
             <Button
               variant="primary"
               label={t`Add snack`}

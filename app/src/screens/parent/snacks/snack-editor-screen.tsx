@@ -1,9 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { createSnackFields } from '@snackbox/core/foods/food-lookup';
 import type { Food } from '@snackbox/core/foods/foods';
-import { MAX_SNACK_NAME_LENGTH } from '@snackbox/core/limits';
+import { MAX_NOTE_LENGTH, MAX_SNACK_NAME_LENGTH } from '@snackbox/core/limits';
 import { ALL_CHILDREN } from '@snackbox/core/records/child-selection';
 import { CATEGORIES, Picture, SnackFields } from '@snackbox/core/records/snack';
+import { isUnchecked, listAllergens } from '@snackbox/core/rules/allergies';
 import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
@@ -13,10 +14,11 @@ import { NameField } from '../../../forms/name-field';
 import { useEditor, useField } from '../../../forms/use-editor';
 import { CATEGORY_NAMES } from '../../../locales/category-names';
 import { CategoryBadge } from '../../../pictures/category-badge';
-import { useRecords, useSubmitCommand } from '../../../state/use-household';
-import { useDevice, useSetting } from '../../../state/use-services';
+import { useChildren, useRecords, useSubmitCommand } from '../../../state/use-household';
+import { useDevice, useSetting, useToday } from '../../../state/use-services';
 import { PageBody } from '../../../ui/page';
 import { RadioGroup } from '../../../ui/radio-group';
+import { useParentLinks } from '../parent-links';
 import { PictureField } from './picture-field';
 import { DuplicatePictureWarning, PictureSuggestions } from './picture-hints';
 
@@ -34,12 +36,16 @@ const NEW_SNACK: SnackForm = {
   picture: null,
   category: 'other',
   offeredTo: ALL_CHILDREN,
+  note: '',
 };
 
 export function SnackEditorScreen({ recordId, onClose }: RecordEditorProps): ReactNode {
   const { t } = useLingui();
   const { createId } = useDevice().runtime;
   const language = useSetting('language');
+  const { openPage } = useParentLinks();
+  const allergens = listAllergens(useChildren());
+  const today = useToday();
   const submitCommand = useSubmitCommand();
   const [snackId] = useState(recordId ?? createId);
   const snack = useRecords('snacks').get(snackId);
@@ -65,9 +71,19 @@ export function SnackEditorScreen({ recordId, onClose }: RecordEditorProps): Rea
   async function saveSnack(values: SnackForm): Promise<boolean> {
     if (!values.picture) return false;
     const fields = { ...values, picture: values.picture };
-    if (recordId === undefined)
+    if (recordId === undefined) {
       return submitCommand({ type: 'addSnack', snackId, fields: { ...fields, available: true } });
-    return submitCommand({ type: 'editSnack', snackId, fields: editor.getChangedFields(fields) });
+    }
+    return submitCommand({
+      type: 'editSnack',
+      snackId,
+      fields: editor.getChangedFields(fields),
+      today,
+    });
+  }
+
+  function askAboutAllergens(): void {
+    if (snack && isUnchecked(snack, allergens)) openPage('AllergenCheck', { snackId });
   }
 
   const deletion = {
@@ -87,6 +103,7 @@ export function SnackEditorScreen({ recordId, onClose }: RecordEditorProps): Rea
       editor={editor}
       deletion={recordId ? deletion : undefined}
       onSave={saveSnack}
+      onSavedAndClosed={askAboutAllergens}
       onClose={onClose}
     >
       <PageBody>
@@ -105,6 +122,13 @@ export function SnackEditorScreen({ recordId, onClose }: RecordEditorProps): Rea
         />
         {picture.value && <DuplicatePictureWarning snackId={snackId} picture={picture.value} />}
         <RadioGroup label={t`Category`} options={categoryOptions} {...category} />
+        <NameField
+          control={control}
+          name="note"
+          label={t`Note for packing`}
+          hint={t`Optional: “peeled” or “blue packet only”, for example.`}
+          lengthLimit={MAX_NOTE_LENGTH}
+        />
         <ChildSelectionField label={t`Offered to`} {...offeredTo} />
       </PageBody>
     </EditorScreen>

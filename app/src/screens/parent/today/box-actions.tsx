@@ -1,62 +1,115 @@
 import { useLingui } from '@lingui/react/macro';
 import { createResendRequest, type ResendRequest } from '@snackbox/core/commands/resend';
-import type { ConfirmedBox } from '@snackbox/core/rules/confirmation';
+import { getWorkingSetStart } from '@snackbox/core/rules/box-date';
+import {
+  getConfirmationKey,
+  hasConfirmation,
+  isDraft,
+  type ConfirmedBox,
+} from '@snackbox/core/rules/confirmation';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import LockOpen from 'lucide-react-native/icons/lock-open';
+import PackageCheck from 'lucide-react-native/icons/package-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRecipients, useSubmitCommand } from '../../../state/use-household';
 import { useServerAction } from '../../../state/use-server-action';
-import { useAccount } from '../../../state/use-services';
+import { useAccount, useToday } from '../../../state/use-services';
 import { Button } from '../../../ui/button';
 import { Row } from '../../../ui/layout';
 import { ErrorMessage } from '../../../ui/status';
-import { useSendCooldown } from '../../../ui/timing';
+import { useCooldown } from '../../../ui/timing';
+import { useParentLinks } from '../parent-links';
+import type { BoxFacts, BoxProps } from './use-box-facts';
 
-interface BoxActionsProps {
-  readonly box: ConfirmedBox;
-  /** False for past boxes, which no builder opens. */
-  readonly allowsUnlock: boolean;
+/** The buttons move when one of them is used, so a double tap would hit its neighbor. */
+const LAYOUT_SHIFT_GUARD_MS = 700;
+
+interface BoxActionsProps extends BoxProps {
+  readonly facts: BoxFacts;
 }
 
-export function BoxActions({ box, allowsUnlock }: BoxActionsProps): ReactNode {
+function ResendAction({ box }: { readonly box: ConfirmedBox }): ReactNode {
   const { t } = useLingui();
   const { callApi } = useAccount();
-  const submitCommand = useSubmitCommand();
-  const { isCoolingDown, startCooldown } = useSendCooldown();
-  const resendRequest = createResendRequest(box, useRecipients());
+  const { isCoolingDown, startCooldown } = useCooldown();
+  const request = createResendRequest(box, useRecipients());
   const resend = useServerAction((body: ResendRequest) =>
     callApi('resendBox', { params: { id: box.id }, body }),
   );
 
-  function unlockBox(): Promise<boolean> {
-    const { childId, date, confirmation } = box;
-    return submitCommand({ type: 'unlockBox', childId, date, confirmationId: confirmation.id });
-  }
-
   function resendBox(): Promise<boolean> {
     startCooldown();
-    return resend.runAction(resendRequest);
+    return resend.runAction(request);
   }
 
-  const canUnlock = allowsUnlock && !box.unlocked;
-  const canResend = resendRequest.recipients.length > 0;
-  if (!canUnlock && !canResend) return null;
+  if (request.recipients.length === 0) return null;
   return (
     <>
-      {canResend && <ErrorMessage message={resend.errorMessage} />}
-      <Row wraps style={styles.buttons}>
-        {canUnlock && <Button label={t`Unlock`} icon={LockOpen} onPress={unlockBox} />}
-        {canResend && (
-          <Button
-            variant="primary"
-            label={t`Resend`}
-            icon={RefreshCw}
-            isDisabled={isCoolingDown}
-            onPress={resendBox}
-          />
-        )}
-      </Row>
+      <ErrorMessage message={resend.errorMessage} />
+      <Button label={t`Resend`} icon={RefreshCw} isDisabled={isCoolingDown} onPress={resendBox} />
+    </>
+  );
+}
+
+function CurrentBoxActions({ box, child, facts }: BoxActionsProps): ReactNode {
+  const { t } = useLingui();
+  const { openPage } = useParentLinks();
+  const submitCommand = useSubmitCommand();
+  const { isCoolingDown, startCooldown } = useCooldown(LAYOUT_SHIFT_GUARD_MS);
+  const { childId, date, packing } = box;
+  const childName = child.name;
+
+  function submitBoxCommand(
+    type: 'unlockBox' | 'markPacked',
+    confirmedBox: ConfirmedBox,
+  ): Promise<boolean> {
+    startCooldown();
+    return submitCommand({ type, ...getConfirmationKey(confirmedBox) });
+  }
+
+  const canChoose = isDraft(box) || facts.swap !== undefined;
+  const canPack = (!packing.packed || packing.outdated) && facts.allergyWarnings.length === 0;
+  return (
+    <Row wraps style={styles.buttons}>
+      {canChoose && (
+        <Button
+          label={t`Choose for ${childName}`}
+          icon={LayoutGrid}
+          isDisabled={isCoolingDown}
+          onPress={() => openPage('ParentBuilder', { childId, date })}
+        />
+      )}
+      {hasConfirmation(box) && !box.unlocked && (
+        <Button
+          label={t`Unlock`}
+          icon={LockOpen}
+          isDisabled={isCoolingDown}
+          onPress={() => submitBoxCommand('unlockBox', box)}
+        />
+      )}
+      {hasConfirmation(box) && canPack && (
+        <Button
+          variant="primary"
+          label={t`Packed`}
+          icon={PackageCheck}
+          isDisabled={isCoolingDown}
+          onPress={() => submitBoxCommand('markPacked', box)}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function BoxActions({ box, child, facts }: BoxActionsProps): ReactNode {
+  const isInWorkingSet = box.date >= getWorkingSetStart(useToday());
+  return (
+    <>
+      {hasConfirmation(box) && isInWorkingSet && <ResendAction box={box} />}
+      {facts.isCurrent && !child.deleted && (
+        <CurrentBoxActions box={box} child={child} facts={facts} />
+      )}
     </>
   );
 }

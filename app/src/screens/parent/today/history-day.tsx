@@ -15,21 +15,23 @@ import { Heading, Text } from '../../../ui/text';
 import { SPACING, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import type { BoxDay } from './box-days';
-import { BoxDetails, type BoxProps } from './box-details';
-import { useBoxContents } from './use-box-contents';
+import { BoxDetails } from './box-details';
+import { useBoxFacts, type BoxProps } from './use-box-facts';
 import { useBoxStatus } from './use-box-status';
 
 const HistoryEntry = memo(function HistoryEntry({ box, child }: BoxProps): ReactNode {
   const { isNarrow } = useTheme();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const { slots, allergyWarnings } = useBoxFacts({ box, child });
+  const [isOpened, setIsOpened] = useState(false);
+  const isExpanded = isOpened || allergyWarnings.length > 0;
   const status = useBoxStatus(box);
-  const items = listPackingItems(useBoxContents(box));
+  const items = listPackingItems(slots);
   return (
     <>
       <Touchable
         label={`${child.name}, ${status.text}`}
         aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
+        onPress={() => setIsOpened(!isExpanded)}
       >
         <Row gap="md">
           {!isNarrow && <Avatar child={child} size={42} />}

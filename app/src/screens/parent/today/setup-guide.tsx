@@ -1,12 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import { countActiveRecords } from '@snackbox/core/records/household-state';
 import type { ReactNode } from 'react';
-import { useChildren, useRecords } from '../../../state/use-household';
+import { useChildren, useRecords, useSchedule } from '../../../state/use-household';
 import { Card } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { Heading, Text } from '../../../ui/text';
 import { CheckMark } from '../../../ui/toggles';
 import { useParentLinks } from '../parent-links';
+import { ChoosingTimeField } from '../schedule-fields';
 
 interface StepProps {
   readonly title: string;
@@ -37,6 +38,7 @@ function Step({ title, hint, isDone, onPress }: StepProps): ReactNode {
 export function SetupGuide(): ReactNode {
   const { t } = useLingui();
   const links = useParentLinks();
+  const { choosingTime } = useSchedule();
   const hasChild = useChildren().length > 0;
   const hasSnack = countActiveRecords(useRecords('snacks')) > 0;
   const hasRecipient = useRecords('recipients').size > 0;
@@ -61,6 +63,7 @@ export function SetupGuide(): ReactNode {
         isDone={hasRecipient}
         onPress={() => links.openPage('RecipientEditor', {})}
       />
+      <ChoosingTimeField value={choosingTime} />
       <Step
         title={t`Hand the device over`}
         hint={t`Locks this area, so your child can fill a first box.`}

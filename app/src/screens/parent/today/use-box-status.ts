@@ -22,8 +22,9 @@ export function useBoxStatus(box: Box): Status {
   switch (getBoxStatus(box, recipients)) {
     case 'draft':
       if (box.unlocked) return { tone: 'warning', icon: Pencil, text: t`Being changed` };
-      if (isBoxEmpty(box.draftSlots))
+      if (isBoxEmpty(box.draftSlots)) {
         return { tone: 'neutral', icon: CircleDashed, text: t`Not chosen yet` };
+      }
       return { tone: 'neutral', icon: Pencil, text: t`Draft` };
     case 'confirmed':
       if (isQueued) return { tone: 'warning', icon: Hourglass, text: t`Confirmed, waiting` };

@@ -1,0 +1,118 @@
+import { useLingui } from '@lingui/react/macro';
+import { listActiveRecords } from '@snackbox/core/records/household-state';
+import type { Snack } from '@snackbox/core/records/snack';
+import { getFavoriteIds } from '@snackbox/core/rules/favorites';
+import { isOnShoppingList } from '@snackbox/core/rules/shopping';
+import { sortSnacks } from '@snackbox/core/rules/snack-order';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { SnackPicture } from '../../../pictures/snack-picture';
+import { useRecords, useSubmitCommand } from '../../../state/use-household';
+import { useSetting } from '../../../state/use-services';
+import { Button } from '../../../ui/button';
+import { layoutStyles } from '../../../ui/layout';
+import { ListCell } from '../../../ui/list-row';
+import { Heading, Text } from '../../../ui/text';
+import { Checkbox } from '../../../ui/toggles';
+import { TabList } from '../tab-list';
+import { useSharing } from '../use-sharing';
+
+type Shortage = 'low' | 'out';
+
+interface ShoppingItemProps {
+  readonly snack: Snack;
+  readonly isFavorite: boolean;
+  readonly onToggle: () => void;
+}
+
+function ShoppingItem({ snack, isFavorite, onToggle }: ShoppingItemProps): ReactNode {
+  const { t } = useLingui();
+  const isNeeded = isOnShoppingList(snack);
+  const shortage = snack.available ? t`Running low` : t`Ran out`;
+  const facts = [isNeeded ? shortage : t`Restocked`];
+  if (isFavorite) facts.push(t`favorite`);
+  if (snack.note !== '') facts.push(snack.note);
+  return (
+    <Checkbox label={[snack.name, ...facts].join(', ')} value={!isNeeded} onChange={onToggle}>
+      <SnackPicture picture={snack.picture} size={44} />
+      <View style={layoutStyles.fill}>
+        <Text>{snack.name}</Text>
+        <Text variant="caption" color="quietText">
+          {facts.join(' · ')}
+        </Text>
+      </View>
+    </Checkbox>
+  );
+}
+
+export function ShoppingList(): ReactNode {
+  const { t } = useLingui();
+  const { shareText } = useSharing();
+  const submitCommand = useSubmitCommand();
+  const favoriteIds = new Set(
+    [...useRecords('favorites').values()].flatMap(({ recentBoxes }) => [
+      ...getFavoriteIds(recentBoxes),
+    ]),
+  );
+  // A ticked snack stays listed while this view is open, so that a wrong tick can be undone.
+  const [tickedShortages, setTickedShortages] = useState<ReadonlyMap<string, Shortage>>(new Map());
+  const listedSnacks = listActiveRecords(useRecords('snacks')).filter(
+    (snack) => isOnShoppingList(snack) || tickedShortages.has(snack.id),
+  );
+  const snacks = sortSnacks(listedSnacks, useSetting('language'), favoriteIds);
+  const neededSnacks = snacks.filter(isOnShoppingList);
+
+  function toggleSnack(snack: Snack): void {
+    const snackId = snack.id;
+    if (isOnShoppingList(snack)) {
+      setTickedShortages(new Map(tickedShortages).set(snackId, snack.available ? 'low' : 'out'));
+      void submitCommand({ type: 'markStock', snackId, stock: 'full' });
+    } else {
+      void submitCommand({
+        type: 'markStock',
+        snackId,
+        stock: tickedShortages.get(snackId) ?? 'out',
+      });
+    }
+  }
+
+  function shareList(): Promise<void> {
+    const lines = neededSnacks.map(({ name, note }) =>
+      note === '' ? `• ${name}` : `• ${name} (${note})`,
+    );
+    return shareText([t`Shopping list`, ...lines].join('\n'));
+  }
+
+  return (
+    <TabList
+      header={
+        <>
+          <Heading level={2}>{t`Shopping list`}</Heading>
+          <Button
+            label={t`Share list`}
+            icon={Share}
+            isDisabled={neededSnacks.length === 0}
+            onPress={shareList}
+          />
+        </>
+      }
+      items={snacks}
+      renderItem={({ item: snack, index }) => (
+        <ListCell index={index} count={snacks.length}>
+          <ShoppingItem
+            snack={snack}
+            isFavorite={favoriteIds.has(snack.id)}
+            onToggle={() => toggleSnack(snack)}
+          />
+        </ListCell>
+      )}
+      emptyState={
+        <Text
+          color="quietText"
+          isCentered
+        >{t`Nothing to buy. Snacks appear here when they run low or out.`}</Text>
+      }
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import type { Box, ChosenSlots } from '@snackbox/core/records/box';
+import type { Child } from '@snackbox/core/records/child';
+import { listAllergyWarnings, type AllergyWarning } from '@snackbox/core/rules/allergies';
+import { resolveDraftSlots } from '@snackbox/core/rules/offer';
+import { findSwap, type Swap } from '@snackbox/core/rules/swap';
+import { useBoxDate, useRecords } from '../../../state/use-household';
+import { useToday } from '../../../state/use-services';
+
+export interface BoxProps {
+  readonly box: Box;
+  readonly child: Child;
+}
+
+export interface BoxFacts {
+  /** The latest confirmation if there is one, else the draft. */
+  readonly slots: ChosenSlots;
+  /** Whether the box is yet to be packed and eaten. */
+  readonly isCurrent: boolean;
+  readonly swap: Swap | undefined;
+  /** Kept for the whole of the box's day, since it may not have been eaten yet. */
+  readonly allergyWarnings: readonly AllergyWarning[];
+}
+
+export function useBoxFacts({ box, child }: BoxProps): BoxFacts {
+  const snacks = useRecords('snacks');
+  const isPast = box.date < useToday();
+  const isCurrent = box.date >= useBoxDate();
+  const slots = box.confirmation?.slots ?? resolveDraftSlots(box.draftSlots, snacks, child);
+  return {
+    slots,
+    isCurrent,
+    swap: isCurrent ? findSwap(box, snacks, child) : undefined,
+    allergyWarnings: isPast ? [] : listAllergyWarnings(slots, snacks, child),
+  };
+}
