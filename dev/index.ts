@@ -1,8 +1,6 @@
-import { BrowserApp } from '@snackbox/web/src/browser-app';
 import { createBrowserDevice } from '@snackbox/web/src/device/browser-device';
+import { startBrowserApp } from '@snackbox/web/src/start-browser-app';
 import { requestTabOwnership } from '@snackbox/web/src/tab-ownership';
-import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
 import { simulatedLock } from './app/simulated-lock';
 
 // Metro serves the page on a port of its own. An exported build is served by the server itself.
@@ -11,4 +9,4 @@ const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL || location.origin;
 const ownership = requestTabOwnership();
 const device = { ...createBrowserDevice(serverUrl, ownership), lock: simulatedLock };
 
-registerRootComponent(() => createElement(BrowserApp, { device, ownership }));
+startBrowserApp(device, ownership);

@@ -1,7 +1,7 @@
 // `npm run screenshots`: captures every screen in each variant below into .cache/screenshots.
 import path from 'node:path';
 import { test, type AppOptions } from './support/fixtures';
-import { tourScreens } from './support/screen-tour';
+import { TOUR_TIMEOUT_MS, tourScreens } from './support/screen-tour';
 import { VIEWPORTS } from './support/viewports';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../.cache/screenshots');
@@ -15,6 +15,8 @@ const VARIANTS: Record<string, AppOptions> = {
   'tablet-light': { viewport: VIEWPORTS.landscapeTablet },
   'tablet-dark-de': { viewport: VIEWPORTS.portraitTablet, colorScheme: 'dark', locale: 'de-DE' },
 };
+
+test.describe.configure({ timeout: TOUR_TIMEOUT_MS });
 
 for (const [variantName, options] of Object.entries(VARIANTS)) {
   test(variantName, async ({ system, launchApp }) => {

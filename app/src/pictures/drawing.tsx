@@ -2,6 +2,9 @@ import { memo, useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
+/** Below 1, so that a pale food stays recognizable once it is grey and faded. */
+const GREY_BRIGHTNESS = 0.8;
+
 /** The contents of an SVG with a 128 × 128 view box. */
 export interface DrawingData {
   readonly body: string;
@@ -15,10 +18,9 @@ function prefixIds(body: string, prefix: string): string {
 // Rewrites the colors because iOS does not support the `grayscale` style filter.
 function convertToGreyscale(body: string): string {
   return body.replace(/"#(\w\w)(\w\w)(\w\w)"/g, (_, red: string, green: string, blue: string) => {
-    const luma = Math.round(
-      0.3 * parseInt(red, 16) + 0.59 * parseInt(green, 16) + 0.11 * parseInt(blue, 16),
-    );
-    return `"rgb(${luma},${luma},${luma})"`;
+    const luma = 0.3 * parseInt(red, 16) + 0.59 * parseInt(green, 16) + 0.11 * parseInt(blue, 16);
+    const grey = Math.round(luma * GREY_BRIGHTNESS);
+    return `"rgb(${grey},${grey},${grey})"`;
   });
 }
 

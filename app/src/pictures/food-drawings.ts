@@ -1,5 +1,4 @@
 import avocado from '@iconify/icons-noto/avocado';
-import bagel from '@iconify/icons-noto/bagel';
 import baguetteBread from '@iconify/icons-noto/baguette-bread';
 import banana from '@iconify/icons-noto/banana';
 import bellPepper from '@iconify/icons-noto/bell-pepper';
@@ -47,7 +46,7 @@ import type { FoodKey } from '@snackbox/core/foods/foods';
 import type { DrawingData } from './drawing';
 import { DRAWN_FOODS } from './foods.generated';
 
-/** About 90 KB gzipped, so this module is only ever loaded with `import()`. */
+/** Large, so this module is only ever loaded with `import()`. */
 export const FOOD_DRAWINGS: Readonly<Record<FoodKey, DrawingData>> = {
   ...DRAWN_FOODS,
   apple: redApple,
@@ -75,7 +74,6 @@ export const FOOD_DRAWINGS: Readonly<Record<FoodKey, DrawingData>> = {
   avocado,
   bread,
   baguette: baguetteBread,
-  bagel,
   cheese: cheeseWedge,
   pudding: custard,
   pretzel,

@@ -88,5 +88,5 @@ export const SnackPicture = memo(function SnackPicture({
 });
 
 const styles = StyleSheet.create({
-  faded: { opacity: 0.55, filter: 'grayscale(1)' },
+  faded: { opacity: 0.65, filter: 'grayscale(1)' },
 });

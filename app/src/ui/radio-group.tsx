@@ -10,6 +10,8 @@ interface RadioOption<Value> {
   readonly value: Value;
   readonly label: string;
   readonly picture?: ReactNode;
+  /** Red instead of green when selected, so that it does not read as "fine". */
+  readonly isNegative?: boolean;
 }
 
 interface RadioGroupProps<Value> {
@@ -34,6 +36,7 @@ export function RadioGroup<Value extends string | number | null>({
 
   function renderOption(option: RadioOption<Value>): ReactNode {
     const isSelected = option.value === value;
+    const selectedStyle = option.isNegative ? styles.selectedNegative : styles.selected;
     return (
       <Touchable
         key={option.label}
@@ -41,12 +44,12 @@ export function RadioGroup<Value extends string | number | null>({
         label={option.label}
         aria-checked={isSelected}
         onPress={() => onChange(option.value)}
-        style={[showsPicturesOnly ? styles.ring : styles.chip, isSelected && styles.selected]}
+        style={[showsPicturesOnly ? styles.ring : styles.chip, isSelected && selectedStyle]}
       >
         {option.picture}
         {!showsPicturesOnly && <Text>{option.label}</Text>}
         {isSelected && (
-          <Stack isCentered style={styles.tick}>
+          <Stack isCentered style={[styles.tick, option.isNegative && styles.negativeTick]}>
             <Icon glyph={Check} size={12} strokeWidth={4} color="onAction" />
           </Stack>
         )}
@@ -85,6 +88,8 @@ const useStyles = createStyleHook((colors) => ({
   },
   ring: { padding: 2, borderRadius: RADIUS.full, borderWidth: 2, borderColor: 'transparent' },
   selected: { borderColor: colors.action, backgroundColor: colors.successBackground },
+  selectedNegative: { borderColor: colors.danger, backgroundColor: colors.dangerBackground },
+  negativeTick: { backgroundColor: colors.danger },
   tick: {
     position: 'absolute',
     top: -5,

@@ -29,7 +29,7 @@ export const RoundButton = memo(function RoundButton({
   onPress,
 }: RoundButtonProps): ReactNode {
   const styles = useStyles();
-  const secondaryColor = isDisabled ? 'quietText' : 'text';
+  const secondaryColor = isDisabled ? 'controlLine' : 'text';
   return (
     <Touchable
       label={label}
@@ -41,6 +41,7 @@ export const RoundButton = memo(function RoundButton({
         style={[
           layoutStyles.centered,
           styles.circle,
+          isDisabled && styles.disabled,
           isPrimary && styles.primary,
           { width: size, height: size },
         ]}
@@ -70,5 +71,6 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  disabled: { borderColor: colors.shelf, backgroundColor: colors.shelf },
   primary: { borderColor: colors.action, backgroundColor: colors.action },
 }));

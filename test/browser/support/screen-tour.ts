@@ -10,6 +10,8 @@ import type { TestSystem } from '../../support/system';
 import type { AppDriver } from './app-driver';
 import { TODAY } from './fixtures';
 
+export const TOUR_TIMEOUT_MS = 400_000;
+
 const EMAIL = 'second.parent@example.com';
 
 const STOCKED_FOODS: FoodKey[] = [
@@ -62,6 +64,12 @@ async function seedFamily({ system, app: { language } }: Tour): Promise<TestDevi
     snackId: getSnack('strawberries').id,
     stock: 'out',
   });
+  // Keeps Done on screen for as long as its inspection takes.
+  await tablet.runCommand({
+    type: 'editChild',
+    childId: tablet.getChild('Mia').id,
+    fields: { calm: true },
+  });
   await system.waitUntilSynced();
   return tablet;
 }
@@ -100,10 +108,8 @@ async function tourChildScreens({ app, inspectScreen }: Tour): Promise<void> {
 
   await app.pressButton('Yes');
   await expect(app.getText('Sent to your grown-ups')).toBeVisible();
-  await app.page.clock.pauseAt(await app.page.evaluate(() => Date.now() + 2000));
   await inspectScreen('done');
-  await app.page.clock.fastForward(5000);
-  await app.page.clock.resume();
+  await app.pressButton('Home');
 
   await expect(app.getButton('Leo')).toBeVisible();
   await inspectScreen('picker');

@@ -50,7 +50,7 @@ export const AllergenQuestion = memo(function AllergenQuestion({
         <RadioGroup
           label={t`${snackName}: ${allergenName}?`}
           options={[
-            { value: 'contains', label: t`Contains it` },
+            { value: 'contains', label: t`Contains it`, isNegative: true },
             { value: 'free', label: t`Free of it` },
           ]}
           value={getAllergenRisk(snack, allergen) ?? 'free'}

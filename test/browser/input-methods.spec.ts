@@ -1,0 +1,83 @@
+import { expect, type Locator } from '@playwright/test';
+import { MUM } from '../support/family';
+import { test } from './support/fixtures';
+
+const MAX_TAB_PRESSES = 60;
+
+async function tabTo(control: Locator): Promise<void> {
+  await expect(control).toBeEnabled();
+  for (let pressCount = 0; pressCount < MAX_TAB_PRESSES; pressCount += 1) {
+    if (await control.evaluate((element) => element === document.activeElement)) return;
+    await control.page().keyboard.press('Tab');
+  }
+  throw new Error(`${MAX_TAB_PRESSES} presses of Tab did not reach ${control.toString()}`);
+}
+
+async function activateByKeyboard(control: Locator): Promise<void> {
+  await tabTo(control);
+  await control.page().keyboard.press('Space');
+}
+
+test('a child sends a box with the keyboard alone', async ({ system, openApp }) => {
+  const app = await openApp(await system.seedFamily());
+  for (const name of ['Mia', 'Apple', 'Banana', 'Slot 1', 'Confirm', 'Yes']) {
+    await activateByKeyboard(app.getButton(name));
+  }
+  await expect
+    .poll(() => system.listTextsTo(MUM))
+    .toEqual(["Mia's lunchbox for 2027-01-07: Banana."]);
+});
+
+test('Space toggles a switch', async ({ system, openApp }) => {
+  const app = await openApp(await system.seedFamily());
+  await app.openParentArea('Snacks');
+  await activateByKeyboard(app.getByRole('switch', 'Apple available'));
+  await expect(app.getByRole('switch', 'Apple available')).not.toBeChecked();
+});
+
+test('the arrow keys move between tabs', async ({ system, openApp }) => {
+  const app = await openApp(await system.seedFamily());
+  await app.openParentArea('Today');
+  await app.getByRole('tab', 'Today').press('ArrowLeft');
+  await expect(app.getByRole('tab', 'Settings')).toBeFocused();
+});
+
+test('a dialog holds the focus, and gives it back on Escape', async ({ system, openApp }) => {
+  const app = await openApp(await system.seedFamily());
+  await app.openParentArea('Settings');
+  await activateByKeyboard(app.getButton('Sign out'));
+  const cancelButton = app.getButton('Cancel', app.page.getByRole('dialog'));
+  await expect(cancelButton).toBeFocused();
+
+  await app.page.keyboard.press('Tab');
+  await app.page.keyboard.press('Tab');
+  await expect(cancelButton).toBeFocused();
+
+  await app.page.keyboard.press('Escape');
+  await expect(app.getButton('Sign out')).toBeFocused();
+});
+
+for (const durationMs of [450, 1500]) {
+  test(`a touch that is held for ${durationMs} ms picks a snack once`, async ({
+    system,
+    openApp,
+  }) => {
+    const app = await openApp(await system.seedFamily(), { hasTouch: true, isMobile: true });
+    await app.pressButton('Mia');
+    const { x, y } = await app
+      .getButton('Apple')
+      .evaluate((tile) => tile.getBoundingClientRect().toJSON());
+
+    const session = await app.page.context().newCDPSession(app.page);
+    await session.send('Input.synthesizeTapGesture', {
+      x: x + 40,
+      y: y + 40,
+      duration: durationMs,
+      gestureSourceType: 'touch',
+    });
+    await app.pressButton('Water');
+
+    await expect(app.getButton('Slot 1, Apple')).toBeVisible();
+    await expect(app.getButton('Slot 2, Water')).toBeVisible();
+  });
+}
