@@ -8,7 +8,7 @@ import { getCountries } from 'libphonenumber-js/max';
 import type { FakeSmsGateway } from '../fakes/sms-gateway';
 import type { FakeSmtpServer } from '../fakes/smtp-server';
 
-const LOCAL_CONFIG: ServerConfig = {
+export const LOCAL_CONFIG: ServerConfig = {
   // Constant, so that sessions survive a restart.
   sessionSecret: 'a-secret-for-development-and-tests-only',
   smsCountries: getCountries(),

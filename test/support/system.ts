@@ -8,6 +8,7 @@ import {
   type FakeSmtpServer,
   type ReceivedMail,
 } from '@snackbox/dev/fakes/smtp-server';
+import type { LocalServerOptions } from '@snackbox/dev/runner/local-server';
 import { createResourceStack } from '@snackbox/dev/runner/resource-stack';
 import { connectApi, signIn, type Account } from '@snackbox/dev/runner/sign-in';
 import type { ServerConfig } from '@snackbox/server/config';
@@ -19,17 +20,27 @@ import { openDevice, type TestDevice } from './device';
 import { seedHousehold, type FamilyOptions } from './family';
 import { createParent, type Parent } from './parent';
 import { startTestServer, type TestServer } from './server';
+import {
+  startServerProcess,
+  type ServerProcess,
+  type ServerProcessOptions,
+} from './server-process';
 import { waitUntil } from './wait-until';
 
-interface SystemOptions {
-  readonly config?: Partial<ServerConfig>;
+export interface SystemOptions {
   /** By default, the real time. */
   readonly startTime?: number;
   /** A migrated database to copy. Without one, the server migrates an empty database. */
   readonly templateDatabaseUrl?: string;
 }
 
-interface Family {
+type AnyServer = Pick<TestServer, 'url' | 'close'>;
+
+interface ServerDependencies extends Omit<LocalServerOptions, 'logger' | 'config'> {
+  readonly logLines: string[];
+}
+
+export interface Family {
   readonly parent: Parent;
   readonly tablet: TestDevice;
   /** The first recipient. */
@@ -37,8 +48,8 @@ interface Family {
 }
 
 /** The real server on a database of its own, with fake mail and SMS services. */
-export interface TestSystem {
-  readonly server: TestServer;
+export interface TestSystem<Server extends AnyServer = TestServer> {
+  readonly server: Server;
   readonly database: TestDatabase;
   readonly smtpServer: FakeSmtpServer;
   readonly gateway: FakeSmsGateway;
@@ -47,7 +58,7 @@ export interface TestSystem {
   /** Calls the API without a token. */
   readonly callApi: CallApi;
   /** Starts another server on the same database. */
-  readonly addServer: () => Promise<TestServer>;
+  readonly addServer: () => Promise<Server>;
   /** By default, with a new address. */
   readonly signIn: (email?: string, deviceName?: string) => Promise<Account>;
   /** Creates a household through the API, and returns its first parent. */
@@ -82,20 +93,21 @@ async function isSynced(database: TestDatabase, devices: readonly TestDevice[]):
   });
 }
 
-export async function startSystem(options: SystemOptions = {}): Promise<TestSystem> {
+async function assembleSystem<Server extends AnyServer>(
+  options: SystemOptions,
+  startServer: (dependencies: ServerDependencies) => Promise<Server>,
+): Promise<TestSystem<Server>> {
   const resources = createResourceStack();
   const database = resources.add(await createTestDatabase(options.templateDatabaseUrl));
   const smtpServer = resources.add(await startFakeSmtpServer());
   const gateway = resources.add(await startFakeSmsGateway());
   const clock = createTestClock(options.startTime);
   const logLines: string[] = [];
-  const logger = createLogger('debug', { write: (line) => logLines.push(line) });
   const devicesByStorage = new Map<MemoryStore, TestDevice>();
 
-  async function addServer(): Promise<TestServer> {
-    const { config } = options;
-    const serverOptions = { databaseUrl: database.url, smtpServer, gateway, clock, logger, config };
-    return resources.add(await startTestServer(serverOptions));
+  async function addServer(): Promise<Server> {
+    const dependencies = { databaseUrl: database.url, smtpServer, gateway, clock, logLines };
+    return resources.add(await startServer(dependencies));
   }
 
   const server = await addServer().catch(async (error: unknown) => {
@@ -103,7 +115,7 @@ export async function startSystem(options: SystemOptions = {}): Promise<TestSyst
     throw error;
   });
 
-  const system: TestSystem = {
+  const system: TestSystem<Server> = {
     server,
     database,
     smtpServer,
@@ -154,4 +166,29 @@ export async function startSystem(options: SystemOptions = {}): Promise<TestSyst
     close: resources.close,
   };
   return system;
+}
+
+export function startSystem(
+  options: SystemOptions & { config?: Partial<ServerConfig> } = {},
+): Promise<TestSystem> {
+  return assembleSystem(options, ({ logLines, ...dependencies }) => {
+    const logger = createLogger('debug', { write: (line) => logLines.push(line) });
+    return startTestServer({ ...dependencies, logger, config: options.config });
+  });
+}
+
+/** Its servers are child processes. Each starts at the clock's time, and ignores later jumps. */
+export type ProcessSystem = TestSystem<ServerProcess>;
+
+export function startProcessSystem(
+  options: SystemOptions & Pick<ServerProcessOptions, 'builtEntryFile' | 'environment'> = {},
+): Promise<ProcessSystem> {
+  return assembleSystem(options, ({ logLines, clock, ...dependencies }) =>
+    startServerProcess({
+      ...options,
+      ...dependencies,
+      clockOffsetMs: options.startTime && clock.getTime() - Date.now(),
+      onOutputLine: (line) => logLines.push(`${line}\n`),
+    }),
+  );
 }
