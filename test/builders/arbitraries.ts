@@ -1,6 +1,12 @@
 import type { Command } from '@snackbox/core/commands/command';
 import fc from 'fast-check';
-import { buildConfirmBox, buildEditDraft, buildMarkUnavailable, buildQueue } from './commands';
+import {
+  buildConfirmBox,
+  buildEditDraft,
+  buildMarkUnavailable,
+  buildQueue,
+  buildRenameSnack,
+} from './commands';
 import { APPLE, buildId, buildSnack, CHEESE, DAD, LEO, MIA_BOX_KEY, MUM, WATER } from './records';
 
 export const PROPERTY_OPTIONS = { seed: 20270107, numRuns: 100 };
@@ -18,13 +24,13 @@ const anyCommand = fc.oneof(
     confirmationId: buildId(index),
   })),
   anySnack.map(buildMarkUnavailable),
-  anySnack.map(({ id, name, picture, category, available, offeredTo }): Command => ({
+  anySnack.map(({ id, name, picture, category, available, offeredTo, note }): Command => ({
     type: 'addSnack',
     snackId: id,
-    fields: { name, picture, category, available, offeredTo },
+    fields: { name, picture, category, available, offeredTo, note },
   })),
   fc.constantFrom<Command>(
-    { type: 'editSnack', snackId: APPLE.id, fields: { name: 'Äpfel 🍎' } },
+    buildRenameSnack(APPLE, 'Äpfel 🍎'),
     { type: 'deleteSnack', snackId: CHEESE.id },
     { type: 'deleteChild', childId: LEO.id },
     { type: 'deleteRecipient', recipientId: DAD.id },

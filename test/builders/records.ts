@@ -81,7 +81,8 @@ export const WATER = buildSnack(6, { name: 'Water', category: 'drink' });
 export const MUM = buildRecipient(7, { label: 'Mum' });
 export const DAD = buildRecipient(8, { label: 'Dad' });
 
-export const MIA_BOX_KEY = { childId: MIA.id, date: '2027-01-07' };
+export const TODAY = '2027-01-07';
+export const MIA_BOX_KEY = { childId: MIA.id, date: TODAY };
 
 export const HOUSEHOLD_RECORDS: Changes = {
   household: HOUSEHOLD,

@@ -3,7 +3,7 @@ import { expect } from 'vitest';
 import type { TestDevice } from '../support/device';
 import { createImage, uploadPhoto } from '../support/photos';
 import type { TestSystem } from '../support/system';
-import { test } from '../support/vitest/fixture';
+import { test, TODAY } from '../support/vitest/fixture';
 import { waitUntil } from '../support/wait-until';
 
 /** Advances the clock and waits for the retention run that this starts. */
@@ -18,7 +18,12 @@ async function advanceDays({ clock, logLines }: TestSystem, dayCount: number): P
 async function addPhotoToApple(tablet: TestDevice): Promise<void> {
   const hash = await uploadPhoto(tablet.parent, createImage());
   const fields = { picture: { kind: 'photo', hash } } as const;
-  await tablet.runCommand({ type: 'editSnack', snackId: tablet.getSnack('Apple').id, fields });
+  await tablet.runCommand({
+    type: 'editSnack',
+    snackId: tablet.getSnack('Apple').id,
+    fields,
+    today: TODAY,
+  });
 }
 
 /** The first run marks an unused photo, and the second deletes it. */

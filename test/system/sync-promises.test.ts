@@ -4,7 +4,7 @@ import { expect } from 'vitest';
 import { countParallelResults } from '../support/api-results';
 import { rejectTextsTo } from '../support/gateway-faults';
 import { recordSocket } from '../support/socket-recorder';
-import { test } from '../support/vitest/fixture';
+import { test, TODAY } from '../support/vitest/fixture';
 import { waitUntil } from '../support/wait-until';
 
 test('S1: a command that cannot be saved is reported and never sent', async ({ system }) => {
@@ -51,7 +51,12 @@ test('S3: a queue longer than one request is applied in order', async ({ system 
   tablet.network.disconnect();
   await tablet.runCommand(addPear);
   for (let index = 1; index <= 250; index += 1) {
-    await tablet.runCommand({ type: 'editSnack', snackId, fields: { name: `Pear ${index}` } });
+    await tablet.runCommand({
+      type: 'editSnack',
+      snackId,
+      fields: { name: `Pear ${index}` },
+      today: TODAY,
+    });
   }
 
   tablet.network.reconnect();
@@ -225,7 +230,12 @@ test('S8: devices on two servers match the database when edits stop', async ({ s
 
   await tablet.confirmBox('Mia', ['Apple']);
   await phone.runCommand({ type: 'markStock', snackId, stock: 'out' });
-  await tablet.runCommand({ type: 'editSnack', snackId, fields: { name: 'Red apple' } });
+  await tablet.runCommand({
+    type: 'editSnack',
+    snackId,
+    fields: { name: 'Red apple' },
+    today: TODAY,
+  });
   await phone.runCommand({ type: 'deleteRecipient', recipientId: recipient.id });
   await system.waitUntilSynced();
 

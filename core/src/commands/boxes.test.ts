@@ -1,5 +1,9 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { buildConfirmBox, buildMarkUnavailable } from '../../../test/builders/commands';
+import {
+  buildConfirmBox,
+  buildMarkUnavailable,
+  buildRenameSnack,
+} from '../../../test/builders/commands';
 import {
   APPLE,
   buildChosenSlots,
@@ -63,7 +67,7 @@ describe('a confirmation', () => {
   test.each<[string, Command]>([
     ['ran out', buildMarkUnavailable(APPLE)],
     ['was deleted', { type: 'deleteSnack', snackId: APPLE.id }],
-    ['was renamed', { type: 'editSnack', snackId: APPLE.id, fields: { name: 'Pear' } }],
+    ['was renamed', buildRenameSnack(APPLE, 'Pear')],
   ])('lists a snack as chosen although it %s meanwhile', (_, command) => {
     household.runCommand(command, 20);
     expect(household.confirmBox([APPLE], 10).texts[0]).toMatchObject({

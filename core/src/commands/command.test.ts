@@ -1,6 +1,10 @@
 import * as v from 'valibot';
 import { describe, expect, test } from 'vitest';
-import { buildEditDraft, buildMarkUnavailable } from '../../../test/builders/commands';
+import {
+  buildEditDraft,
+  buildMarkUnavailable,
+  buildRenameSnack,
+} from '../../../test/builders/commands';
 import {
   APPLE,
   buildChild,
@@ -9,6 +13,7 @@ import {
   buildSnack,
   MIA,
   MUM,
+  TODAY,
 } from '../../../test/builders/records';
 import { TestHousehold } from '../../../test/builders/test-household';
 import { Command } from './command';
@@ -48,7 +53,12 @@ describe.each([
   '$table',
   ({ subject, table, record, idField, buildRecord, limit, limitCode, missingCode }) => {
     function buildCommand(action: 'add' | 'edit' | 'delete', id = record.id): Command {
-      return v.parse(Command, { type: action + subject, [idField]: id, fields: record });
+      return v.parse(Command, {
+        type: action + subject,
+        [idField]: id,
+        fields: record,
+        today: TODAY,
+      });
     }
 
     function createFullHousehold(): TestHousehold {
@@ -97,7 +107,7 @@ describe.each([
 test('an earlier rename that arrives after a stock change keeps both', () => {
   const household = new TestHousehold();
   household.runCommand(buildMarkUnavailable(APPLE), 20);
-  household.runCommand({ type: 'editSnack', snackId: APPLE.id, fields: { name: 'Pear' } }, 10);
+  household.runCommand(buildRenameSnack(APPLE, 'Pear'), 10);
   expect(household.state.snacks.get(APPLE.id)).toMatchObject({ name: 'Pear', available: false });
 });
 

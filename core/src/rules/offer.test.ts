@@ -9,7 +9,7 @@ test.each<[string, boolean, Partial<Snack>]>([
   ['for an emptied list of children', false, { offeredTo: { kind: 'only', childIds: [] } }],
   ['deleted', false, { deleted: true }],
 ])('a snack that is %s is in the palette: %s', (_, expected, overrides) => {
-  expect(isSnackOffered({ ...APPLE, ...overrides }, MIA.id)).toBe(expected);
+  expect(isSnackOffered({ ...APPLE, ...overrides }, MIA)).toBe(expected);
 });
 
 test.each<[string, Partial<Snack>]>([
@@ -18,7 +18,7 @@ test.each<[string, Partial<Snack>]>([
   ['only for a sibling', { offeredTo: { kind: 'only', childIds: [LEO.id] } }],
 ])('a snack that is now %s leaves the draft', (_, overrides) => {
   const { snacks } = buildState({ snacks: [{ ...APPLE, ...overrides }, WATER] });
-  expect(resolveDraftSlots(buildSlots([APPLE, WATER]), snacks, MIA.id).slice(0, 2)).toEqual([
+  expect(resolveDraftSlots(buildSlots([APPLE, WATER]), snacks, MIA).slice(0, 2)).toEqual([
     null,
     WATER,
   ]);

@@ -20,6 +20,7 @@ export function fillNextSlot(
   snack: Snack,
   emptyIndex = slots.indexOf(null),
 ): Result<Slots, FillSlotError> {
+  if (!snack.available) return createFailure('snack-unavailable');
   if (emptyIndex === -1) return createFailure('box-full');
   if (countSlotsWith(slots, snack.id) >= MAX_SLOTS_PER_SNACK) {
     return createFailure('too-many-of-snack');

@@ -37,17 +37,23 @@ test.for([
   ['es', 'Fiambrera de Mia para el 07/01/2027: Apple ×2, Water.'],
   ['fr', 'Mia a rempli sa boîte à goûter du 07/01/2027 : Apple ×2, Water.'],
 ] as const)('formats a box in %s', ([language, expected]) => {
-  expect(formatText(buildRequest([APPLE, WATER, APPLE]), { ...ENGLISH, language })).toBe(expected);
+  expect(formatText(buildRequest([APPLE, WATER, APPLE]), { ...ENGLISH, language }, [])).toBe(
+    expected,
+  );
 });
 
 test('uses the configured multiplication sign', () => {
-  const text = formatText(buildRequest([APPLE, APPLE]), { ...ENGLISH, multiplicationSign: 'x' });
+  const text = formatText(
+    buildRequest([APPLE, APPLE]),
+    { ...ENGLISH, multiplicationSign: 'x' },
+    [],
+  );
 
   expect(text).toContain('Apple x2');
 });
 
 test('replaces the whole names that do not fit with their number', () => {
-  const text = formatText(buildRequest(LONG_SNACKS), ENGLISH);
+  const text = formatText(buildRequest(LONG_SNACKS), ENGLISH, []);
 
   expect(text).toBe(`Mia's lunchbox for 2027-01-07: ${`${LONG_NAME}, `.repeat(6)}+3 more.`);
 });
@@ -55,7 +61,7 @@ test('replaces the whole names that do not fit with their number', () => {
 test.for(LANGUAGES)('the longest names fit into 320 characters in %s', (language) => {
   const snacks = buildRecords(9, (index) => buildSnack(index, { name: '🍎'.repeat(40) }));
 
-  const text = formatText(buildRequest(snacks, '🦊'.repeat(30)), { ...ENGLISH, language });
+  const text = formatText(buildRequest(snacks, '🦊'.repeat(30)), { ...ENGLISH, language }, []);
 
   expect(text.length).toBeLessThanOrEqual(320);
 });
@@ -63,14 +69,14 @@ test.for(LANGUAGES)('the longest names fit into 320 characters in %s', (language
 test.for(['{date}', '<b>$&</b>', "'{'", String.raw`\u0041\x0a`])(
   'the name %s stays text',
   (name) => {
-    const text = formatText(buildRequest([buildSnack(1, { name })], name), ENGLISH);
+    const text = formatText(buildRequest([buildSnack(1, { name })], name), ENGLISH, []);
 
     expect(text).toBe(`${name}'s lunchbox for 2027-01-07: ${name}.`);
   },
 );
 
 test('the failure mail lists the items that a text would omit', () => {
-  const { text } = formatFailureMail(buildRequest(LONG_SNACKS), ['Mum'], 'en');
+  const { text } = formatFailureMail(buildRequest(LONG_SNACKS), [], ['Mum'], 'en');
 
   expect(text).toContain(`- ${LONG_NAME}\n`.repeat(9));
 });
