@@ -8,11 +8,17 @@ const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../.cache/screenshot
 
 const VARIANTS: Record<string, AppOptions> = {
   'phone-light': { viewport: VIEWPORTS.phone, deviceScaleFactor: 2 },
-  'phone-dark-de': { viewport: VIEWPORTS.phone, colorScheme: 'dark', locale: 'de-DE' },
+  'phone-dark-de': {
+    viewport: VIEWPORTS.phone,
+    deviceScaleFactor: 2,
+    colorScheme: 'dark',
+    locale: 'de-DE',
+  },
   'phone-landscape-es': { viewport: VIEWPORTS.landscapePhone, locale: 'es-ES' },
   'small-phone-fr': { viewport: VIEWPORTS.smallPhone, locale: 'fr-FR' },
   'large-text-de': { viewport: VIEWPORTS.smallPhone, locale: 'de-DE', textScale: 2 },
   'tablet-light': { viewport: VIEWPORTS.landscapeTablet },
+  desktop: { viewport: VIEWPORTS.desktop },
   'tablet-dark-de': { viewport: VIEWPORTS.portraitTablet, colorScheme: 'dark', locale: 'de-DE' },
 };
 

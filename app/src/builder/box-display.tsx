@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ClosedLunchbox } from '../pictures/closed-lunchbox';
 import { FilledLunchbox } from '../pictures/lunchbox';
-import { Row, Stack } from '../ui/layout';
+import { layoutStyles, Row, Stack } from '../ui/layout';
 import { useScreenSize } from '../ui/screen';
 import { SPACING } from '../ui/theme';
 import { useSlotLabel } from './use-slot-label';
@@ -39,7 +39,7 @@ export function BoxDisplay({
     ? Math.min(width * 0.42, height * 0.64, MAX_BOX_WIDTH)
     : Math.min(width - 2 * SPACING.xl, height * 0.4, MAX_BOX_WIDTH);
   const box = (
-    <Stack isCentered>
+    <Stack isCentered style={isLandscape && layoutStyles.row}>
       {isClosed && <ClosedLunchbox child={child} width={boxWidth * CLOSED_BOX_SCALE} />}
       <FilledLunchbox
         color={child.color}

@@ -97,6 +97,8 @@ export function BoxEditor({ child, box, swap, onConfirm }: BoxEditorProps): Reac
             <RoundButton
               {...buttonProps}
               label={t`My usual`}
+              // Two captions beside their buttons do not fit on one line.
+              caption={layout.actionCaption === 'beside' ? 'none' : 'below'}
               icon={Heart}
               onPress={() => draft.setSlots(usualSlots)}
             />

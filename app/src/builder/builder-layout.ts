@@ -104,7 +104,7 @@ function getPaletteLayout(viewport: Viewport, paletteSize: Size): PaletteLayout 
   const tileHeight = Math.floor(
     isTablet && isLandscape
       ? Math.min(fittingTileHeight, grid.tileWidth * 1.4)
-      : Math.min(grid.tileWidth, minTileWidth * 1.2),
+      : Math.min(grid.tileWidth, minTileWidth + SPACING.md),
   );
   const pictureSize = Math.floor(Math.min(grid.tileWidth * 0.72, tileHeight * 0.62));
   const visibleRowCount = Math.max(1, Math.ceil(height / tileHeight));

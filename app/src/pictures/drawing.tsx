@@ -2,8 +2,9 @@ import { memo, useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
-/** Below 1, so that a pale food stays recognizable once it is grey and faded. */
-const GREY_BRIGHTNESS = 0.8;
+/** Mid-tones only, so that a greyed food stays recognizable on light and dark tiles. */
+const DARKEST_GREY = 70;
+const GREY_CONTRAST = 0.52;
 
 /** The contents of an SVG with a 128 × 128 view box. */
 export interface DrawingData {
@@ -19,7 +20,7 @@ function prefixIds(body: string, prefix: string): string {
 function convertToGreyscale(body: string): string {
   return body.replace(/"#(\w\w)(\w\w)(\w\w)"/g, (_, red: string, green: string, blue: string) => {
     const luma = 0.3 * parseInt(red, 16) + 0.59 * parseInt(green, 16) + 0.11 * parseInt(blue, 16);
-    const grey = Math.round(luma * GREY_BRIGHTNESS);
+    const grey = Math.round(DARKEST_GREY + luma * GREY_CONTRAST);
     return `"rgb(${grey},${grey},${grey})"`;
   });
 }

@@ -85,7 +85,7 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: 'transparent',
   },
   primary: { backgroundColor: colors.action },
-  secondary: { backgroundColor: colors.card, borderColor: colors.line },
+  secondary: { backgroundColor: colors.card, borderColor: colors.buttonLine },
   danger: { backgroundColor: colors.dangerBackground },
   plain: {},
   inactive: { backgroundColor: colors.shelf },

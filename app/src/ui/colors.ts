@@ -7,6 +7,7 @@ const LIGHT_COLORS = {
   text: '#2B2622',
   quietText: '#675D53',
   line: '#DDD2C2',
+  buttonLine: '#D3C6B3',
   /** Outlines of fields and toggles, which need a contrast of 3:1. */
   controlLine: '#8A7F72',
   action: '#1F7A4D',
@@ -31,6 +32,7 @@ const DARK_COLORS: Colors = {
   text: '#F5EFE6',
   quietText: '#BDB3A6',
   line: '#4B453F',
+  buttonLine: '#6B635A',
   controlLine: '#94897C',
   action: '#6FD39B',
   onAction: '#10281B',

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { createStyleHook, RADIUS, READABLE_WIDTH, SPACING, useTheme } from './theme';
 
@@ -43,6 +43,19 @@ export function FlexColumn({ minWidth, children }: FlexColumnProps): ReactNode {
   const { textScale } = useTheme();
   return (
     <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth * textScale }}>{children}</View>
+  );
+}
+
+/** Lays its children out in as many aligned columns of `minWidth` as fit. */
+export function Columns({ minWidth, children }: FlexColumnProps): ReactNode {
+  const { textScale } = useTheme();
+  const cellStyle = { width: minWidth * textScale, maxWidth: '100%' } as const;
+  return (
+    <View style={[layoutStyles.row, layoutStyles.wrap]}>
+      {Children.map(children, (child) => (
+        <View style={cellStyle}>{child}</View>
+      ))}
+    </View>
   );
 }
 

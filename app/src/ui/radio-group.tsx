@@ -83,7 +83,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.lg,
     borderWidth: 2,
-    borderColor: colors.line,
+    borderColor: colors.buttonLine,
     backgroundColor: colors.card,
   },
   ring: { padding: 2, borderRadius: RADIUS.full, borderWidth: 2, borderColor: 'transparent' },

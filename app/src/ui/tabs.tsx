@@ -9,6 +9,11 @@ import { Touchable } from './touchable';
 /** The width that five French labels need at a text scale of 1. */
 const MIN_WIDTH_FOR_LABELS = 356;
 
+export function useHasRoomForLabels(): boolean {
+  const { textScale } = useTheme();
+  return useScreenSize().width / textScale >= MIN_WIDTH_FOR_LABELS;
+}
+
 export interface Tab<Key> {
   readonly key: Key;
   readonly label: string;
@@ -30,8 +35,7 @@ export function Tabs<Key extends string>({
   onSelect,
 }: TabsProps<Key>): ReactNode {
   const styles = useStyles();
-  const { textScale } = useTheme();
-  const showsLabels = useScreenSize().width / textScale >= MIN_WIDTH_FOR_LABELS;
+  const showsLabels = useHasRoomForLabels();
 
   function renderTab({ key, label, icon, alert }: Tab<Key>): ReactNode {
     const isSelected = key === selectedKey;

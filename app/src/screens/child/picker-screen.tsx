@@ -8,6 +8,7 @@ import { Drawing } from '../../pictures/drawing';
 import { LOGO } from '../../pictures/logo.generated';
 import { useBoxDate, useChildren, useSyncState } from '../../state/use-household';
 import { useSetting } from '../../state/use-services';
+import { getGridLayout } from '../../ui/grid';
 import { Intro } from '../../ui/intro';
 import { Row, Stack } from '../../ui/layout';
 import { RoundButton } from '../../ui/round-button';
@@ -17,7 +18,9 @@ import { Heading } from '../../ui/text';
 import { SPACING, useTheme } from '../../ui/theme';
 import { ChildTile } from './child-tile';
 
+const MIN_TILE_WIDTH = 300;
 const MAX_TILE_WIDTH = 420;
+const MIN_HEIGHT_FOR_LOGO = 600;
 const LOCK_BUTTON_SIZE = 48;
 
 interface ChildTilesProps {
@@ -30,15 +33,17 @@ function ChildTiles({ onPickChild }: ChildTilesProps): ReactNode {
   const date = useBoxDate();
   const visibleChildren = useSetting('visibleChildren');
   const children = useChildren().filter((child) => isChildSelected(visibleChildren, child.id));
-  const tileWidth = Math.min(useScreenSize().width - 2 * SPACING.lg, MAX_TILE_WIDTH * textScale);
+  const { width, height } = useScreenSize();
+  const grid = getGridLayout(width - 2 * SPACING.lg, MIN_TILE_WIDTH * textScale);
+  const tileWidth = Math.min(grid.tileWidth, MAX_TILE_WIDTH * textScale);
 
   return (
     <Stack gap="lg" isCentered style={styles.content}>
-      <Drawing data={LOGO} size={96} />
+      {height >= MIN_HEIGHT_FOR_LOGO && <Drawing data={LOGO} size={96} />}
       <Heading isCentered>
         {children.length > 0 ? t`Who is packing?` : t`No children yet — ask a grown-up`}
       </Heading>
-      <Row gap="lg" wraps isCentered>
+      <Row gap="md" wraps isCentered>
         {children.map((child) => (
           <ChildTile
             key={child.id}

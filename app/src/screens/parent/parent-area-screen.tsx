@@ -12,7 +12,7 @@ import { useRecipients } from '../../state/use-household';
 import { Button } from '../../ui/button';
 import { layoutStyles, Row, Stack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
-import { Tabs, type Tab } from '../../ui/tabs';
+import { Tabs, useHasRoomForLabels, type Tab } from '../../ui/tabs';
 import { Heading } from '../../ui/text';
 import { SPACING, useTheme } from '../../ui/theme';
 import { useTimeout } from '../../ui/timing';
@@ -66,6 +66,7 @@ export function ParentAreaScreen({ tabKey, onSelectTab }: ParentAreaScreenProps)
   const { t } = useLingui();
   const { isNarrow } = useTheme();
   const { leaveParentArea } = useParentLinks();
+  const hasRoomForLabels = useHasRoomForLabels();
   const tabs = useTabs();
   const acceptsTaps = useAcceptsTaps();
   const title = tabs.find(({ key }) => key === tabKey)?.label;
@@ -78,7 +79,12 @@ export function ParentAreaScreen({ tabKey, onSelectTab }: ParentAreaScreenProps)
           <Heading variant={isNarrow ? 'label' : 'title'} style={[layoutStyles.fill, styles.title]}>
             {title}
           </Heading>
-          <Button label={t`Lock`} icon={Lock} isLabelHidden={isNarrow} onPress={leaveParentArea} />
+          <Button
+            label={t`Lock`}
+            icon={Lock}
+            isLabelHidden={!hasRoomForLabels}
+            onPress={leaveParentArea}
+          />
         </Row>
         <Tabs tabs={tabs} selectedKey={tabKey} onSelect={onSelectTab} />
       </Stack>
@@ -91,6 +97,6 @@ export function ParentAreaScreen({ tabKey, onSelectTab }: ParentAreaScreenProps)
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: 0 },
+  header: { paddingBottom: SPACING.xs },
   title: { paddingLeft: SPACING.xs },
 });

@@ -15,7 +15,7 @@ import { useDateFormats } from '../../state/use-date-formats';
 import { useSchedule, useSubmitCommand } from '../../state/use-household';
 import { useShowToast } from '../../state/use-services';
 import { Button } from '../../ui/button';
-import { FlexColumn, layoutStyles, Row, Stack } from '../../ui/layout';
+import { Columns, Row, Stack } from '../../ui/layout';
 import { RadioGroup } from '../../ui/radio-group';
 import { Text } from '../../ui/text';
 import { Checkbox } from '../../ui/toggles';
@@ -103,17 +103,16 @@ export function SchoolDaysField(): ReactNode {
   return (
     <View role="group" aria-label={t`School days`}>
       <Text variant="label">{t`School days`}</Text>
-      <View style={[layoutStyles.row, layoutStyles.wrap]}>
+      <Columns minWidth={MIN_WEEKDAY_WIDTH}>
         {WEEKDAYS.map((weekday) => (
-          <FlexColumn key={weekday} minWidth={MIN_WEEKDAY_WIDTH}>
-            <Checkbox
-              label={formatWeekday(addCalendarDays(REFERENCE_SUNDAY, weekday))}
-              value={schoolDays.includes(weekday)}
-              onChange={(isSchoolDay) => setSchoolDay(weekday, isSchoolDay)}
-            />
-          </FlexColumn>
+          <Checkbox
+            key={weekday}
+            label={formatWeekday(addCalendarDays(REFERENCE_SUNDAY, weekday))}
+            value={schoolDays.includes(weekday)}
+            onChange={(isSchoolDay) => setSchoolDay(weekday, isSchoolDay)}
+          />
         ))}
-      </View>
+      </Columns>
     </View>
   );
 }

@@ -3,11 +3,10 @@ import { STANDARD_ALLERGENS, type Allergen, type Allergy } from '@snackbox/core/
 import type { Child } from '@snackbox/core/records/child';
 import { findByAllergen, getAllergenKey, listAllergens } from '@snackbox/core/rules/allergies';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useChildren, useSubmitCommand } from '../../../state/use-household';
 import { useToday } from '../../../state/use-services';
 import { ConfirmDialog } from '../../../ui/dialog';
-import { Card, FlexColumn, layoutStyles } from '../../../ui/layout';
+import { Card, Columns } from '../../../ui/layout';
 import { Checkbox } from '../../../ui/toggles';
 import { useParentLinks } from '../parent-links';
 import { useAllergenNames } from './allergen-names';
@@ -43,20 +42,19 @@ export function AllergyChecklist({ child }: { readonly child: Child }): ReactNod
   function renderCheckbox(allergen: Allergen): ReactNode {
     const allergy = findByAllergen(child.allergies, allergen);
     return (
-      <FlexColumn key={getAllergenKey(allergen)} minWidth={MIN_COLUMN_WIDTH}>
-        <Checkbox
-          label={getAllergenNames(allergen)}
-          value={allergy !== undefined}
-          onChange={() => (allergy ? setAllergyToRemove(allergy) : void addAllergy(allergen))}
-        />
-      </FlexColumn>
+      <Checkbox
+        key={getAllergenKey(allergen)}
+        label={getAllergenNames(allergen)}
+        value={allergy !== undefined}
+        onChange={() => (allergy ? setAllergyToRemove(allergy) : void addAllergy(allergen))}
+      />
     );
   }
 
   const allergenName = allergyToRemove ? getAllergenNames(allergyToRemove.allergen) : '';
   return (
     <Card>
-      <View style={[layoutStyles.row, layoutStyles.wrap]}>{allergens.map(renderCheckbox)}</View>
+      <Columns minWidth={MIN_COLUMN_WIDTH}>{allergens.map(renderCheckbox)}</Columns>
       <CustomAllergenForm knownAllergens={allergens} onAdd={addAllergy} />
       {allergyToRemove && (
         <ConfirmDialog

@@ -6,17 +6,18 @@ import { isOnShoppingList } from '@snackbox/core/rules/shopping';
 import { sortSnacks } from '@snackbox/core/rules/snack-order';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { SnackPicture } from '../../../pictures/snack-picture';
 import { useRecords, useSubmitCommand } from '../../../state/use-household';
 import { useSetting } from '../../../state/use-services';
 import { Button } from '../../../ui/button';
-import { layoutStyles } from '../../../ui/layout';
+import { FlexColumn, layoutStyles, Row } from '../../../ui/layout';
 import { ListCell } from '../../../ui/list-row';
 import { Heading, Text } from '../../../ui/text';
 import { Checkbox } from '../../../ui/toggles';
 import { TabList } from '../tab-list';
 import { useSharing } from '../use-sharing';
+
+const MIN_TEXT_WIDTH = 120;
 
 type Shortage = 'low' | 'out';
 
@@ -35,13 +36,15 @@ function ShoppingItem({ snack, isFavorite, onToggle }: ShoppingItemProps): React
   if (snack.note !== '') facts.push(snack.note);
   return (
     <Checkbox label={[snack.name, ...facts].join(', ')} value={!isNeeded} onChange={onToggle}>
-      <SnackPicture picture={snack.picture} size={44} />
-      <View style={layoutStyles.fill}>
-        <Text>{snack.name}</Text>
-        <Text variant="caption" color="quietText">
-          {facts.join(' · ')}
-        </Text>
-      </View>
+      <Row gap="md" wraps style={layoutStyles.fill}>
+        <SnackPicture picture={snack.picture} size={44} />
+        <FlexColumn minWidth={MIN_TEXT_WIDTH}>
+          <Text>{snack.name}</Text>
+          <Text variant="caption" color="quietText">
+            {facts.join(' · ')}
+          </Text>
+        </FlexColumn>
+      </Row>
     </Checkbox>
   );
 }
