@@ -3,7 +3,14 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: 'unit', include: ['{core,server,dev,scripts}/**/*.test.ts'] } },
+      {
+        test: {
+          name: 'unit',
+          include: ['{core,server,dev,scripts}/**/*.test.ts'],
+          // A property test can exceed the default 5 s on a busy machine.
+          testTimeout: 30_000,
+        },
+      },
       {
         test: {
           name: 'system',

@@ -1,7 +1,9 @@
 import type { Command, CommandEnvelope } from '@snackbox/core/commands/command';
+import type { Allergen } from '@snackbox/core/records/allergen';
 import type { BoxKey } from '@snackbox/core/records/box';
 import type { Snack } from '@snackbox/core/records/snack';
-import { buildChosenSlots, buildId, buildSlots, MIA_BOX_KEY, TODAY } from './records';
+import { findByAllergen } from '@snackbox/core/rules/allergies';
+import { buildChosenSlots, buildId, buildSlots, MIA_BOX_KEY, PEANUTS, TODAY } from './records';
 
 export function buildEditDraft(snacks: readonly Snack[], boxKey: BoxKey = MIA_BOX_KEY): Command {
   return { type: 'editDraft', ...boxKey, slots: buildSlots(snacks) };
@@ -17,6 +19,27 @@ export function buildMarkUnavailable(snack: Snack): Command {
 
 export function buildRenameSnack(snack: Snack, name: string): Command {
   return { type: 'editSnack', snackId: snack.id, fields: { name }, today: TODAY };
+}
+
+export function buildAddAllergy(childId: string, allergen: Allergen = PEANUTS): Command {
+  return { type: 'addAllergy', childId, allergen, today: TODAY };
+}
+
+/** Answers for `snack` as given, so an outdated record stands for a stale device. */
+export function buildAnswerAllergen(
+  snack: Snack,
+  answer: 'contains' | 'free',
+  allergen: Allergen = PEANUTS,
+): Command {
+  const { id, name, picture } = snack;
+  return {
+    type: 'answerAllergen',
+    snack: { id, name, picture },
+    allergen,
+    contains: answer === 'contains',
+    previousAnswerId: findByAllergen(snack.allergenAnswers, allergen)?.id ?? null,
+    today: TODAY,
+  };
 }
 
 /** Gives each command the id and the timestamp of its index. */

@@ -1,4 +1,10 @@
-import { EMPTY_SLOTS, type ChosenSlots, type Slots } from '@snackbox/core/records/box';
+import type { Allergen } from '@snackbox/core/records/allergen';
+import {
+  EMPTY_SLOTS,
+  type ChosenSlots,
+  type ChosenSnack,
+  type Slots,
+} from '@snackbox/core/records/box';
 import { applyChanges, type Changes } from '@snackbox/core/records/changes';
 import { DEFAULT_CHILD_OPTIONS, type Child } from '@snackbox/core/records/child';
 import type { Household } from '@snackbox/core/records/household';
@@ -81,6 +87,9 @@ export const WATER = buildSnack(6, { name: 'Water', category: 'drink' });
 export const MUM = buildRecipient(7, { label: 'Mum' });
 export const DAD = buildRecipient(8, { label: 'Dad' });
 
+export const PEANUTS: Allergen = { kind: 'standard', key: 'peanuts' };
+export const KIWI: Allergen = { kind: 'custom', name: 'Kiwi' };
+
 export const TODAY = '2027-01-07';
 export const MIA_BOX_KEY = { childId: MIA.id, date: TODAY };
 
@@ -100,7 +109,7 @@ export function buildSlots(snacks: readonly (Snack | null)[]): Slots {
   return EMPTY_SLOTS.map((_, index) => snacks[index]?.id ?? null);
 }
 
-export function buildChosenSlots(snacks: readonly (Snack | null)[]): ChosenSlots {
+export function buildChosenSlots(snacks: readonly (ChosenSnack | null)[]): ChosenSlots {
   return EMPTY_SLOTS.map((_, index) => {
     const snack = snacks[index];
     return snack ? { id: snack.id, name: snack.name, picture: snack.picture } : null;

@@ -1,8 +1,10 @@
 import { decideCommand, type Command } from '@snackbox/core/commands/command';
 import type { Decision } from '@snackbox/core/commands/decision';
 import { createResendRequest, resendBox, type ResendRequest } from '@snackbox/core/commands/resend';
+import type { Allergen } from '@snackbox/core/records/allergen';
 import type { Box } from '@snackbox/core/records/box';
 import { applyChanges, type Changes } from '@snackbox/core/records/changes';
+import type { Child } from '@snackbox/core/records/child';
 import type { Delivery, TextFailureCode } from '@snackbox/core/records/delivery';
 import {
   getBox,
@@ -11,10 +13,15 @@ import {
 } from '@snackbox/core/records/household-state';
 import type { Recipient, RecipientFields } from '@snackbox/core/records/recipient';
 import type { Snack } from '@snackbox/core/records/snack';
-import { hasConfirmation, type ConfirmedBox } from '@snackbox/core/rules/confirmation';
-import { getBoxStatus, type BoxStatus } from '@snackbox/core/rules/deliveries';
-import { buildConfirmBox, buildEditDraft } from './commands';
-import { buildId, buildState, MIA_BOX_KEY } from './records';
+import {
+  getConfirmationKey,
+  hasConfirmation,
+  type ConfirmedBox,
+} from '@snackbox/core/rules/confirmation';
+import { countAttempts, getBoxStatus, type BoxStatus } from '@snackbox/core/rules/deliveries';
+import { findSwap, type Swap } from '@snackbox/core/rules/swap';
+import { buildAddAllergy, buildAnswerAllergen, buildConfirmBox, buildEditDraft } from './commands';
+import { buildChosenSlots, buildId, buildState, MIA, MIA_BOX_KEY } from './records';
 
 export function listTextedIds(decision: Decision): string[] {
   return decision.texts.map((text) => text.recipientId);
@@ -43,6 +50,23 @@ export class TestHousehold {
     return getBoxStatus(this.box, listByCreation(this.state.recipients));
   }
 
+  get mia(): Child {
+    const child = this.state.children.get(MIA.id);
+    if (!child) throw new Error('The household has no child Mia');
+    return child;
+  }
+
+  get swap(): Swap | undefined {
+    return findSwap(this.box, this.state.snacks, this.mia);
+  }
+
+  /** Returns the current record of `snack`. */
+  getSnack({ id }: Snack): Snack {
+    const snack = this.state.snacks.get(id);
+    if (!snack) throw new Error(`The household has no snack ${id}`);
+    return snack;
+  }
+
   /** `timestamp` defaults to the command's sequence number, starting at 1. */
   runCommand(command: Command, timestamp = this.commandCount + 1): Decision {
     this.commandCount += 1;
@@ -60,6 +84,23 @@ export class TestHousehold {
 
   unlockBox(confirmationId = this.confirmedBox.confirmation.id, timestamp?: number): Decision {
     return this.runCommand({ type: 'unlockBox', ...MIA_BOX_KEY, confirmationId }, timestamp);
+  }
+
+  swapSnacks(snacks: readonly (Snack | null)[], swap = this.swap, timestamp?: number): Decision {
+    const slots = buildChosenSlots(snacks);
+    return this.runCommand({ type: 'confirmBox', ...MIA_BOX_KEY, slots, swap }, timestamp);
+  }
+
+  markPacked(seenBox = this.confirmedBox, timestamp?: number): Decision {
+    return this.runCommand({ type: 'markPacked', ...getConfirmationKey(seenBox) }, timestamp);
+  }
+
+  addAllergy(allergen?: Allergen): Decision {
+    return this.runCommand(buildAddAllergy(MIA.id, allergen));
+  }
+
+  answerAllergen(snack: Snack, answer: 'contains' | 'free', allergen?: Allergen): Decision {
+    return this.runCommand(buildAnswerAllergen(this.getSnack(snack), answer, allergen));
   }
 
   addRecipient(recipient: Recipient): Decision {
@@ -86,8 +127,11 @@ export class TestHousehold {
   /** Records the gateway's result for the recipient's latest text. */
   completeText(recipient: Recipient, status: Delivery['status'], code?: TextFailureCode): void {
     const failure = code ? { code, detail: null } : null;
+    const latestAttempt = countAttempts(this.box, recipient.id);
     const deliveries = this.box.deliveries.map((delivery) =>
-      delivery.recipientId === recipient.id ? { ...delivery, status, failure } : delivery,
+      delivery.recipientId === recipient.id && delivery.attempt === latestAttempt
+        ? { ...delivery, status, failure }
+        : delivery,
     );
     this.state = applyChanges(this.state, { boxes: [{ ...this.box, deliveries }] });
   }
@@ -96,4 +140,12 @@ export class TestHousehold {
     this.state = applyChanges(this.state, decision.changes);
     return decision;
   }
+}
+
+/** Mia is allergic to peanuts, and every snack was checked and is free of them. */
+export function createCheckedHousehold(): TestHousehold {
+  const household = new TestHousehold();
+  household.addAllergy();
+  for (const snack of household.state.snacks.values()) household.answerAllergen(snack, 'free');
+  return household;
 }

@@ -17,6 +17,17 @@ import {
   type Decision,
 } from './decision';
 
+const MAX_JOINED_IDS = 10;
+
+/**
+ * Returns the id of a restriction that `commandId` adds or repeats. It includes the earlier ids, so
+ * that a stale device which undoes its own addition does not also undo another device's.
+ */
+function getRestrictionId(previous: { id: string } | undefined, commandId: string): string {
+  const previousIds = previous?.id.split(',') ?? [];
+  return [...previousIds, commandId].slice(-MAX_JOINED_IDS).join(',');
+}
+
 export const AddAllergy = v.object({
   type: v.literal('addAllergy'),
   childId: Id,
@@ -37,7 +48,7 @@ export function addAllergy(
     return rejectCommand('allergen-limit-reached');
   }
 
-  const allergies = [...otherAllergies, { id: commandId, allergen }];
+  const allergies = [...otherAllergies, { id: getRestrictionId(previous, commandId), allergen }];
   return acceptWithAllergyWarnings(state, { children: [{ ...child, allergies }] }, today);
 }
 
@@ -46,7 +57,7 @@ export const RemoveAllergy = v.object({
   childId: Id,
   allergen: Allergen,
   /** The allergy that the parent saw. */
-  allergyId: Id,
+  allergyId: v.string(),
 });
 
 export function removeAllergy(
@@ -71,7 +82,7 @@ export const AnswerAllergen = v.object({
   allergen: Allergen,
   contains: v.boolean(),
   /** The answer that the parent saw, if there was one. */
-  previousAnswerId: v.nullable(Id),
+  previousAnswerId: v.nullable(v.string()),
   today: CalendarDate,
 });
 
@@ -95,7 +106,8 @@ export function answerAllergen(
     return rejectCommand('allergen-limit-reached');
   }
 
-  const allergenAnswers = [...otherAnswers, { id: commandId, allergen, contains, expired: false }];
+  const id = contains && previous?.contains ? getRestrictionId(previous, commandId) : commandId;
+  const allergenAnswers = [...otherAnswers, { id, allergen, contains, expired: false }];
   return acceptWithAllergyWarnings(
     state,
     { snacks: [{ ...snack, allergenAnswers }] },

@@ -81,9 +81,10 @@ export function confirmBox(
 
   const previousBox = getBox(state.boxes, command);
   const confirmation = { id: commandId, slots: command.slots, confirmedAt: timestamp };
-  const swappedBox =
-    command.swap &&
-    applySwap(previousBox, confirmation, command.swap, { snacks: state.snacks, child });
+  const swappedBox = applySwap(previousBox, confirmation, command.swap, {
+    snacks: state.snacks,
+    child,
+  });
   const result = swappedBox
     ? createSuccess(swappedBox)
     : applyConfirmation(previousBox, child, confirmation);

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import { ConfirmationKey, type Box } from '../records/box';
+import { ConfirmationKey, PackingKey, type Box } from '../records/box';
 import { getBox } from '../records/household-state';
 import { Id } from '../records/primitives';
-import { getSlotIds } from '../rules/contents';
+import { getFoodsKey, getSlotIds } from '../rules/contents';
 import {
   acceptCommand,
   ignoreCommand,
@@ -11,9 +11,13 @@ import {
   type Decision,
 } from './decision';
 
+function wasPackedAfter({ packing }: Box, timestamp: number): boolean {
+  return packing.packed && timestamp < packing.editedAt;
+}
+
 export const TickSnack = v.object({
   type: v.literal('tickSnack'),
-  ...ConfirmationKey.entries,
+  ...PackingKey.entries,
   snackId: Id,
   ticked: v.boolean(),
 });
@@ -24,8 +28,9 @@ export function tickSnack(
 ): Decision {
   const { snackId, ticked } = command;
   const box = getBox(state.boxes, command);
-  if (box.confirmation?.id !== command.confirmationId) return rejectCommand('box-changed');
-  if (!getSlotIds(box.confirmation.slots).includes(snackId)) return rejectCommand('box-changed');
+  const slots = box.confirmation?.slots ?? [];
+  if (getFoodsKey(slots) !== command.foodsKey) return rejectCommand('box-changed');
+  if (!getSlotIds(slots).includes(snackId)) return rejectCommand('box-changed');
 
   const previous = box.packing.ticks.find((tick) => tick.snackId === snackId);
   if (previous && timestamp < previous.editedAt) return ignoreCommand();
@@ -35,7 +40,7 @@ export function tickSnack(
   return acceptCommand({ boxes: [{ ...box, packing: { ...box.packing, ticks } }] });
 }
 
-export const MarkPacked = v.object({ type: v.literal('markPacked'), ...ConfirmationKey.entries });
+export const MarkPacked = v.object({ type: v.literal('markPacked'), ...PackingKey.entries });
 
 export function markPacked(
   command: v.InferOutput<typeof MarkPacked>,
@@ -43,7 +48,8 @@ export function markPacked(
 ): Decision {
   const box = getBox(state.boxes, command);
   if (!box.confirmation) return rejectCommand('box-changed');
-  if (box.confirmation.id !== command.confirmationId) {
+  if (wasPackedAfter(box, timestamp)) return ignoreCommand();
+  if (getFoodsKey(box.confirmation.slots) !== command.foodsKey) {
     return rejectCommand('box-changed', {
       boxes: [{ ...box, packing: { ...box.packing, outdated: true } }],
     });
@@ -66,8 +72,7 @@ export function unlockBox(
   { state, timestamp }: CommandContext,
 ): Decision {
   const box = getBox(state.boxes, command);
-  const wasPackedLater = box.packing.packed && timestamp < box.packing.editedAt;
-  if (box.confirmation?.id !== command.confirmationId || wasPackedLater) {
+  if (box.confirmation?.id !== command.confirmationId || wasPackedAfter(box, timestamp)) {
     return rejectCommand('box-changed');
   }
   // A second parent's Unlock must not discard the changes that the child has begun.

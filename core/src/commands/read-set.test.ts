@@ -5,15 +5,20 @@ import { APPLE, buildState } from '../../../test/builders/records';
 import { getBoxId } from '../records/box';
 import { applyChanges } from '../records/changes';
 import type { HouseholdState } from '../records/household-state';
-import { decideCommand } from './command';
+import { replayCommands } from '../sync/replica';
+import { decideCommand, type Command } from './command';
 import { getReadSet, type ReadSet } from './read-set';
 
 function restrictState(state: HouseholdState, readSet: ReadSet): HouseholdState {
   const boxIds = readSet.boxKeys.map(getBoxId);
-  const boxes = [...state.boxes].filter(([id]) => boxIds.includes(id));
+  const { boxesFrom } = readSet;
+  const boxes = [...state.boxes].filter(
+    ([id, box]) => boxIds.includes(id) || (boxesFrom !== undefined && box.date >= boxesFrom),
+  );
+  const confirmedSnacks = boxes.flatMap(([, box]) => box.confirmation?.slots ?? []);
+  const snackIds = [...readSet.snackIds, ...confirmedSnacks.map((snack) => snack?.id)];
   const snacks = [...state.snacks].filter(
-    ([id, snack]) =>
-      readSet.snackIds.includes(id) || (readSet.readsAllActiveSnacks && !snack.deleted),
+    ([id, snack]) => snackIds.includes(id) || (readSet.readsAllActiveSnacks && !snack.deleted),
   );
   return { ...state, boxes: new Map(boxes), snacks: new Map(snacks) };
 }
@@ -29,6 +34,31 @@ test('the read set gives the same decision as the full state', () => {
     }
   });
   fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test("a batch's read set gives the same decisions as the full state", () => {
+  const property = fc.property(anyQueue, fc.nat(30), (queue, batchStart) => {
+    const batch = queue.slice(batchStart, batchStart + 4);
+    let state = replayCommands(buildState(), queue.slice(0, batchStart));
+    let restrictedState = restrictState(state, getReadSet(batch.map(({ command }) => command)));
+    for (const envelope of batch) {
+      const expected = decideCommand(state, envelope);
+      expect(decideCommand(restrictedState, envelope)).toEqual(expected);
+      state = applyChanges(state, expected.changes);
+      restrictedState = applyChanges(restrictedState, expected.changes);
+    }
+  });
+  fc.assert(property, PROPERTY_OPTIONS);
+});
+
+test('a batch reads the boxes from the earliest date that its commands call today', () => {
+  const commands = ['2027-01-08', '2027-01-06'].map((today): Command => ({
+    type: 'editSnack',
+    snackId: APPLE.id,
+    fields: {},
+    today,
+  }));
+  expect(getReadSet(commands).boxesFrom).toBe('2027-01-06');
 });
 
 test('adding a snack reads all active snacks, to check their limit', () => {

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 import { MAX_ALLERGEN_NAME_LENGTH } from '../limits';
 import { createNameSchema } from './name';
-import { Id } from './primitives';
 
 /** The 14 allergens that food labels in the EU must declare. */
 export const STANDARD_ALLERGENS = [
@@ -32,16 +31,16 @@ export const Allergen = v.variant('kind', [
 export type Allergen = v.InferOutput<typeof Allergen>;
 
 export const Allergy = v.object({
-  /** The id of the latest command that added it, which a removal must name. */
-  id: Id,
+  /** The joined ids of the commands that added it. A removal must name it. */
+  id: v.string(),
   allergen: Allergen,
 });
 export type Allergy = v.InferOutput<typeof Allergy>;
 
 /** A parent's answer to whether a snack contains an allergen. */
 export const AllergenAnswer = v.object({
-  /** The id of the command that gave it, which must be named to overrule a `contains`. */
-  id: Id,
+  /** The joined ids of the commands that gave it. It must be named to overrule a `contains`. */
+  id: v.string(),
   allergen: Allergen,
   /** Includes "may contain". */
   contains: v.boolean(),

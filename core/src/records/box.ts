@@ -47,6 +47,10 @@ export type BoxKey = v.InferOutput<typeof BoxKey>;
 export const ConfirmationKey = v.object({ ...BoxKey.entries, confirmationId: Id });
 export type ConfirmationKey = v.InferOutput<typeof ConfirmationKey>;
 
+/** Names the contents that a parent saw. Several confirmations can have the same contents. */
+export const PackingKey = v.object({ ...BoxKey.entries, foodsKey: v.string() });
+export type PackingKey = v.InferOutput<typeof PackingKey>;
+
 export const Box = v.object({
   id: v.string(),
   ...BoxKey.entries,

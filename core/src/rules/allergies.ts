@@ -3,7 +3,6 @@ import type { ChosenSlots, ChosenSnack } from '../records/box';
 import type { Child } from '../records/child';
 import type { Table } from '../records/household-state';
 import { getPictureKey, type Snack } from '../records/snack';
-import { listPackingItems } from './contents';
 import { getSearchKey } from './search';
 
 export type AllergenRisk = 'contains' | 'unchecked';
@@ -66,8 +65,14 @@ function getChosenSnackRisk(
   if (child.allergies.length === 0) return null;
   const snack = snacks.get(chosen.id);
   if (!snack) return 'unchecked';
-  // An answer that was given after a rename says nothing about the food that the child chose.
-  return getAllergyRisk(snack, child) ?? (isSameFood(snack, chosen) ? null : 'unchecked');
+  if (isSameFood(snack, chosen)) return getAllergyRisk(snack, child);
+
+  // The box holds the food from before a rename: no later answer clears it, and a `contains` that
+  // the rename expired still describes it.
+  const containsAllergen = child.allergies.some(
+    ({ allergen }) => findByAllergen(snack.allergenAnswers, allergen)?.contains,
+  );
+  return containsAllergen ? 'contains' : 'unchecked';
 }
 
 /** Returns the snacks of a box that the child's allergies rule out. */
@@ -76,8 +81,11 @@ export function listAllergyWarnings(
   snacks: Table<Snack>,
   child: Child,
 ): AllergyWarning[] {
-  return listPackingItems(slots).flatMap(({ snack }) => {
-    const risk = getChosenSnackRisk(snack, snacks, child);
-    return risk ? [{ snack, risk }] : [];
-  });
+  // Slot by slot, because after a swap two slots can hold one snack under different names.
+  const warningsBySnackId = new Map<string, AllergyWarning>();
+  for (const snack of slots) {
+    const risk = snack && getChosenSnackRisk(snack, snacks, child);
+    if (risk) warningsBySnackId.set(snack.id, { snack, risk });
+  }
+  return [...warningsBySnackId.values()];
 }

@@ -4,10 +4,11 @@ import type {
   Confirmation,
   ConfirmationConflict,
   ConfirmationKey,
+  PackingKey,
 } from '../records/box';
 import type { Child } from '../records/child';
 import { createFailure, createSuccess, type Result } from '../result';
-import { getContentsKey, getSlotIds } from './contents';
+import { getContentsKey, getFoodsKey, getSlotIds } from './contents';
 
 export type ConfirmedBox = Box & { confirmation: Confirmation };
 
@@ -20,8 +21,17 @@ export function isDraft(box: Box): boolean {
   return !hasConfirmation(box) || box.unlocked;
 }
 
-export function getConfirmationKey({ childId, date, confirmation }: ConfirmedBox): ConfirmationKey {
-  return { childId, date, confirmationId: confirmation.id };
+export function getConfirmationKey({
+  childId,
+  date,
+  confirmation,
+}: ConfirmedBox): ConfirmationKey & PackingKey {
+  return {
+    childId,
+    date,
+    confirmationId: confirmation.id,
+    foodsKey: getFoodsKey(confirmation.slots),
+  };
 }
 
 /** Returns why the child cannot change the box, or null if they can. */

@@ -1,4 +1,5 @@
 import type { ChosenSlots, ChosenSnack, Slots } from '../records/box';
+import { getPictureKey } from '../records/snack';
 import { listSnackIds } from './slots';
 
 export interface PackingItem {
@@ -17,6 +18,15 @@ export function getSnackIdsKey(snackIds: readonly string[]): string {
 
 export function getContentsKey(slots: ChosenSlots): string {
   return getSnackIdsKey(listSnackIds(getSlotIds(slots)));
+}
+
+/** Like `getContentsKey`, but a snack under another name or picture counts as another food. */
+export function getFoodsKey(slots: ChosenSlots): string {
+  return slots
+    .filter((snack) => snack !== null)
+    .map(({ id, name, picture }) => `${id}:${getPictureKey(picture)}:${name}`)
+    .sort()
+    .join(',');
 }
 
 /** Groups `slots` by snack, in the order of each snack's first slot. */

@@ -44,10 +44,15 @@ function isBoxTextMissing(box: Box, recipient: Recipient): boolean {
   return hasConfirmation(box) && status !== 'accepted' && status !== 'pending';
 }
 
+function hasWarningFailed(box: Box, recipient: Recipient): boolean {
+  return recipient.enabled && findWarningDelivery(box, recipient.id)?.status === 'failed';
+}
+
 /** Whether Resend would text `recipient`. */
 export function isTextMissing(box: Box, recipient: Recipient): boolean {
-  const hasWarningFailed = findWarningDelivery(box, recipient.id)?.status === 'failed';
-  return recipient.enabled && (isBoxTextMissing(box, recipient) || hasWarningFailed);
+  return (
+    (recipient.enabled && isBoxTextMissing(box, recipient)) || hasWarningFailed(box, recipient)
+  );
 }
 
 /** Whether a confirmation texts `recipient`. Only a parent repeats a text that may have arrived. */
@@ -66,6 +71,7 @@ export function listCurrentDeliveries(box: Box, recipients: readonly Recipient[]
 
 export function getBoxStatus(box: Box, recipients: readonly Recipient[]): BoxStatus {
   if (isDraft(box)) return 'draft';
+  if (recipients.some((recipient) => hasWarningFailed(box, recipient))) return 'failed';
   const statuses = listCurrentDeliveries(box, recipients).map((delivery) => delivery.status);
   if (statuses.includes('failed')) return 'failed';
   if (statuses.length > 0 && statuses.every((status) => status === 'accepted')) return 'sent';

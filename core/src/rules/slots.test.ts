@@ -20,3 +20,10 @@ test.each([
 test('clearing a slot does not move the others', () => {
   expect(clearSlot(buildSlots([APPLE, APPLE, WATER]), 1)).toEqual(buildSlots([APPLE, null, WATER]));
 });
+
+test('a swap fills its own slot, not an earlier gap', () => {
+  expect(fillNextSlot(buildSlots([null, WATER]), APPLE, 2)).toEqual({
+    ok: true,
+    value: buildSlots([null, WATER, APPLE]),
+  });
+});

@@ -11,7 +11,7 @@ import type { Table } from '../records/household-state';
 import { Id } from '../records/primitives';
 import type { Snack } from '../records/snack';
 import { isSameFood, listAllergyWarnings } from './allergies';
-import { replaceContents, type ConfirmedBox } from './confirmation';
+import { hasSameContents, replaceContents, type ConfirmedBox } from './confirmation';
 import { listPackingItems } from './contents';
 import { isSnackPickable } from './offer';
 
@@ -66,13 +66,21 @@ function changesOnlySwapSlots(previous: Confirmation, swap: Swap, slots: ChosenS
 export function applySwap(
   box: Box,
   confirmation: Confirmation,
-  swap: Swap,
+  swap: Swap | undefined,
   { snacks, child }: { snacks: Table<Snack>; child: Child },
 ): ConfirmedBox | undefined {
   const previous = box.confirmation;
-  if (previous?.id !== swap.confirmationId) return undefined;
-  if (confirmation.confirmedAt < previous.confirmedAt) return undefined;
-  if (!changesOnlySwapSlots(previous, swap, confirmation.slots)) return undefined;
-  if (box.packing.packed && !findSwap(box, snacks, child)) return undefined;
-  return replaceContents(box, confirmation);
+  if (!previous || confirmation.confirmedAt < previous.confirmedAt) return undefined;
+
+  const { slots } = confirmation;
+  const removesWarnedFood = listAllergyWarnings(previous.slots, snacks, child).some(
+    (warning) => !slots.some((snack) => isSameChoice(snack, warning.snack)),
+  );
+  if (box.packing.packed && !removesWarnedFood) return undefined;
+
+  const isRequestedSwap =
+    swap?.confirmationId === previous.id && changesOnlySwapSlots(previous, swap, slots);
+  // As an ordinary repeat this would keep the snack's previous name, and with it the warning.
+  const replacesRenamedFood = removesWarnedFood && hasSameContents(previous, slots);
+  return isRequestedSwap || replacesRenamedFood ? replaceContents(box, confirmation) : undefined;
 }

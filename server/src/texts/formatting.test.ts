@@ -1,14 +1,16 @@
 import type { BoxTextRequest } from '@snackbox/core/commands/decision';
 import { LANGUAGES } from '@snackbox/core/records/language';
 import type { Snack } from '@snackbox/core/records/snack';
+import type { AllergyWarning } from '@snackbox/core/rules/allergies';
 import { listPackingItems } from '@snackbox/core/rules/contents';
 import { createPendingDelivery } from '@snackbox/core/rules/deliveries';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   APPLE,
   buildChosenSlots,
   buildRecords,
   buildSnack,
+  CHEESE,
   MIA_BOX_KEY,
   MUM,
   WATER,
@@ -26,7 +28,12 @@ function buildRequest(snacks: readonly Snack[], childName = 'Mia'): BoxTextReque
     ...MIA_BOX_KEY,
     childName,
     recipientId: MUM.id,
-    delivery: { ...createPendingDelivery(MUM, 0), recipientId: MUM.id, contentsKey: '' },
+    delivery: {
+      ...createPendingDelivery(MUM, 0),
+      kind: 'box',
+      recipientId: MUM.id,
+      contentsKey: '',
+    },
     items: listPackingItems(buildChosenSlots(snacks)),
   };
 }
@@ -79,4 +86,46 @@ test('the failure mail lists the items that a text would omit', () => {
   const { text } = formatFailureMail(buildRequest(LONG_SNACKS), [], ['Mum'], 'en');
 
   expect(text).toContain(`- ${LONG_NAME}\n`.repeat(9));
+});
+
+describe('with allergy warnings', () => {
+  const HEADING = "ALLERGY WARNING for Mia's lunchbox for 2027-01-07.";
+  const WARNING = `${HEADING} Do not pack: Cheese. Not checked for allergens: Apple.`;
+  const request = buildRequest([APPLE, WATER, CHEESE, WATER]);
+  const warnings: AllergyWarning[] = [
+    { snack: APPLE, risk: 'unchecked' },
+    { snack: CHEESE, risk: 'contains' },
+  ];
+
+  test('a box text leads with them, and lists only the other snacks to pack', () => {
+    expect(formatText(request, ENGLISH, warnings)).toBe(`${WARNING} The rest: Water ×2.`);
+  });
+
+  test('a warning text holds nothing else', () => {
+    expect(formatText({ ...request, kind: 'warning' }, ENGLISH, warnings)).toBe(WARNING);
+  });
+
+  test.for(LANGUAGES)('"+N more" shortens only the rest in %s', (language) => {
+    const longRequest = buildRequest([...LONG_SNACKS.slice(2), APPLE, CHEESE]);
+
+    const text = formatText(longRequest, { ...ENGLISH, language }, warnings);
+
+    expect(text).toMatch(/Cheese.*Apple.*\+\s?\d/);
+    expect(text.length).toBeLessThanOrEqual(320);
+  });
+
+  test('every warning is named, even past 320 characters', () => {
+    const longWarnings = LONG_SNACKS.map((snack): AllergyWarning => ({ snack, risk: 'contains' }));
+
+    expect(formatText(buildRequest(LONG_SNACKS), ENGLISH, longWarnings)).toBe(
+      `${HEADING} Do not pack: ${`${LONG_NAME}, `.repeat(8)}${LONG_NAME}.`,
+    );
+  });
+
+  test('the failure mail warns in its subject, and lists only the other snacks to pack', () => {
+    expect(formatFailureMail(request, warnings, ['Mum'], 'en')).toEqual({
+      subject: HEADING,
+      text: expect.stringContaining(`${WARNING}\n\n- Water ×2\n\n`),
+    });
+  });
 });

@@ -47,8 +47,17 @@ function formatContents(
   return escapeUserText(parts.join(', '));
 }
 
+function formatWarningHeading({ childName, date }: BoxTextRequest, language: Language): string {
+  const i18n = getI18n(language);
+  return i18n._({
+    id: 'text.warning',
+    message: "ALLERGY WARNING for {childName}'s lunchbox for {date}.",
+    values: { childName: escapeUserText(childName), date: formatDate(date, language) },
+  });
+}
+
 function formatWarnings(
-  { childName, date }: BoxTextRequest,
+  request: BoxTextRequest,
   warnings: readonly AllergyWarning[],
   language: Language,
 ): string {
@@ -62,13 +71,7 @@ function formatWarnings(
   const containing = listNames('contains');
   const unchecked = listNames('unchecked');
 
-  const sentences = [
-    i18n._({
-      id: 'text.warning',
-      message: "ALLERGY WARNING for {childName}'s lunchbox for {date}.",
-      values: { childName: escapeUserText(childName), date: formatDate(date, language) },
-    }),
-  ];
+  const sentences = [formatWarningHeading(request, language)];
   if (containing) {
     sentences.push(
       i18n._({
@@ -97,7 +100,7 @@ function listUnwarnedItems(
   return items.filter((item) => warnings.every(({ snack }) => snack.id !== item.snack.id));
 }
 
-/** Exceeds `MAX_TEXT_LENGTH` only if the warnings alone do: they are never shortened. */
+/** Exceeds `MAX_TEXT_LENGTH` only if the warnings leave no room for "+N more": neither is cut. */
 function formatBoxText(
   request: BoxTextRequest,
   style: TextStyle,
@@ -184,5 +187,8 @@ export function formatFailureMail(
     message: 'To see why or to resend the text, open Today in the Snackbox parent area.',
   });
   const paragraphs = [introduction, warning, packingList, advice].filter((text) => text !== '');
-  return { subject, text: paragraphs.join('\n\n') };
+  return {
+    subject: warnings.length > 0 ? formatWarningHeading(request, language) : subject,
+    text: paragraphs.join('\n\n'),
+  };
 }

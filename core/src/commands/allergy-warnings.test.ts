@@ -1,0 +1,94 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+import {
+  buildAddAllergy,
+  buildAnswerAllergen,
+  buildConfirmBox,
+  buildRenameSnack,
+} from '../../../test/builders/commands';
+import { APPLE, CHEESE, DAD, KIWI, LEO, MIA, MUM, WATER } from '../../../test/builders/records';
+import {
+  createCheckedHousehold,
+  listTextedIds,
+  type TestHousehold,
+} from '../../../test/builders/test-household';
+
+let household: TestHousehold;
+
+beforeEach(() => {
+  household = createCheckedHousehold();
+  household.confirmBox([APPLE, WATER]);
+  household.completeText(MUM, 'accepted');
+  household.completeText(DAD, 'accepted');
+});
+
+test.each([
+  ['an answer of "contains"', buildAnswerAllergen(APPLE, 'contains')],
+  ['a new allergy', buildAddAllergy(MIA.id, KIWI)],
+  ['a rename', buildRenameSnack(APPLE, 'Nut bar')],
+])('%s warns each recipient, even of a packed box', (_, command) => {
+  household.markPacked();
+  expect(household.runCommand(command).texts).toMatchObject([
+    { kind: 'warning', recipientId: MUM.id },
+    { kind: 'warning', recipientId: DAD.id },
+  ]);
+});
+
+test.each([
+  ['a snack that is not in the box', buildAnswerAllergen(CHEESE, 'contains')],
+  ['an allergen that the child tolerates', buildAnswerAllergen(APPLE, 'contains', KIWI)],
+  ["a sibling's allergy", buildAddAllergy(LEO.id, KIWI)],
+])('%s sends no warning', (_, command) => {
+  expect(household.runCommand(command).texts).toEqual([]);
+});
+
+test('a disabled recipient is not warned', () => {
+  household.editRecipient(MUM, { enabled: false });
+  expect(listTextedIds(household.addAllergy(KIWI))).toEqual([DAD.id]);
+});
+
+test("tomorrow's box is warned of, and yesterday's is not", () => {
+  for (const date of ['2027-01-06', '2027-01-08']) {
+    household.runCommand(buildConfirmBox([CHEESE], { childId: MIA.id, date }));
+  }
+  expect(household.answerAllergen(CHEESE, 'contains').changes.boxes).toMatchObject([
+    { date: '2027-01-08' },
+  ]);
+});
+
+test('a deleted snack in the box is warned of', () => {
+  household.runCommand({ type: 'deleteSnack', snackId: APPLE.id });
+  expect(household.answerAllergen(APPLE, 'contains').texts).toHaveLength(2);
+});
+
+test('an unchecked snack that proves to contain the allergen is warned of again', () => {
+  household.addAllergy(KIWI);
+  expect(household.answerAllergen(APPLE, 'contains', KIWI).texts).toHaveLength(2);
+});
+
+test('a warning is not repeated when its snack is renamed and answered again', () => {
+  household.answerAllergen(APPLE, 'contains');
+  expect(household.runCommand(buildRenameSnack(APPLE, 'Apples')).texts).toEqual([]);
+  expect(household.answerAllergen(APPLE, 'contains').texts).toEqual([]);
+});
+
+describe('a warning that fails', () => {
+  beforeEach(() => {
+    household.answerAllergen(APPLE, 'contains');
+    household.completeText(MUM, 'accepted');
+    household.completeText(DAD, 'failed', 'gateway-rejected');
+  });
+
+  test('makes the box failed', () => {
+    expect(household.boxStatus).toBe('failed');
+  });
+
+  test('is resent only to the recipient who lacks it', () => {
+    expect(listTextedIds(household.resendBox())).toEqual([DAD.id]);
+  });
+
+  test('no longer counts once the resent text is accepted', () => {
+    household.resendBox();
+    household.completeText(DAD, 'accepted');
+    expect(household.boxStatus).toBe('sent');
+  });
+});
