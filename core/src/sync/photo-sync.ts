@@ -41,9 +41,12 @@ export function startPhotoSync({
 }: PhotoSyncOptions): PhotoSync {
   const store = createStore(() => ({ pendingUploadCount: 0 }));
   const activeDownloads = new Map<string, Promise<string>>();
+  // An open editor may hold one of these before any record refers to it.
+  const addedHashes = new Set<string>();
   let cancelRetry: CancelTimer | undefined;
   let isTransferring = false;
   let isStopped = false;
+  let hasPruned = false;
   let failureCount = 0;
 
   function listRemainingTransfers(): { uploads: string[]; downloads: string[] } {
@@ -62,7 +65,8 @@ export function startPhotoSync({
 
   async function downloadPhoto(hash: string): Promise<string> {
     const { jpegBase64 } = await callApi('downloadPhoto', { params: { hash } });
-    if (!isStopped) await cache.writePhoto(hash, jpegBase64, true);
+    // A photo that cannot be saved is still shown, and a later pass downloads it again.
+    if (!isStopped) await Promise.allSettled([cache.writePhoto(hash, jpegBase64, true)]);
     return jpegBase64;
   }
 
@@ -111,7 +115,21 @@ export function startPhotoSync({
     cancelRetry = runtime.startTimer(delayMs, () => void transferPhotos());
   }
 
+  function addPhoto(hash: string, jpegBase64: string): Promise<void> {
+    addedHashes.add(hash);
+    return cache.writePhoto(hash, jpegBase64, false);
+  }
+
+  function prunePhotos(view: HouseholdState): void {
+    hasPruned = true;
+    const hashesToKeep = new Set([...getReferencedHashes(view), ...addedHashes]);
+    void Promise.allSettled([cache.deleteOtherPhotos(hashesToKeep)]);
+  }
+
   const unsubscribe = syncStore.subscribe((state, previous) => {
+    // Not before the first snapshot: the saved record of an unsent photo may have been corrupt.
+    const hasSynced = state.connection === 'online' && state.cursor !== previous.cursor;
+    if (hasSynced && !hasPruned) prunePhotos(state.view);
     if (state.view.snacks !== previous.view.snacks || state.connection !== previous.connection) {
       void transferPhotos();
     }
@@ -123,17 +141,7 @@ export function startPhotoSync({
     unsubscribe();
   }
 
-  // Only at start-up, when no open editor can hold a photo that no record refers to yet.
-  const { view, wasStorageCorrupt } = syncStore.getState();
-  if (!wasStorageCorrupt) {
-    void Promise.allSettled([cache.deleteOtherPhotos(getReferencedHashes(view))]);
-  }
   void transferPhotos();
 
-  return {
-    store,
-    addPhoto: (hash, jpegBase64) => cache.writePhoto(hash, jpegBase64, false),
-    loadPhoto,
-    stop,
-  };
+  return { store, addPhoto, loadPhoto, stop };
 }
