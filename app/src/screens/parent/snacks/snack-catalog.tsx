@@ -41,7 +41,6 @@ export function SnackCatalog(): ReactNode {
           <UncheckedBanner />
           <Row wraps>
             <FlexColumn minWidth={MIN_SEARCH_WIDTH}>
-              {' '}
               <SearchField label={t`Search`} value={query} onChangeText={setQuery} />
             </FlexColumn>
             <Button
