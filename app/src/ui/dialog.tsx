@@ -5,6 +5,7 @@ import { Button } from './button';
 import type { ColorName } from './colors';
 import { Card, layoutStyles, Stack } from './layout';
 import { CenteredScrollView, SafeArea } from './screen';
+import { TapGuard } from './tap-guard';
 import { Heading, Text } from './text';
 import { createStyleHook, RADIUS, useTheme } from './theme';
 import type { Action } from './use-single-action';
@@ -76,6 +77,7 @@ export function ConfirmDialog({
           </Stack>
         </Card>
       </CenteredScrollView>
+      <TapGuard />
     </Overlay>
   );
 }

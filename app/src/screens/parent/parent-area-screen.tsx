@@ -13,9 +13,9 @@ import { Button } from '../../ui/button';
 import { layoutStyles, Row, Stack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Tabs, useHasRoomForLabels, type Tab } from '../../ui/tabs';
+import { TapGuard } from '../../ui/tap-guard';
 import { Heading } from '../../ui/text';
 import { SPACING, useTheme } from '../../ui/theme';
-import { useTimeout } from '../../ui/timing';
 import { ChildrenTab } from './children/children-tab';
 import { useParentLinks } from './parent-links';
 import { RecipientsTab } from './recipients/recipients-tab';
@@ -33,15 +33,12 @@ const TAB_COMPONENTS = {
 
 export type ParentTabKey = keyof typeof TAB_COMPONENTS;
 
-const RETURN_TAP_GUARD_MS = 350;
-
-/** False briefly after an editor closes, so that a double tap on Save hits nothing here. */
-function useAcceptsTaps(): boolean {
+/** Whether this screen is in front again after another one covered it. */
+function useIsRefocused(): boolean {
   const isFocused = useIsFocused();
-  const [acceptsTaps, setAcceptsTaps] = useState(isFocused);
-  if (acceptsTaps && !isFocused) setAcceptsTaps(false);
-  useTimeout(isFocused ? RETURN_TAP_GUARD_MS : null, () => setAcceptsTaps(true));
-  return acceptsTaps;
+  const [wasCovered, setWasCovered] = useState(false);
+  if (!isFocused && !wasCovered) setWasCovered(true);
+  return isFocused && wasCovered;
 }
 
 function useTabs(): Tab<ParentTabKey>[] {
@@ -68,7 +65,7 @@ export function ParentAreaScreen({ tabKey, onSelectTab }: ParentAreaScreenProps)
   const { leaveParentArea } = useParentLinks();
   const hasRoomForLabels = useHasRoomForLabels();
   const tabs = useTabs();
-  const acceptsTaps = useAcceptsTaps();
+  const isRefocused = useIsRefocused();
   const title = tabs.find(({ key }) => key === tabKey)?.label;
   const TabComponent = TAB_COMPONENTS[tabKey];
 
@@ -91,7 +88,7 @@ export function ParentAreaScreen({ tabKey, onSelectTab }: ParentAreaScreenProps)
       <View role="tabpanel" aria-label={title} style={layoutStyles.fill}>
         <TabComponent />
       </View>
-      {!acceptsTaps && <View style={StyleSheet.absoluteFill} />}
+      {isRefocused && <TapGuard />}
     </Screen>
   );
 }
