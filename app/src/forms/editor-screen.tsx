@@ -19,7 +19,8 @@ export interface RecordEditorProps {
 type EditorStep = 'editing' | 'confirm-discard' | 'confirm-delete' | 'saved' | 'abandoned';
 
 interface Deletion {
-  readonly title: string;
+  /** The saved name, whatever the form holds now. */
+  readonly name: string;
   readonly message: string;
   /** Resolves to whether the record was deleted. */
   readonly deleteRecord: () => Promise<boolean>;
@@ -71,6 +72,18 @@ export function EditorScreen<Values extends FieldValues>({
     setStep((await operation) ? finalStep : 'editing');
   }
 
+  function renderDeletionDialog({ name, message, deleteRecord }: Deletion): ReactNode {
+    return (
+      <ConfirmDialog
+        title={t`Delete ${name}?`}
+        message={message}
+        confirmLabel={t`Delete`}
+        onConfirm={() => closeOnSuccess(deleteRecord(), 'abandoned')}
+        onCancel={() => setStep('editing')}
+      />
+    );
+  }
+
   return (
     <Screen>
       <PageHeader title={title} onBack={onClose} />
@@ -106,15 +119,7 @@ export function EditorScreen<Values extends FieldValues>({
           onCancel={() => setStep('editing')}
         />
       )}
-      {step === 'confirm-delete' && deletion && (
-        <ConfirmDialog
-          title={deletion.title}
-          message={deletion.message}
-          confirmLabel={t`Delete`}
-          onConfirm={() => closeOnSuccess(deletion.deleteRecord(), 'abandoned')}
-          onCancel={() => setStep('editing')}
-        />
-      )}
+      {step === 'confirm-delete' && deletion && renderDeletionDialog(deletion)}
     </Screen>
   );
 }

@@ -38,10 +38,9 @@ export function ChildEditorScreen({ recordId, onClose }: RecordEditorProps): Rea
   const submitCommand = useSubmitCommand();
   const children = useChildren();
   const [childId] = useState(recordId ?? createId);
-  const child = children.find(({ id }) => id === childId);
+  const child = children.find(({ id }) => id === recordId);
   const editor = useEditor(ChildFields, child ?? createNewChildFields(children));
   const { control } = editor.form;
-  const { value: name } = useField(control, 'name');
   const color = useField(control, 'color');
   const avatar = useField(control, 'avatar');
   const dailyConfirmLimit = useField(control, 'dailyConfirmLimit');
@@ -51,8 +50,8 @@ export function ChildEditorScreen({ recordId, onClose }: RecordEditorProps): Rea
     return submitCommand({ type: 'editChild', childId, fields: editor.getChangedFields(fields) });
   }
 
-  const deletion = {
-    title: t`Delete ${name}?`,
+  const deletion = child && {
+    name: child.name,
     message: t`Their tile goes from every device. Their past boxes stay in History.`,
     deleteRecord: (): Promise<boolean> => submitCommand({ type: 'deleteChild', childId }),
   };
@@ -72,7 +71,7 @@ export function ChildEditorScreen({ recordId, onClose }: RecordEditorProps): Rea
     <EditorScreen
       title={recordId ? t`Edit child` : t`Add child`}
       editor={editor}
-      deletion={recordId ? deletion : undefined}
+      deletion={deletion}
       onSave={saveChild}
       onClose={onClose}
     >

@@ -58,11 +58,10 @@ export function RecipientEditorScreen({ recordId, onClose }: RecordEditorProps):
   const submitCommand = useSubmitCommand();
   const recipients = useRecipients();
   const [recipientId] = useState(recordId ?? runtime.createId);
-  const recipient = recipients.find(({ id }) => id === recipientId);
+  const recipient = recipients.find(({ id }) => id === recordId);
   const others = recipients.filter(({ id }) => id !== recipientId);
   const editor = useEditor(createFormSchema(region, others), recipient ?? NEW_RECIPIENT);
   const { control } = editor.form;
-  const { value: name } = useField(control, 'label');
   const enabled = useField(control, 'enabled');
   const number = parseTextableNumber(useField(control, 'phone').value, region);
 
@@ -75,8 +74,8 @@ export function RecipientEditorScreen({ recordId, onClose }: RecordEditorProps):
     });
   }
 
-  const deletion = {
-    title: t`Delete ${name}?`,
+  const deletion = recipient && {
+    name: recipient.label,
     message: t`This number gets no more texts.`,
     deleteRecord: (): Promise<boolean> => submitCommand({ type: 'deleteRecipient', recipientId }),
   };
@@ -88,7 +87,7 @@ export function RecipientEditorScreen({ recordId, onClose }: RecordEditorProps):
     <EditorScreen
       title={recordId ? t`Edit recipient` : t`Add recipient`}
       editor={editor}
-      deletion={recordId ? deletion : undefined}
+      deletion={deletion}
       onSave={saveRecipient}
       onClose={onClose}
     >

@@ -5,6 +5,8 @@ import { MAX_NOTE_LENGTH, MAX_SNACK_NAME_LENGTH } from '@snackbox/core/limits';
 import { ALL_CHILDREN } from '@snackbox/core/records/child-selection';
 import { CATEGORIES, Picture, SnackFields } from '@snackbox/core/records/snack';
 import { isUnchecked, listAllergens } from '@snackbox/core/rules/allergies';
+import { getSearchKey } from '@snackbox/core/rules/search';
+import WheatOff from 'lucide-react-native/icons/wheat-off';
 import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
@@ -16,6 +18,7 @@ import { CATEGORY_NAMES } from '../../../locales/category-names';
 import { CategoryBadge } from '../../../pictures/category-badge';
 import { useChildren, useRecords, useSubmitCommand } from '../../../state/use-household';
 import { useDevice, useSetting, useToday } from '../../../state/use-services';
+import { Button } from '../../../ui/button';
 import { PageBody } from '../../../ui/page';
 import { RadioGroup } from '../../../ui/radio-group';
 import { useParentLinks } from '../parent-links';
@@ -48,24 +51,34 @@ export function SnackEditorScreen({ recordId, onClose }: RecordEditorProps): Rea
   const today = useToday();
   const submitCommand = useSubmitCommand();
   const [snackId] = useState(recordId ?? createId);
-  const snack = useRecords('snacks').get(snackId);
+  const snacks = useRecords('snacks');
+  const snack = recordId === undefined ? undefined : snacks.get(recordId);
   const editor = useEditor(SnackForm, snack ?? NEW_SNACK);
   const { control, setValue } = editor.form;
   const name = useWatch({ control, name: 'name' });
   const { field: picture, fieldState: pictureState } = useController({ control, name: 'picture' });
   const category = useField(control, 'category');
   const offeredTo = useField(control, 'offeredTo');
-  const [suggestedName, setSuggestedName] = useState('');
+  const [prefilled, setPrefilled] = useState(NEW_SNACK);
 
+  function setName(newName: string): void {
+    setValue('name', newName, { shouldValidate: true });
+  }
+
+  /** Keeps a name or category that the parent set, but not one from the previous picture. */
   function pickFood(food: Food): void {
     const fields = createSnackFields(food, language);
     picture.onChange(fields.picture);
-    category.onChange(fields.category);
-    // A name that the parent typed is kept; one that came with the previous picture is not.
-    if (name.trim() === '' || name === suggestedName) {
-      setValue('name', fields.name, { shouldValidate: true });
-      setSuggestedName(fields.name);
-    }
+    if (category.value === prefilled.category) category.onChange(fields.category);
+    if (name.trim() === '' || name === prefilled.name) setName(fields.name);
+    setPrefilled(fields);
+  }
+
+  /** Also completes a half-typed name, such as "Ban". */
+  function pickSuggestion(food: Food): void {
+    const foodName = food.names[language];
+    pickFood(food);
+    if (getSearchKey(foodName).startsWith(getSearchKey(name))) setName(foodName);
   }
 
   async function saveSnack(values: SnackForm): Promise<boolean> {
@@ -83,11 +96,12 @@ export function SnackEditorScreen({ recordId, onClose }: RecordEditorProps): Rea
   }
 
   function askAboutAllergens(): void {
-    if (snack && isUnchecked(snack, allergens)) openPage('AllergenCheck', { snackId });
+    const savedSnack = snacks.get(snackId);
+    if (savedSnack && isUnchecked(savedSnack, allergens)) openPage('AllergenCheck', { snackId });
   }
 
-  const deletion = {
-    title: t`Delete ${name}?`,
+  const deletion = snack && {
+    name: snack.name,
     message: t`It stays in past boxes. If it has only run out, switch it off in the list instead.`,
     deleteRecord: (): Promise<boolean> => submitCommand({ type: 'deleteSnack', snackId }),
   };
@@ -101,7 +115,7 @@ export function SnackEditorScreen({ recordId, onClose }: RecordEditorProps): Rea
     <EditorScreen
       title={recordId ? t`Edit snack` : t`Add snack`}
       editor={editor}
-      deletion={recordId ? deletion : undefined}
+      deletion={deletion}
       onSave={saveSnack}
       onSavedAndClosed={askAboutAllergens}
       onClose={onClose}
@@ -113,7 +127,7 @@ export function SnackEditorScreen({ recordId, onClose }: RecordEditorProps): Rea
           label={t`Name`}
           lengthLimit={MAX_SNACK_NAME_LENGTH}
         />
-        {!picture.value && <PictureSuggestions name={name} onPick={pickFood} />}
+        {!picture.value && <PictureSuggestions name={name} onPick={pickSuggestion} />}
         <PictureField
           picture={picture.value}
           isMissing={pictureState.invalid}
@@ -130,6 +144,13 @@ export function SnackEditorScreen({ recordId, onClose }: RecordEditorProps): Rea
           lengthLimit={MAX_NOTE_LENGTH}
         />
         <ChildSelectionField label={t`Offered to`} {...offeredTo} />
+        {snack && allergens.length > 0 && (
+          <Button
+            label={t`Check for allergens`}
+            icon={WheatOff}
+            onPress={() => openPage('AllergenCheck', { snackId })}
+          />
+        )}
       </PageBody>
     </EditorScreen>
   );
