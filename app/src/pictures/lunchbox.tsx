@@ -106,6 +106,8 @@ export function SlotSurface({ color, size, isFilled, children }: SlotSurfaceProp
 
 interface FilledLunchboxProps extends Omit<LunchboxFrameProps, 'children'> {
   readonly slots: ChosenSlots;
+  /** The snacks to grey out and strike through. */
+  readonly unavailableIds?: readonly string[];
   /** Without this the box is decorative, for use beside a list of its contents. */
   readonly getSlotLabel?: (slotIndex: number) => string;
 }
@@ -115,13 +117,20 @@ export function FilledLunchbox({
   color,
   width,
   slots,
+  unavailableIds = [],
   getSlotLabel,
 }: FilledLunchboxProps): ReactNode {
   function renderSlot(slotIndex: number, slotSize: number): ReactNode {
     const snack = slots[slotIndex];
     const surface = (
       <SlotSurface color={color} size={slotSize} isFilled={Boolean(snack)}>
-        {snack && <SnackPicture picture={snack.picture} size={slotSize * SLOT_PICTURE_RATIO} />}
+        {snack && (
+          <SnackPicture
+            picture={snack.picture}
+            size={slotSize * SLOT_PICTURE_RATIO}
+            isUnavailable={unavailableIds.includes(snack.id)}
+          />
+        )}
       </SlotSurface>
     );
     if (!getSlotLabel) return surface;

@@ -41,13 +41,22 @@ export function BoxDetails({ box, child }: BoxProps): ReactNode {
   const recipients = useRecipients().filter((recipient) => recipient.enabled);
   const hasContents = facts.slots.some((snack) => snack !== null);
   const isTickable = hasConfirmation(box) && facts.isCurrent && !box.packing.packed;
+  const unpackableIds = [
+    ...facts.allergyWarnings.map(({ snack }) => snack.id),
+    ...(facts.swap?.snackIds ?? []),
+  ];
 
   return (
     <>
       <BoxBanners box={box} child={child} facts={facts} />
       {hasContents && (
         <Row gap="md" wraps isCentered>
-          <FilledLunchbox color={child.color} width={BOX_WIDTH} slots={facts.slots} />
+          <FilledLunchbox
+            color={child.color}
+            width={BOX_WIDTH}
+            slots={facts.slots}
+            unavailableIds={unpackableIds}
+          />
           <FlexColumn minWidth={MIN_LIST_WIDTH}>
             <PackingList facts={facts} tickableBox={isTickable ? box : undefined} />
           </FlexColumn>
