@@ -5,13 +5,13 @@ import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useDateFormats } from '../../../state/use-date-formats';
 import { useRecords, useSyncState } from '../../../state/use-household';
 import { useAccount } from '../../../state/use-services';
 import { Button } from '../../../ui/button';
 import { Row, Stack } from '../../../ui/layout';
 import { Spinner } from '../../../ui/spinner';
 import { Text } from '../../../ui/text';
-import { useDateFormats } from '../../../state/use-date-formats';
 import { useSharing } from '../use-sharing';
 
 const REFRESH_INTERVAL_MS = 60_000;

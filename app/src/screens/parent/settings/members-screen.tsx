@@ -14,6 +14,7 @@ import { ConfirmDialog } from '../../../ui/dialog';
 import { Row } from '../../../ui/layout';
 import { PageBody, PageHeader, Section } from '../../../ui/page';
 import { Screen } from '../../../ui/screen';
+import { Spinner } from '../../../ui/spinner';
 import { ErrorMessage } from '../../../ui/status';
 import { Text } from '../../../ui/text';
 
@@ -120,7 +121,7 @@ export function MembersScreen({ onClose }: { readonly onClose: () => void }): Re
   const members = [...useRecords('members').values()].sort(
     (first, second) => first.joinedAt - second.joinedAt,
   );
-  const { data, error } = useQuery({
+  const { data, error, isPending } = useQuery({
     queryKey: DEVICES_QUERY_KEY,
     queryFn: () => callApi('listDevices', {}),
   });
@@ -132,6 +133,7 @@ export function MembersScreen({ onClose }: { readonly onClose: () => void }): Re
         {members.map((member) => (
           <MemberSection key={member.id} member={member} devices={data?.devices ?? []} />
         ))}
+        {isPending && <Spinner />}
       </PageBody>
     </Screen>
   );

@@ -1,4 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
+import type { Box } from '@snackbox/core/records/box';
+import type { CalendarDate } from '@snackbox/core/records/calendar-date';
 import { listByCreation } from '@snackbox/core/records/household-state';
 import { hasConfirmation } from '@snackbox/core/rules/confirmation';
 import { isBoxEmpty } from '@snackbox/core/rules/slots';
@@ -20,6 +22,12 @@ import { HistoryDay } from './history-day';
 import { SetupGuide } from './setup-guide';
 import { useOlderBoxes, type OlderBoxes } from './use-older-boxes';
 
+function listPastBoxes(boxes: Iterable<Box>, currentDate: CalendarDate): Box[] {
+  return [...boxes].filter(
+    (box) => box.date < currentDate && (hasConfirmation(box) || !isBoxEmpty(box.draftSlots)),
+  );
+}
+
 function HistoryFooter({ olderBoxes }: { readonly olderBoxes: OlderBoxes }): ReactNode {
   const { t } = useLingui();
   const { hasMore, error, loadMore } = olderBoxes;
@@ -38,13 +46,15 @@ function HistoryFooter({ olderBoxes }: { readonly olderBoxes: OlderBoxes }): Rea
 export function TodayTab(): ReactNode {
   const { t } = useLingui();
   const boxDate = useBoxDate();
-  const olderBoxes = useOlderBoxes();
   const isLoaded = useRecords('household') !== null;
   // A favorites record exists from a child's first confirmation on.
   const hasEverConfirmed = useRecords('favorites').size > 0;
-  const pastBoxes = [...useRecords('boxes').values(), ...olderBoxes.boxes].filter(
-    (box) => box.date < boxDate && (hasConfirmation(box) || !isBoxEmpty(box.draftSlots)),
-  );
+  const recentBoxes = listPastBoxes(useRecords('boxes').values(), boxDate);
+  // An empty History would leave a parent guessing whether there are older boxes.
+  const olderBoxes = useOlderBoxes({
+    loadsFirstPage: hasEverConfirmed && recentBoxes.length === 0,
+  });
+  const pastBoxes = [...recentBoxes, ...listPastBoxes(olderBoxes.boxes, boxDate)];
   const pastDays = groupBoxesByDay(pastBoxes, listByCreation(useRecords('children'))).reverse();
   const showsHistory = hasEverConfirmed || pastDays.length > 0;
 
