@@ -7,7 +7,7 @@ interface ChildShades {
   readonly emptySlot: string;
 }
 
-const CHILD_SHADES: Record<ColorScheme, Record<ChildColor, ChildShades>> = {
+export const CHILD_SHADES: Record<ColorScheme, Record<ChildColor, ChildShades>> = {
   light: {
     orange: { main: '#F2A65A', emptySlot: '#FBE3C8' },
     blue: { main: '#8CC2EC', emptySlot: '#DBECF9' },

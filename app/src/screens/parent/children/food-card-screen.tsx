@@ -23,6 +23,7 @@ import { Screen } from '../../../ui/screen';
 import { Banner } from '../../../ui/status';
 import { Heading, Text } from '../../../ui/text';
 import { useAllergenNames } from '../allergies/allergen-names';
+import { UncheckedBanner } from '../allergies/unchecked-banner';
 import type { PageProps } from '../parent-links';
 import { TabList } from '../tab-list';
 import { useSharing } from '../use-sharing';
@@ -86,6 +87,7 @@ function FoodCardPreview({ child }: { readonly child: Child }): ReactNode {
       language,
       title,
       allergyNotice,
+      color: child.color,
       avatarUri: getDrawingUri(AVATAR_DRAWINGS[child.avatar]),
       foods: await Promise.all(snacks.map((snack) => loadCardFood(snack, sources))),
       boardTitle: t`My box`,
@@ -99,6 +101,7 @@ function FoodCardPreview({ child }: { readonly child: Child }): ReactNode {
       header={
         <>
           <Text color="quietText">{t`A page for school, grandparents or a therapist. It also works as a choice board on paper.`}</Text>
+          <UncheckedBanner />
           <Row wraps>
             <FlexColumn minWidth={MIN_BUTTON_WIDTH}>
               <Button
