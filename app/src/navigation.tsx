@@ -35,6 +35,7 @@ import {
 } from './state/use-services';
 import { FormScreen } from './ui/screen';
 import { Spinner } from './ui/spinner';
+import { TapGuard } from './ui/tap-guard';
 import { useTheme } from './ui/theme';
 
 type Routes = { [Name in keyof ParentPages]: ParentPages[Name] } & {
@@ -118,10 +119,13 @@ function renderPage<Name extends keyof ParentPages>(
   return (
     <Stack.Screen name={name}>
       {({ navigation, route }: StackProps<Name>) => (
-        <Page
-          {...(route.params as ParentPages[Name] & object)}
-          onClose={() => navigation.goBack()}
-        />
+        <>
+          <Page
+            {...(route.params as ParentPages[Name] & object)}
+            onClose={() => navigation.goBack()}
+          />
+          <TapGuard />
+        </>
       )}
     </Stack.Screen>
   );

@@ -12,7 +12,6 @@ import { Button } from '../../../ui/button';
 import { ListCell } from '../../../ui/list-row';
 import { PageFooter, PageHeader } from '../../../ui/page';
 import { Screen } from '../../../ui/screen';
-import { TapGuard } from '../../../ui/tap-guard';
 import { Text } from '../../../ui/text';
 import type { PageProps } from '../parent-links';
 import { TabList } from '../tab-list';
@@ -86,7 +85,6 @@ export function AllergenCheckScreen({
           onPress={onClose}
         />
       </PageFooter>
-      <TapGuard />
     </Screen>
   );
 }
