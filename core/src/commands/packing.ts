@@ -75,8 +75,10 @@ export function unlockBox(
   if (box.confirmation?.id !== command.confirmationId || wasPackedAfter(box, timestamp)) {
     return rejectCommand('box-changed');
   }
+  const editedAt = Math.max(box.packing.editedAt, timestamp);
+  const packing = { ...box.packing, packed: false, editedAt };
   // A second parent's Unlock must not discard the changes that the child has begun.
-  if (box.unlocked) return ignoreCommand();
+  if (box.unlocked) return acceptCommand({ boxes: [{ ...box, packing }] });
 
   const unlockedBox: Box = {
     ...box,
@@ -84,7 +86,7 @@ export function unlockBox(
     confirmCount: 0,
     conflict: null,
     draftEditedAt: Math.max(box.draftEditedAt, timestamp),
-    packing: { ...box.packing, packed: false, editedAt: timestamp },
+    packing,
   };
   return acceptCommand({ boxes: [unlockedBox] });
 }

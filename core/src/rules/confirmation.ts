@@ -65,8 +65,12 @@ export function replaceContents(box: Box, confirmation: Confirmation): Confirmed
 /** Applies a confirmation of unchanged contents, which does not count toward the daily limit. */
 function repeatConfirmation(box: ConfirmedBox, repeated: Confirmation): ConfirmedBox {
   const previous = box.confirmation;
+  const { confirmedAt } = repeated;
+  if (confirmedAt < previous.confirmedAt) return box;
   // `draftEditedAt` also covers an Unlock, which an older repeat must not undo.
-  if (repeated.confirmedAt < box.draftEditedAt) return box;
+  if (confirmedAt < box.draftEditedAt) {
+    return { ...box, confirmation: { ...previous, confirmedAt } };
+  }
 
   // The slot order may be new, but the names stay those that the text listed.
   const slots = repeated.slots.map(
@@ -74,7 +78,7 @@ function repeatConfirmation(box: ConfirmedBox, repeated: Confirmation): Confirme
   );
   // Keeping the id lets an Unlock or Resend that names the previous confirmation still apply.
   const id = box.unlocked ? repeated.id : previous.id;
-  return storeConfirmation(box, { id, slots, confirmedAt: repeated.confirmedAt });
+  return storeConfirmation(box, { id, slots, confirmedAt });
 }
 
 export function applyConfirmation(
