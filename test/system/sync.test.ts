@@ -1,6 +1,11 @@
 import { addCalendarDays } from '@snackbox/core/rules/box-date';
 import type { SyncRequest } from '@snackbox/core/sync/protocol';
-import { buildAddChild, buildAddRecipient, buildAddSnack } from '@snackbox/dev/runner/seeding';
+import {
+  buildAddChild,
+  buildAddRecipient,
+  buildAddSnack,
+  buildConfirmBox,
+} from '@snackbox/dev/runner/seeding';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@snackbox/server/scheduling/clock';
 import { expect } from 'vitest';
 import { countParallelResults, getResultCode } from '../support/api-results';
@@ -16,6 +21,18 @@ test('a snapshot has deleted children but no deleted snacks', async ({ system })
   ]);
 
   expect(changes).toMatchObject({ children: [{ name: 'Mia', deleted: true }], snacks: [] });
+});
+
+test('a delta has the deleted snacks of a new confirmation', async ({ system }) => {
+  const { parent, tablet } = await system.createFamily();
+  const apple = tablet.getSnack('Apple');
+  const { version } = await parent.sendCommands([{ type: 'deleteSnack', snackId: apple.id }]);
+  const boxKey = { childId: tablet.getChild('Mia').id, date: TODAY };
+  await parent.sendCommands([buildConfirmBox(boxKey, [apple])]);
+
+  const { changes } = await parent.sendSync({ version });
+
+  expect(changes.snacks).toMatchObject([{ name: 'Apple', deleted: true }]);
 });
 
 test("a snapshot has the boxes from 30 days before the device's date", async ({ system }) => {

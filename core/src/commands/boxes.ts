@@ -7,6 +7,7 @@ import {
   listByCreation,
   type HouseholdState,
 } from '../records/household-state';
+import type { Snack } from '../records/snack';
 import { createSuccess } from '../result';
 import { applyConfirmation, isDraft, type ConfirmedBox } from '../rules/confirmation';
 import { getSlotIds } from '../rules/contents';
@@ -64,6 +65,14 @@ function updateFavorites(
   return { id: childId, recentBoxes };
 }
 
+/** Snapshots omit a deleted snack that is in no box. As a changed record, it reaches devices again. */
+function copyDeletedSnacks(state: HouseholdState, slotIds: Slots): Snack[] {
+  return [...new Set(listSnackIds(slotIds))].flatMap((snackId) => {
+    const snack = state.snacks.get(snackId);
+    return snack?.deleted ? { ...snack } : [];
+  });
+}
+
 /** Accepts unavailable and deleted snacks: they were on offer when the child chose them. */
 export function confirmBox(
   command: v.InferOutput<typeof ConfirmBox>,
@@ -98,5 +107,6 @@ export function confirmBox(
     swappedBox ? recipient.enabled : isTextDue(result.value, recipient),
   );
   const { box, texts } = queueBoxTexts('box', result.value, child, dueRecipients);
-  return acceptCommand({ boxes: [box], favorites: [updateFavorites(state, box)] }, texts);
+  const snacks = copyDeletedSnacks(state, slotIds);
+  return acceptCommand({ boxes: [box], snacks, favorites: [updateFavorites(state, box)] }, texts);
 }
