@@ -149,6 +149,25 @@ describe('a command', () => {
     expectLatestRequestToMark([WATER]);
   });
 
+  test('that cannot be saved is in no later write, where a restart could find it', async () => {
+    keyValueStore.failingWriteCount = 1;
+    const writeEntries = vi.spyOn(keyValueStore, 'writeEntries');
+    await Promise.all([APPLE, WATER].map(markUnavailable));
+    const laterValues = writeEntries.mock.calls
+      .slice(1)
+      .flatMap(([writes]) => [...writes.values()]);
+    expect(laterValues).toEqual([expect.stringContaining(WATER.id)]);
+  });
+
+  test('is timestamped correctly after a response that took an hour to arrive', async () => {
+    void client.requestSnapshot();
+    const snapshot = buildSnapshot(1);
+    const arrivalTime = START_TIME + 3_600_000;
+    vi.setSystemTime(arrivalTime);
+    await transport.answerRequest(snapshot);
+    expect(await markUnavailable(APPLE)).toMatchObject({ value: { timestamp: arrivalTime } });
+  });
+
   test('is timestamped on the clock of the server', async () => {
     void client.requestSnapshot();
     await transport.answerRequest({ ...buildSnapshot(1), serverTime: 5000 });
@@ -246,6 +265,12 @@ describe('a socket message', () => {
   ] as const)('of type $type at the unexpected version $version causes a sync', async (message) => {
     await transport.pushMessage(message);
     expect(transport.requests).toMatchObject([{ version: 1 }]);
+  });
+
+  test('causes a snapshot request once the date has been set back', async () => {
+    vi.setSystemTime(Date.parse('2026-01-07T12:00'));
+    await transport.pushMessage({ type: 'heartbeat', version: 1 });
+    expect(transport.requests).toMatchObject([{ version: null, today: '2026-01-07' }]);
   });
 
   test('is buffered while a request is in flight', async () => {

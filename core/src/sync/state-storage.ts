@@ -1,3 +1,4 @@
+import type { CommandEnvelope } from '../commands/command';
 import type { Runtime } from '../runtime';
 import type { KeyValueStore } from './key-value-store';
 import { quarantineEntries } from './saved-format';
@@ -24,18 +25,25 @@ export async function openStateStorage(
   const wasCorrupt = corruptEntries.size > 0;
   if (wasCorrupt) await quarantineEntries(store, corruptEntries, runtime.createId());
 
+  const failedCommands = new WeakSet<CommandEnvelope>();
   let stateOnDisk = initialState;
   let latestSave = Promise.resolve(true);
   let isClosed = false;
 
   // Diffing against `stateOnDisk` makes a save include whatever an earlier, failed save did not write.
-  async function writeState(state: SavedState): Promise<boolean> {
+  async function writeState(requestedState: SavedState): Promise<boolean> {
+    // Except for commands: the user is told that they failed, so a restart must not send them.
+    const queue = requestedState.queue.filter((envelope) => !failedCommands.has(envelope));
+    const state = { ...requestedState, queue };
     try {
       const writes = diffStates(householdId, stateOnDisk, state);
       if (writes.size > 0) await store.writeEntries(writes);
       stateOnDisk = state;
       return true;
     } catch {
+      for (const envelope of queue) {
+        if (!stateOnDisk.queue.includes(envelope)) failedCommands.add(envelope);
+      }
       return false;
     }
   }

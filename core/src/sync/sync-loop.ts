@@ -27,6 +27,19 @@ export interface SyncLoop {
   readonly stop: () => void;
 }
 
+/**
+ * The server read its clock between `sentAt` and `receivedAt`. Moving the offset no further than
+ * that requires keeps a late response, as after a suspension, from backdating later commands.
+ */
+function correctClockOffset(
+  offsetMs: number,
+  serverTime: number,
+  sentAt: number,
+  receivedAt: number,
+): number {
+  return Math.max(serverTime - receivedAt, Math.min(offsetMs, serverTime - sentAt));
+}
+
 export function createSyncLoop({
   householdId,
   localState,
@@ -42,12 +55,20 @@ export function createSyncLoop({
   let isSnapshotRequested = true;
   let isStopped = false;
   let failureCount = 0;
+  let snapshotDate = getLocalDate(runtime.getTime());
+
+  /** The working set of an earlier date has boxes that no delta would bring. */
+  function wasDateSetBack(): boolean {
+    return getLocalDate(runtime.getTime()) < snapshotDate;
+  }
 
   async function sendBatch(): Promise<void> {
     const sendableCommands = localState.listSendableCommands();
     const commands = takeBatch(sendableCommands);
-    const version = isSnapshotRequested ? null : store.getState().cursor.version;
-    const today = getLocalDate(runtime.getTime());
+    const { cursor } = store.getState();
+    const version = isSnapshotRequested || wasDateSetBack() ? null : cursor.version;
+    const sentAt = runtime.getTime();
+    const today = getLocalDate(sentAt);
     isSyncRequested = false;
     isSnapshotRequested = false;
 
@@ -62,7 +83,11 @@ export function createSyncLoop({
       if (isStopped) return;
       failureCount = 0;
       store.setState({ connection: 'online' });
-      await localState.receiveUpdate(update, update.serverTime - runtime.getTime());
+      if (update.type === 'snapshot') snapshotDate = today;
+      await localState.receiveUpdate(
+        update,
+        correctClockOffset(cursor.clockOffsetMs, update.serverTime, sentAt, runtime.getTime()),
+      );
       if (commands.length < sendableCommands.length) isSyncRequested = true;
     } catch (error) {
       failureCount += 1;
@@ -108,7 +133,7 @@ export function createSyncLoop({
     }
     const { cursor } = store.getState();
     if (message.type === 'heartbeat') {
-      if (message.version !== cursor.version) void requestSync();
+      if (message.version !== cursor.version || wasDateSetBack()) void requestSync();
     } else if (message.baseVersion === cursor.version) {
       // A message may have been buffered, so it gives no measurement of the clock offset.
       void localState.receiveUpdate(message, cursor.clockOffsetMs);
