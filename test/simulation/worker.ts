@@ -11,7 +11,8 @@ const server = await startSimulationServer();
 try {
   for (const seed of process.argv.slice(2).map(Number)) {
     if (interruption.signal.aborted) break;
-    process.send?.(await simulateDay(server, seed));
+    const result = await simulateDay(server, seed);
+    process.send?.(result);
   }
 } finally {
   await server.close();

@@ -25,7 +25,7 @@ function isLaterOnSteadyClocks(edit: Edit, other: Edit): boolean {
 /** After each edit, its field must hold the value of an edit that no other one so far must beat. */
 function* findWrongWinners(trace: Trace, mustBeat: Precedence): Generator<string> {
   const edits = listAcceptedCommands(trace).flatMap((accepted) =>
-    listFieldWrites(accepted.command).map((write): Edit => ({ ...accepted, ...write })),
+    listFieldWrites(accepted).map((write): Edit => ({ ...accepted, ...write })),
   );
   for (const { path, step, readValue } of edits) {
     const fieldEdits = edits.filter((edit) => edit.path === path && edit.step.index <= step.index);

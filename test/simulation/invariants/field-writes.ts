@@ -1,6 +1,6 @@
-import type { Command } from '@snackbox/core/commands/command';
 import { getBoxId, type Box, type BoxKey } from '@snackbox/core/records/box';
 import { getBox, type HouseholdState } from '@snackbox/core/records/household-state';
+import type { Submission } from '../trace';
 import { describeContents } from './contents';
 
 export interface FieldWrite {
@@ -32,8 +32,13 @@ function listBoxWrites(
   return [{ path, value, readValue: ({ boxes }) => readBoxValue(getBox(boxes, boxKey)) }];
 }
 
+/** A new confirmation may start the packing again. */
+function hasSameConfirmation(box: Box, view: HouseholdState): boolean {
+  return box.confirmation?.id === view.boxes.get(box.id)?.confirmation?.id;
+}
+
 /** Returns the values that `command` sets in fields where the later edit must win. */
-export function listFieldWrites(command: Command): FieldWrite[] {
+export function listFieldWrites({ command, state }: Submission): FieldWrite[] {
   switch (command.type) {
     case 'editHousehold':
       return listRecordWrites('household', command.fields, ({ household }) => household);
@@ -67,14 +72,14 @@ export function listFieldWrites(command: Command): FieldWrite[] {
       );
     case 'tickSnack':
       return listBoxWrites(command, `ticks.${command.snackId}`, command.ticked, (box) =>
-        box.confirmation?.id === command.confirmationId
+        hasSameConfirmation(box, state.view)
           ? box.packing.ticks.some(({ snackId, ticked }) => snackId === command.snackId && ticked)
           : undefined,
       );
     case 'markPacked':
     case 'unlockBox':
       return listBoxWrites(command, 'packed', command.type === 'markPacked', (box) =>
-        box.confirmation?.id === command.confirmationId ? box.packing.packed : undefined,
+        hasSameConfirmation(box, state.view) ? box.packing.packed : undefined,
       );
     default:
       return [];
