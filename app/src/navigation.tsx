@@ -155,7 +155,7 @@ function ParentFlow({ screens, onLeave, ...containerProps }: ParentFlowProps): R
             {({ navigation, route }: StackProps<'ParentArea'>) => (
               <screens.ParentAreaScreen
                 tabKey={route.params.tabKey}
-                onSelectTab={(tabKey) => navigation.setParams({ tabKey })}
+                onSelectTab={(tabKey) => navigation.replaceParams({ tabKey })}
               />
             )}
           </Stack.Screen>

@@ -1,17 +1,27 @@
 import { useLingui } from '@lingui/react/macro';
+import {
+  useNavigation,
+  useRoute,
+  type NavigationProp,
+  type RouteProp,
+} from '@react-navigation/native';
 import { isOnShoppingList } from '@snackbox/core/rules/shopping';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useRecords } from '../../../state/use-household';
 import { Button } from '../../../ui/button';
 import { PageFooter } from '../../../ui/page';
 import { ShoppingList } from './shopping-list';
 import { SnackCatalog } from './snack-catalog';
 
+// A route param, which outlasts the gate locking each time the phone is put away in a shop.
+type SnacksRoutes = Record<'ParentArea', { readonly showsShoppingList?: boolean }>;
+
 export function SnacksTab(): ReactNode {
   const { t } = useLingui();
-  const [showsShoppingList, setShowsShoppingList] = useState(false);
+  const navigation = useNavigation<NavigationProp<SnacksRoutes>>();
+  const { showsShoppingList } = useRoute<RouteProp<SnacksRoutes>>().params;
   const neededCount = [...useRecords('snacks').values()].filter(
     (snack) => !snack.deleted && isOnShoppingList(snack),
   ).length;
@@ -24,7 +34,7 @@ export function SnacksTab(): ReactNode {
           <Button
             label={t`All snacks`}
             icon={ArrowLeft}
-            onPress={() => setShowsShoppingList(false)}
+            onPress={() => navigation.setParams({ showsShoppingList: false })}
           />
         </PageFooter>
       </>
@@ -40,7 +50,7 @@ export function SnacksTab(): ReactNode {
             label={t`Shopping list`}
             badge={String(neededCount)}
             icon={ShoppingCart}
-            onPress={() => setShowsShoppingList(true)}
+            onPress={() => navigation.setParams({ showsShoppingList: true })}
           />
         </PageFooter>
       )}
