@@ -57,6 +57,7 @@ export function Text({
   const metrics = useTextMetrics(variant);
   const layoutStyle: TextStyle = {
     flexShrink: 1,
+    minWidth: 0,
     maxWidth: '100%',
     textAlign: isCentered ? 'center' : 'left',
   };
