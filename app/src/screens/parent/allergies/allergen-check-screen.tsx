@@ -13,6 +13,7 @@ import { ListCell } from '../../../ui/list-row';
 import { PageFooter, PageHeader } from '../../../ui/page';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
+import { NoSnacksIntro } from '../no-snacks-intro';
 import type { PageProps } from '../parent-links';
 import { TabList } from '../tab-list';
 import { AllergenQuestion } from './allergen-question';
@@ -68,6 +69,7 @@ export function AllergenCheckScreen({
           <Text color="quietText">{t`Read each packet. “May contain” counts as contains. A snack stays hidden until you have answered.`}</Text>
         }
         items={questions}
+        emptyState={<NoSnacksIntro />}
         renderItem={({ item: question, index }) => (
           <ListCell index={index} count={questions.length}>
             <AllergenQuestion snack={question.snack} allergen={question.allergen} />

@@ -24,6 +24,7 @@ import { Banner } from '../../../ui/status';
 import { Heading, Text } from '../../../ui/text';
 import { useAllergenNames } from '../allergies/allergen-names';
 import { UncheckedBanner } from '../allergies/unchecked-banner';
+import { NoSnacksIntro } from '../no-snacks-intro';
 import type { PageProps } from '../parent-links';
 import { TabList } from '../tab-list';
 import { useSharing } from '../use-sharing';
@@ -122,6 +123,7 @@ function FoodCardPreview({ child }: { readonly child: Child }): ReactNode {
         </>
       }
       items={snacks}
+      emptyState={<NoSnacksIntro />}
       renderItem={({ item: snack, index }) => (
         <ListCell index={index} count={snacks.length}>
           <FoodRow snack={snack} />
