@@ -32,6 +32,10 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     ...createPhotoHandlers(services),
     ...createHistoryHandlers(services),
     ...createExportHandlers(services),
+  }).catch(async (error: unknown) => {
+    // Open connections would keep a process alive that serves nothing.
+    await closeServices(services);
+    throw error;
   });
   const textDispatcher = startTextDispatcher(services);
   const retentionJob = startRetentionJob(services);

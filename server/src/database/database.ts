@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { enforceCheckoutTimeout } from './checkout-timeout';
 import { getConnectionConfig } from './connection';
 import { enablePreparedStatements } from './prepared-statements';
 import type { Tables } from './tables';
@@ -38,6 +39,7 @@ export function openDatabase({ url, poolSize }: DatabaseConfig, logger: Logger):
   pool.on('connect', (client) => {
     client.on('error', (error) => logger.debug({ error }, 'Database connection failed'));
   });
+  enforceCheckoutTimeout(pool, logger);
 
   return new Kysely<Tables>({
     dialect: new PostgresDialect({ pool: enablePreparedStatements(pool) }),

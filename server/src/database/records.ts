@@ -22,6 +22,9 @@ const RECORD_SCHEMAS = {
   boxes: Box,
 };
 
+/** Five times a full working set. Without it, a clock reset to 1970 would load all history. */
+const MAX_BOXES_PER_READ = 2000;
+
 /** An SQL condition per table. A table without one is read whole. */
 export type RecordConditions = Partial<Record<TableName, RawBuilder<unknown>>>;
 
@@ -58,4 +61,15 @@ export function selectConfirmedSnackIds(boxCondition: RawBuilder<unknown>): RawB
     from boxes
     where household_id = households.id and (${boxCondition})
   )`;
+}
+
+/** Matches the enclosing query's household's boxes from `startDate` on, in whole days. */
+export function buildBoxRangeCondition(startDate: RawBuilder<unknown>): RawBuilder<unknown> {
+  const firstOmittedDate = sql`(
+    select date from boxes
+    where household_id = households.id and date >= ${startDate}
+    order by date
+    offset ${sql.lit(MAX_BOXES_PER_READ)} limit 1
+  )`;
+  return sql`(date >= ${startDate} and date < coalesce(${firstOmittedDate}, 'infinity'))`;
 }

@@ -35,7 +35,12 @@ export interface Tables {
   };
   rateLimits: { key: string; useCount: number; expiresAt: number };
 
-  households: Household & { version: number; latestTimestamp: number };
+  households: Household & {
+    version: number;
+    latestTimestamp: number;
+    /** When the database that the latest restore replaced stopped taking commands. */
+    restoreCutoff: number | null;
+  };
   members: Member & SyncColumns;
   children: Child & SyncColumns;
   snacks: Snack & SyncColumns;

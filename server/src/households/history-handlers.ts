@@ -1,38 +1,9 @@
-import type { EndpointResponse } from '@snackbox/core/api/endpoints';
-import { sql } from 'kysely';
-import { selectTableRecords } from '../database/records';
 import type { Handlers } from '../http/endpoint-routes';
 import type { Services } from '../services';
-import { NotAMemberError } from './not-a-member-error';
-
-/** Counts only dates that have a box, so that holidays do not produce empty pages. */
-const DATES_PER_PAGE = 14;
+import { readHistoryPage } from './history-page';
 
 export function createHistoryHandlers({ database }: Services): Handlers<'listHistory'> {
   return {
-    listHistory: async ({
-      caller: { householdId },
-      query,
-    }): Promise<EndpointResponse<'listHistory'>> => {
-      const dateRows = await database
-        .selectFrom('boxes')
-        .select('date')
-        .distinct()
-        .where('householdId', '=', householdId)
-        .where('date', '<', query.before)
-        .orderBy('date', 'desc')
-        .limit(DATES_PER_PAGE + 1)
-        .execute();
-      const dates = dateRows.slice(0, DATES_PER_PAGE).map((row) => row.date);
-      const hasNextPage = dateRows.length > DATES_PER_PAGE;
-
-      const { boxes } = await database
-        .selectFrom('households')
-        .select(selectTableRecords('boxes', sql`date = any(${dates})`).as('boxes'))
-        .where('id', '=', householdId)
-        .executeTakeFirstOrThrow(NotAMemberError);
-      boxes.sort((first, second) => second.date.localeCompare(first.date));
-      return { boxes, nextBefore: hasNextPage ? (dates.at(-1) ?? null) : null };
-    },
+    listHistory: ({ caller, query }) => readHistoryPage(database, caller.householdId, query.before),
   };
 }

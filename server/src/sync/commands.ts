@@ -49,6 +49,10 @@ function decideEnvelope(
   return decideCommand(state, { ...envelope, timestamp: Math.min(envelope.timestamp, serverTime) });
 }
 
+function predatesRestore(envelope: CommandEnvelope | null, cutoff: number | null): boolean {
+  return envelope !== null && cutoff !== null && envelope.timestamp <= cutoff;
+}
+
 /** Decides `commands` in order, skipping each id that already has an outcome. */
 export function decideCommands(
   household: LockedHousehold,
@@ -57,6 +61,7 @@ export function decideCommands(
   const decidedIds = new Set(household.storedOutcomes.map((outcome) => outcome.commandId));
   const outcomes: CommandOutcome[] = [];
   const texts: TextRequest[] = [];
+  const abandonedTexts: TextRequest[] = [];
   let state = household.state;
 
   for (const { id, envelope } of commands) {
@@ -65,7 +70,8 @@ export function decideCommands(
     const decision = decideEnvelope(state, envelope, household.serverTime);
     state = applyChanges(state, decision.changes);
     outcomes.push({ commandId: id, rejection: decision.rejection });
-    texts.push(...decision.texts);
+    if (predatesRestore(envelope, household.restoreCutoff)) abandonedTexts.push(...decision.texts);
+    else texts.push(...decision.texts);
   }
-  return { changes: diffStates(household.state, state), outcomes, texts };
+  return { changes: diffStates(household.state, state), outcomes, texts, abandonedTexts };
 }

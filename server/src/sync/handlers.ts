@@ -6,6 +6,16 @@ import type { Services } from '../services';
 import { decideCommands, parseCommand } from './commands';
 import { readDelta, readSnapshot } from './updates';
 
+/** A delta grows with the versions that it spans, up to all history. A snapshot does not. */
+const MAX_VERSIONS_PER_DELTA = 500;
+
+function canUseDelta(deviceVersion: number | null, serverVersion: number): boolean {
+  if (deviceVersion === null) return false;
+  // A device is ahead of the server after the database was restored from a backup.
+  const missedVersionCount = serverVersion - deviceVersion;
+  return missedVersionCount >= 0 && missedVersionCount <= MAX_VERSIONS_PER_DELTA;
+}
+
 export function createSyncHandlers({ database, writer, clock }: Services): Handlers<'sync'> {
   /** Returns the committed delta, with one outcome per command of `request`, in order. */
   async function commitCommands(request: SyncRequest, sessionId: string): Promise<Delta> {
@@ -29,9 +39,8 @@ export function createSyncHandlers({ database, writer, clock }: Services): Handl
   return {
     sync: async ({ caller, body }): Promise<SyncUpdate> => {
       if (body.householdId !== caller.householdId) throw new NotAMemberError();
-      // A device is ahead of the server after the database was restored from a backup.
-      const isDeviceAhead = body.version !== null && body.version > caller.householdVersion;
-      const request = isDeviceAhead ? { ...body, version: null } : body;
+      const version = canUseDelta(body.version, caller.householdVersion) ? body.version : null;
+      const request = { ...body, version };
       if (request.commands.length === 0) return readUpdate(request);
 
       const delta = await commitCommands(request, caller.sessionId);

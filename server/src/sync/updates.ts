@@ -5,6 +5,7 @@ import type { Delta, SyncUpdate } from '@snackbox/core/sync/protocol';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { Database } from '../database/database';
 import {
+  buildBoxRangeCondition,
   selectConfirmedSnackIds,
   selectHouseholdRecords,
   type RecordConditions,
@@ -46,7 +47,7 @@ function selectRemovedIds(
 }
 
 export async function readSnapshot(source: UpdateSource, today: CalendarDate): Promise<SyncUpdate> {
-  const isInWorkingSet = sql`date >= ${getWorkingSetStart(today)}`;
+  const isInWorkingSet = buildBoxRangeCondition(sql.val(getWorkingSetStart(today)));
   const row = await selectUpdate(source, {
     // A deleted snack's allergen answers still decide whether its box needs a warning.
     snacks: sql`not deleted or id = any(${selectConfirmedSnackIds(isInWorkingSet)})`,

@@ -12,7 +12,7 @@ import type { Services } from '../services';
 import { listTextWarnings, readBoxState } from './box-state';
 import { formatText } from './formatting';
 import type { ClaimedText } from './queue';
-import { createFailedResult, type SendResult } from './sender';
+import { createFailedResult, SEND_TIMEOUT_MS, type SendResult } from './sender';
 
 const MAX_QUEUE_TIME_MS = HOUR_MS;
 
@@ -79,6 +79,11 @@ export async function attemptText(
 
   const failureCode = await findReasonNotToSend(services, text, recipient.phone);
   if (failureCode) return createFailedResult(failureCode);
+
+  // Past its deadline the text shows as failed, and a parent may resend it.
+  if (services.clock.getTime() + SEND_TIMEOUT_MS > text.deadline) {
+    return createFailedResult('expired');
+  }
 
   const { multiplicationSign } = services.config;
   const content = formatText(request, { language, multiplicationSign }, warnings);

@@ -1,9 +1,9 @@
 import { startJob } from '../scheduling/job';
 import type { Services } from '../services';
-import { attemptText } from './attempt';
+import { attemptText, type TextResult } from './attempt';
 import { completeText } from './completion';
 import { startFailureMailJob } from './failure-mails';
-import { claimAbandonedTexts, claimQueuedTexts, type ClaimedText } from './queue';
+import { claimAbandonedTexts, claimQueuedTexts, type QueuedText } from './queue';
 import { createFailedResult } from './sender';
 
 /** Polling only recovers from a crash or a lost event. Normally `texts-queued` starts a send. */
@@ -19,32 +19,34 @@ interface TextDispatcher {
 
 export function startTextDispatcher(services: Services): TextDispatcher {
   const { database, eventBus, clock, logger } = services;
-  const activeSends = new Map<number, Promise<void>>();
+  const activeTasks = new Set<Promise<void>>();
 
-  async function sendText(text: ClaimedText): Promise<void> {
-    try {
-      await completeText(services, text, await attemptText(services, text));
-    } catch (error) {
-      logger.error({ error, textId: text.id }, 'Text was not completed and will expire');
-    }
-    activeSends.delete(text.id);
-    // The recipient's next text and the box's failure mail may have been waiting for this one.
-    sendJob.requestRun();
-    failureMailJob.requestRun();
+  /** Runs in the background, so that a slow gateway or a locked household delays no other text. */
+  function startCompletion(text: QueuedText, pendingResult: Promise<TextResult>): void {
+    const task = pendingResult
+      .then((result) => completeText(services, text, result))
+      .catch((error: unknown) => {
+        logger.error({ error, textId: text.id }, 'Text was not completed and will expire');
+      })
+      .finally(() => {
+        activeTasks.delete(task);
+        // The recipient's next text and the box's failure mail may have been waiting for this one.
+        sendJob.requestRun();
+        failureMailJob.requestRun();
+      });
+    activeTasks.add(task);
   }
 
   async function startQueuedSends(): Promise<void> {
-    const maxCount = MAX_CONCURRENT_SENDS - activeSends.size;
-    const texts = await claimQueuedTexts(database, clock.getTime(), maxCount);
-    // Not awaited, so that a slow gateway request delays no other recipient.
-    for (const text of texts) activeSends.set(text.id, sendText(text));
+    const maxCount = Math.max(0, MAX_CONCURRENT_SENDS - activeTasks.size);
+    for (const text of await claimQueuedTexts(database, clock.getTime(), maxCount)) {
+      startCompletion(text, attemptText(services, text));
+    }
   }
 
   async function expireAbandonedTexts(): Promise<void> {
     for (const text of await claimAbandonedTexts(database, clock.getTime())) {
-      await completeText(services, text, createFailedResult('may-have-arrived'));
-      sendJob.requestRun();
-      failureMailJob.requestRun();
+      startCompletion(text, Promise.resolve(createFailedResult('may-have-arrived')));
     }
   }
 
@@ -66,7 +68,7 @@ export function startTextDispatcher(services: Services): TextDispatcher {
   async function stop(): Promise<void> {
     await expiryJob.stop();
     await sendJob.stop();
-    await Promise.all(activeSends.values());
+    await Promise.all(activeTasks);
     await failureMailJob.stop();
   }
 

@@ -3,9 +3,10 @@ import type { Language } from '@snackbox/core/records/language';
 import type { Recipient } from '@snackbox/core/records/recipient';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
+import { SEND_TIMEOUT_MS } from './sender';
 
-/** The gateway's 10 s timeout, plus time to store the result. */
-const SEND_DEADLINE_MS = 30_000;
+/** Leaves time for the checks before the gateway request, and for storing its result. */
+const SEND_DEADLINE_MS = SEND_TIMEOUT_MS + 20_000;
 
 export interface QueuedText {
   readonly householdId: string;
@@ -15,6 +16,7 @@ export interface QueuedText {
 
 export interface ClaimedText extends QueuedText {
   readonly queuedAt: number;
+  readonly deadline: number;
   readonly language: Language;
   /** Whether the box's child has allergies, as of the claim. */
   readonly hasAllergies: boolean;
@@ -45,7 +47,7 @@ export async function claimQueuedTexts(
     update texts set status = 'sending', deadline = ${now + SEND_DEADLINE_MS}
     where (household_id, id) in (select household_id, id from claimable)
     returning
-      household_id, id, request, queued_at,
+      household_id, id, request, queued_at, deadline,
       (select language from households where id = texts.household_id),
       exists (
         select from children

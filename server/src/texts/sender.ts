@@ -1,5 +1,7 @@
 import type { TextFailure, TextFailureCode } from '@snackbox/core/records/delivery';
 
+export const SEND_TIMEOUT_MS = 10_000;
+
 export interface OutgoingText {
   /** In E.164 format. */
   readonly recipient: string;
@@ -10,7 +12,7 @@ export type SendResult =
   { readonly status: 'accepted' } | { readonly status: 'failed'; readonly failure: TextFailure };
 
 export interface Sender {
-  /** Makes one gateway request and never retries it. Resolves within 10 s and never rejects. */
+  /** Makes one gateway request, without retries. Resolves within `SEND_TIMEOUT_MS`; never rejects. */
   readonly sendText: (text: OutgoingText) => Promise<SendResult>;
 }
 

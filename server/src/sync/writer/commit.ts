@@ -11,6 +11,8 @@ export interface Mutation {
   /** The outcomes of commands that had none stored. */
   readonly outcomes?: readonly CommandOutcome[];
   readonly texts?: readonly TextRequest[];
+  /** Texts that may already have been sent. They fail as `may-have-arrived`. */
+  readonly abandonedTexts?: readonly TextRequest[];
   /** A text to remove from the queue. */
   readonly completedText?: { readonly householdId: string; readonly id: number };
   /** A text to report to the parents by mail. */

@@ -5,7 +5,11 @@ import { EMPTY_STATE, type HouseholdState } from '@snackbox/core/records/househo
 import type { CommandOutcome } from '@snackbox/core/sync/protocol';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
-import { selectConfirmedSnackIds, selectHouseholdRecords } from '../../database/records';
+import {
+  buildBoxRangeCondition,
+  selectConfirmedSnackIds,
+  selectHouseholdRecords,
+} from '../../database/records';
 import type { Clock } from '../../scheduling/clock';
 
 export interface WriteTarget {
@@ -23,13 +27,15 @@ export interface LockedHousehold {
   readonly version: number;
   /** The clock's time, or the household's latest timestamp if the clock is behind it. */
   readonly serverTime: number;
+  /** A command from before this time may have been applied, and its outcome lost in a restore. */
+  readonly restoreCutoff: number | null;
   readonly state: HouseholdState;
   readonly storedOutcomes: readonly CommandOutcome[];
 }
 
 type HouseholdRow = Omit<LockedHousehold, 'state'> & { readonly records: Changes };
 
-const IS_BOX_IN_READ_SET = sql`id = any(target.box_ids) or date >= target.boxes_from`;
+const IS_BOX_IN_READ_SET = sql`id = any(target.box_ids) or ${buildBoxRangeCondition(sql`target.boxes_from`)}`;
 
 const READ_SET_RECORDS = selectHouseholdRecords({
   snacks: sql`
@@ -76,6 +82,7 @@ export async function loadHouseholds(
     select
       households.id,
       households.version,
+      households.restore_cutoff,
       greatest(households.latest_timestamp, ${clock.getTime()}) as server_time,
       ${READ_SET_RECORDS} as records,
       (

@@ -1,3 +1,4 @@
+import type { TextRequest } from '@snackbox/core/commands/decision';
 import { getBoxId } from '@snackbox/core/records/box';
 import { TABLE_NAMES, type TableName } from '@snackbox/core/records/household-state';
 import { sql, type Insertable, type RawBuilder } from 'kysely';
@@ -42,13 +43,23 @@ function listOutcomeRows({ household, mutation }: Commit): Rows<'commandOutcomes
 }
 
 function listTextRows({ household, mutation }: Commit): Rows<'texts'> {
-  return (mutation.texts ?? []).map((request) => ({
-    householdId: household.id,
-    recipientId: request.recipientId,
-    boxId: request.kind === 'test' ? null : getBoxId(request),
-    request,
-    queuedAt: household.serverTime,
-  }));
+  function createRow(request: TextRequest, isAbandoned: boolean): Insertable<Tables['texts']> {
+    return {
+      householdId: household.id,
+      recipientId: request.recipientId,
+      boxId: request.kind === 'test' ? null : getBoxId(request),
+      request,
+      queuedAt: household.serverTime,
+      status: isAbandoned ? 'sending' : 'queued',
+      deadline: isAbandoned ? 0 : null,
+    };
+  }
+
+  const { texts = [], abandonedTexts = [] } = mutation;
+  return [
+    ...abandonedTexts.map((request) => createRow(request, true)),
+    ...texts.map((request) => createRow(request, false)),
+  ];
 }
 
 function buildRecordStatements(commits: readonly Commit[]): RawBuilder<unknown>[] {

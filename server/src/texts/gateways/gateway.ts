@@ -3,9 +3,14 @@ import type { TextFailureCode } from '@snackbox/core/records/delivery';
 import { normalizeName } from '@snackbox/core/records/name';
 import * as v from 'valibot';
 import type { Clock } from '../../scheduling/clock';
-import { createFailedResult, type OutgoingText, type Sender, type SendResult } from '../sender';
+import {
+  createFailedResult,
+  SEND_TIMEOUT_MS,
+  type OutgoingText,
+  type Sender,
+  type SendResult,
+} from '../sender';
 
-const GATEWAY_TIMEOUT_MS = 10_000;
 const MAX_DETAIL_LENGTH = 200;
 
 const FAILURE_CODES_BY_STATUS = new Map<number, TextFailureCode>([
@@ -51,7 +56,7 @@ function parseRejection(gateway: Gateway, status: number, body: string): SendRes
 export function createGatewaySender(gateway: Gateway, clock: Clock): Sender {
   async function sendText(text: OutgoingText): Promise<SendResult> {
     const abortController = new AbortController();
-    const cancelTimeout = clock.startTimer(GATEWAY_TIMEOUT_MS, () => abortController.abort());
+    const cancelTimeout = clock.startTimer(SEND_TIMEOUT_MS, () => abortController.abort());
     try {
       const response = await fetch(gateway.url, {
         method: 'POST',
