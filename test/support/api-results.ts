@@ -1,6 +1,6 @@
 import { ApiError, type ApiErrorCode } from '@snackbox/core/api/errors';
 
-type ResultCode = ApiErrorCode | 'ok';
+export type ResultCode = ApiErrorCode | 'ok';
 
 export async function getResultCode(call: Promise<unknown>): Promise<ResultCode> {
   try {

@@ -2,15 +2,45 @@ import { openClient } from '@snackbox/dev/runner/postgres';
 import type { TestDatabase } from './database';
 import { waitUntil } from './wait-until';
 
-/** Holds the household's row lock, as another process's write would. Returns the release function. */
-export async function lockHousehold(
-  database: TestDatabase,
-  householdId: string,
-): Promise<() => Promise<void>> {
+type ReleaseLock = () => Promise<void>;
+
+/** Runs `statements` on a connection that stays open, and so keeps their locks. */
+async function holdLock(database: TestDatabase, statements: string): Promise<ReleaseLock> {
   const client = await openClient(database.url);
-  await client.query('begin');
-  await client.query('select from households where id = $1 for no key update', [householdId]);
+  // Emitted after `terminateConnections`. Without a listener it would end the process.
+  client.on('error', () => void client.end());
+  await client.query(statements);
   return () => client.end();
+}
+
+/** Holds the household's row lock, as another process's write would. */
+export function lockHousehold(database: TestDatabase, householdId: string): Promise<ReleaseLock> {
+  return holdLock(
+    database,
+    `begin; select from households where id = '${householdId}' for no key update`,
+  );
+}
+
+export function lockTable(database: TestDatabase, tableName: string): Promise<ReleaseLock> {
+  return holdLock(database, `begin; lock table ${tableName}`);
+}
+
+/**
+ * Blocks each transaction that stores a command, after its writes: `immediate` before it sends
+ * COMMIT, and `deferred` while COMMIT runs.
+ */
+export function blockCommits(
+  database: TestDatabase,
+  timing: 'immediate' | 'deferred',
+): Promise<ReleaseLock> {
+  return holdLock(
+    database,
+    `select pg_advisory_lock(1);
+    create function wait_for_release() returns trigger language plpgsql as
+      'begin perform pg_advisory_xact_lock_shared(1); return null; end';
+    create constraint trigger block_commit after insert on command_outcomes
+      initially ${timing} for each row execute function wait_for_release()`,
+  );
 }
 
 export function waitUntilWriteIsBlocked(database: TestDatabase): Promise<void> {

@@ -27,8 +27,6 @@ export interface ServerProcessOptions extends Pick<
 
 interface RunningProcess {
   readonly url: string;
-  readonly getPid: () => number | undefined;
-  readonly isRunning: () => boolean;
   /** Resolves with the exit code, which is null if `signal` ended the process. */
   readonly stopWithSignal: (signal: NodeJS.Signals) => Promise<number | null>;
 }
@@ -90,8 +88,6 @@ async function spawnServer(options: ServerProcessOptions): Promise<RunningProces
 
   return {
     url,
-    getPid: () => child.pid,
-    isRunning: () => child.exitCode === null && child.signalCode === null,
     stopWithSignal: (signal) => {
       child.kill(signal);
       return exitCode;
@@ -116,8 +112,6 @@ export async function startServerProcess(options: ServerProcessOptions): Promise
 
   return {
     url,
-    getPid: () => current.getPid(),
-    isRunning: () => current.isRunning(),
     stopWithSignal: (signal) => current.stopWithSignal(signal),
     close,
     restart,

@@ -10,9 +10,9 @@ import {
 export const TODAY = '2027-01-07';
 
 /** Local time. Not near a quarter hour, where some time zone has a rate limit's window end. */
-const START_TIME = new Date(`${TODAY}T07:16:00`).getTime();
+export const START_TIME = new Date(`${TODAY}T07:16:00`).getTime();
 
-function createSystemTest<System extends TestSystem | ProcessSystem>(
+export function createSystemTest<System extends TestSystem | ProcessSystem>(
   start: (options: SystemOptions) => Promise<System>,
 ): TestAPI<{ system: System }> {
   return baseTest.extend<{ system: System }>({

@@ -33,3 +33,9 @@ test('a process whose port is taken says so and exits', async ({ system }) => {
     /code 1:.*EADDRINUSE/s,
   );
 });
+
+test('a process that fails after connecting to the database exits', async ({ system }) => {
+  await expect(system.server.restart({ TRUSTED_PROXIES: '0.0.0.0/0' })).rejects.toThrow(
+    /code 1:.*invalid range/s,
+  );
+});

@@ -1,0 +1,34 @@
+import type { Allergen } from '@snackbox/core/records/allergen';
+import { DAD, MUM } from './family';
+import type { Parent } from './parent';
+import { createImage, encodePhoto, uploadPhoto, type EncodedPhoto } from './photos';
+import type { Family, TestSystem } from './system';
+
+export const KIWI: Allergen = { kind: 'custom', name: 'Kiwi' };
+
+export interface ExampleFamily extends Family {
+  readonly secondParent: Parent;
+  readonly photo: EncodedPhoto;
+}
+
+/** Creates a household with a record for every command and every endpoint to act on. */
+export async function createExampleFamily(system: TestSystem): Promise<ExampleFamily> {
+  const family = await system.createFamily({ recipients: [MUM, DAD] });
+  const { parent, tablet } = family;
+  const secondParent = await system.addParent(parent);
+  const jpeg = await createImage().toBuffer();
+  const hash = await uploadPhoto(parent, jpeg);
+  const { childId, date: today } = tablet.getBox('Mia');
+
+  await tablet.runCommand({
+    type: 'editSnack',
+    snackId: tablet.getSnack('Apple').id,
+    fields: { picture: { kind: 'photo', hash } },
+    today,
+  });
+  await tablet.runCommand({ type: 'editChild', childId, fields: { fixedLayout: true } });
+  await tablet.runCommand({ type: 'addAllergy', childId, allergen: KIWI, today });
+  await tablet.confirmBox('Mia', ['Apple', 'Water']);
+  await system.waitUntilSynced();
+  return { ...family, secondParent, photo: await encodePhoto(jpeg) };
+}
