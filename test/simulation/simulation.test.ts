@@ -2,11 +2,8 @@ import { Command } from '@snackbox/core/commands/command';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { createRange } from '../support/range';
 import { simulateDay, type DayResult } from './day';
-import type { Defect } from './day-context';
-import { DEFECT_CASES } from './defects';
 import { startSimulationServer, type SimulationServer } from './environment/server';
 import { FAULT_PROBABILITIES } from './faults';
-import type { InvariantName, Violation } from './invariants/invariants';
 import { formatFailure } from './report';
 import type { Statistics } from './statistics';
 import { COMMAND_GENERATORS } from './workload/command-generators';
@@ -58,24 +55,4 @@ describe('the quick set of days', () => {
   test('has the same events in the same order when a seed is replayed', async () => {
     expect(await simulateDay(server, 5)).toEqual(results.find(({ seed }) => seed === 5));
   });
-});
-
-describe('a deliberate defect', () => {
-  async function findViolation(
-    defect: Defect,
-    invariant: InvariantName,
-  ): Promise<Violation | undefined> {
-    for (const seed of QUICK_SEEDS) {
-      const { violations } = await simulateDay(server, seed, defect);
-      const violation = violations.find((candidate) => candidate.invariant === invariant);
-      if (violation) return violation;
-    }
-    return undefined;
-  }
-
-  for (const { description, defect, invariant } of DEFECT_CASES) {
-    test(`violates ${invariant}: ${description}`, async () => {
-      expect(await findViolation(defect, invariant)).toBeDefined();
-    });
-  }
 });

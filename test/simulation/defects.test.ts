@@ -1,10 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { SyncRequest, SyncUpdate } from '@snackbox/core/sync/protocol';
+import { beforeAll, expect, test } from 'vitest';
+import { simulateDay } from './day';
 import type { Defect } from './day-context';
 import { ACCEPTED } from './environment/gateway';
-import { START_TIME } from './environment/server';
-import type { InvariantName } from './invariants/invariants';
+import { START_TIME, startSimulationServer, type SimulationServer } from './environment/server';
+import type { InvariantName, Violation } from './invariants/invariants';
 import { isWarningText } from './names';
+
+/** Most defects show on the first day. Some need a rarer conflict. */
+const MAX_DAYS_PER_DEFECT = 30;
 
 type Commands = SyncRequest['commands'];
 
@@ -26,7 +31,7 @@ function alterResponses(alter: (update: SyncUpdate) => SyncUpdate): Defect {
   return { wrapSendRequest: (sendRequest) => async (request) => alter(await sendRequest(request)) };
 }
 
-export const DEFECT_CASES: readonly DefectCase[] = [
+const DEFECT_CASES: readonly DefectCase[] = [
   {
     description: 'a store acknowledges writes and discards them',
     invariant: 'saved-command-is-decided',
@@ -155,3 +160,25 @@ export const DEFECT_CASES: readonly DefectCase[] = [
     defect: { wrapSendText: (sendText) => (text) => sendText(text).then(() => ACCEPTED) },
   },
 ];
+
+let server: SimulationServer;
+
+beforeAll(async () => {
+  server = await startSimulationServer();
+  return server.close;
+});
+
+async function findViolation({ defect, invariant }: DefectCase): Promise<Violation | undefined> {
+  for (let seed = 1; seed <= MAX_DAYS_PER_DEFECT; seed += 1) {
+    const { violations } = await simulateDay(server, seed, defect);
+    const violation = violations.find((candidate) => candidate.invariant === invariant);
+    if (violation) return violation;
+  }
+  return undefined;
+}
+
+for (const defectCase of DEFECT_CASES) {
+  test(`${defectCase.invariant} fails when ${defectCase.description}`, async () => {
+    expect(await findViolation(defectCase)).toBeDefined();
+  });
+}
