@@ -20,7 +20,10 @@ export async function encodePhoto(image: Sharp | Buffer): Promise<EncodedPhoto> 
 }
 
 /** Returns the photo's hash. */
-export async function uploadPhoto({ callApi }: Parent, image: Sharp | Buffer): Promise<string> {
+export async function uploadPhoto(
+  { callApi }: Pick<Parent, 'callApi'>,
+  image: Sharp | Buffer,
+): Promise<string> {
   const { hash, jpegBase64 } = await encodePhoto(image);
   await callApi('uploadPhoto', { params: { hash }, body: { jpegBase64 } });
   return hash;
