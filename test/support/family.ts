@@ -26,7 +26,7 @@ export interface FamilyOptions {
 
 /** Creates the account's household through the API, and returns its id. */
 export async function seedHousehold(
-  { callApi }: Account,
+  { callApi }: Pick<Account, 'callApi'>,
   {
     language = DEFAULT_LANGUAGE,
     childNames = ['Mia', 'Leo'],

@@ -27,6 +27,7 @@ export interface ServerProcessOptions extends Pick<
 
 interface RunningProcess {
   readonly url: string;
+  readonly getPid: () => number | undefined;
   /** Resolves with the exit code, which is null if `signal` ended the process. */
   readonly stopWithSignal: (signal: NodeJS.Signals) => Promise<number | null>;
 }
@@ -88,6 +89,7 @@ async function spawnServer(options: ServerProcessOptions): Promise<RunningProces
 
   return {
     url,
+    getPid: () => child.pid,
     stopWithSignal: (signal) => {
       child.kill(signal);
       return exitCode;
@@ -112,6 +114,7 @@ export async function startServerProcess(options: ServerProcessOptions): Promise
 
   return {
     url,
+    getPid: () => current.getPid(),
     stopWithSignal: (signal) => current.stopWithSignal(signal),
     close,
     restart,
