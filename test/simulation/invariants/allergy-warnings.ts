@@ -5,12 +5,11 @@ import type { HouseholdState } from '@snackbox/core/records/household-state';
 import { isTextAboutBox, isWarningText } from '../names';
 import type { ServerStep, Trace } from '../trace';
 import { listBusyPeriods, listCallsTo, type BusyPeriod } from './busy-periods';
+import { isSameChoice } from './contents';
 
 function isKnownFreeOf(state: HouseholdState, chosen: ChosenSnack, allergen: Allergen): boolean {
   const snack = state.snacks.get(chosen.id);
-  if (snack?.name !== chosen.name || !isDeepStrictEqual(snack.picture, chosen.picture)) {
-    return false;
-  }
+  if (!snack || !isSameChoice(chosen, snack)) return false;
   return snack.allergenAnswers.some(
     (answer) => isDeepStrictEqual(answer.allergen, allergen) && !answer.contains && !answer.expired,
   );

@@ -7,10 +7,12 @@ import { describeSubmission, type DecidedCommand } from '../decisions';
 import { isBoxText, isTestText, isWarningText } from '../names';
 import type { ServerStep } from '../trace';
 import type { BusyPeriod } from './busy-periods';
-import { describeContents } from './contents';
+import { describeContents, isSameChoice } from './contents';
 
 /** A text is optional where it depends on a state between two commands of one request. */
 type Obligation = 'due' | 'optional' | 'forbidden';
+
+type ChosenBox = BoxKey & { readonly slots: ChosenSlots };
 
 /** An event that justifies at most one text to each recipient. */
 export interface TextCause {
@@ -27,7 +29,7 @@ function listDeliveries(step: ServerStep, boxKey: BoxKey, recipient: Recipient):
 /** Returns the recipient's latest box text before `step`, if it listed `slots` to their number. */
 function findDelivery(
   step: ServerStep,
-  box: BoxKey & { slots: ChosenSlots },
+  box: ChosenBox,
   recipient: Recipient,
 ): BoxDelivery | undefined {
   return listDeliveries(step, box, recipient).find(
@@ -40,6 +42,21 @@ function findDelivery(
 
 function isAcceptedOrPending(delivery: BoxDelivery | undefined): boolean {
   return delivery?.status === 'accepted' || delivery?.status === 'pending';
+}
+
+/** For a child with allergies, the same snack under a new name or picture is another food. */
+function mayReplaceWarnedFood(
+  { before, after }: ServerStep,
+  { childId, slots }: ChosenBox,
+  previousSlots: ChosenSlots,
+): boolean {
+  const hasAllergies = [before, after].some(
+    ({ children }) => children.get(childId)?.allergies.length,
+  );
+  const hasOtherFood = previousSlots.some(
+    (previous) => previous && !slots.some((snack) => isSameChoice(previous, snack)),
+  );
+  return hasAllergies && hasOtherFood;
 }
 
 function listConfirmationCauses(
@@ -58,7 +75,9 @@ function listConfirmationCauses(
   const previousSlots =
     earlierSlotsInStep.at(-1) ?? step.before.boxes.get(boxId)?.confirmation?.slots ?? [];
   const isRepeat = describeContents(previousSlots) === describeContents(command.slots);
-  const canSendAgain = command.swap !== undefined || earlierSlotsInStep.length > 0;
+  const mayBeSwap =
+    command.swap !== undefined || mayReplaceWarnedFood(step, command, previousSlots);
+  const canSendAgain = mayBeSwap || earlierSlotsInStep.length > 0;
 
   const getObligation: TextCause['getObligation'] = (recipient) => {
     const delivery = findDelivery(step, command, recipient);
