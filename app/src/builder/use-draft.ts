@@ -45,32 +45,35 @@ export function useDraft(box: Box, child: Child, swap: Swap | undefined): Draft 
     );
   }
 
-  function announceClearedSlot(): void {
-    announceToScreenReader(t`A snack is not available, so its slot is empty.`);
+  function clearUnpickableSlots(slots: Slots): Slots {
+    return getSlotIds(resolveDraftSlots(slots, snacks, child));
   }
 
-  function submitDraft(requestedSlots: Slots): void {
-    const slots = getSlotIds(resolveDraftSlots(requestedSlots, snacks, child));
-    void submitCommand({ type: 'editDraft', childId, date, slots });
+  function submitDraft(slots: Slots): void {
+    void submitCommand({ type: 'editDraft', childId, date, slots: clearUnpickableSlots(slots) });
   }
 
   function setSlots(requestedSlots: Slots): void {
     const slots = requestedSlots.map((id, index) => (editableIndexes.includes(index) ? id : null));
-    const unpickableIndexes = listUnpickableIndexes(slots);
-    setSkippedIndexes(unpickableIndexes);
-    if (unpickableIndexes.length > 0) announceClearedSlot();
+    setSkippedIndexes(listUnpickableIndexes(slots));
     if (isDraft(box)) submitDraft(slots);
-    else setLocalSlots(slots);
+    else setLocalSlots(clearUnpickableSlots(slots));
   }
 
+  // Stale slots are stored as empty, so that a snack does not reappear when it is restocked.
   const staleIndexes = listUnpickableIndexes(storedSlots);
-  const clearStaleSlots = useEffectEvent(() => {
-    if (staleIndexes.length === 0) return;
-    announceClearedSlot();
-    // Stored, so that a snack does not reappear in the box when it is restocked.
-    if (isDraft(box)) submitDraft(storedSlots);
+  if (staleIndexes.length > 0 && !isDraft(box)) setSlots(localSlots);
+  const clearStaleDraftSlots = useEffectEvent(() => {
+    if (staleIndexes.length > 0) submitDraft(storedSlots);
   });
-  useEffect(() => clearStaleSlots(), [snacks, child]);
+  useEffect(() => clearStaleDraftSlots(), [snacks, child]);
+
+  const clearedIndexes = [...skippedIndexes, ...staleIndexes];
+  const clearedKey = clearedIndexes.join();
+  useEffect(() => {
+    if (clearedKey === '') return;
+    announceToScreenReader(t`A snack is not available, so its slot is empty.`);
+  }, [clearedKey, announceToScreenReader, t]);
 
   const chosenSlots = resolveDraftSlots(storedSlots, snacks, child).map((snack, index) =>
     editableIndexes.includes(index) ? snack : (confirmation?.slots[index] ?? null),
@@ -80,7 +83,7 @@ export function useDraft(box: Box, child: Child, swap: Swap | undefined): Draft 
     chosenSlots,
     editableIndexes,
     nextIndex: editableIndexes.find((index) => chosenSlots[index] === null) ?? -1,
-    clearedIndexes: [...skippedIndexes, ...staleIndexes],
+    clearedIndexes,
     fullCategories: CATEGORIES.filter((category) => isCategoryFull(boxSnacks, category, child)),
     setSlots,
   };

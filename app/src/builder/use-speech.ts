@@ -13,9 +13,7 @@ export function useSpeech(child: Child): (text: string) => void {
 }
 
 /** Speaks `text` at mount and whenever it changes. */
-export function useSpokenText(child: Child, text: string | null): void {
+export function useSpokenText(child: Child, text: string): void {
   const speakText = useSpeech(child);
-  useEffect(() => {
-    if (text !== null) speakText(text);
-  }, [speakText, text]);
+  useEffect(() => speakText(text), [speakText, text]);
 }

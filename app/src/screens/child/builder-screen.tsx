@@ -1,8 +1,9 @@
 import type { ChosenSlots } from '@snackbox/core/records/box';
 import type { CalendarDate } from '@snackbox/core/records/calendar-date';
+import { hasConfirmation, hasSameContents } from '@snackbox/core/rules/confirmation';
 import { useState, type ReactNode } from 'react';
 import { Builder } from '../../builder/builder';
-import { useBoxDate, useChildOrClose } from '../../state/use-household';
+import { useBox, useBoxDate, useChildOrClose } from '../../state/use-household';
 import { ReducedMotionScope } from '../../ui/reduced-motion-scope';
 import { Screen } from '../../ui/screen';
 import { Done } from './done';
@@ -16,19 +17,18 @@ export function BuilderScreen({ childId, onClose }: BuilderScreenProps): ReactNo
   const date = useBoxDate();
   const child = useChildOrClose(childId, onClose);
   const [confirmed, setConfirmed] = useState<{ date: CalendarDate; slots: ChosenSlots }>();
+  const box = useBox({ childId, date: confirmed?.date ?? date });
+  const isDone =
+    confirmed && hasConfirmation(box) && hasSameContents(box.confirmation, confirmed.slots);
+  // The server has rejected the confirmation, or another device has replaced it.
+  if (confirmed && !isDone) setConfirmed(undefined);
   if (!child) return <Screen />;
 
   return (
     <Screen>
       <ReducedMotionScope isActive={child.calm}>
-        {confirmed ? (
-          <Done
-            child={child}
-            date={confirmed.date}
-            slots={confirmed.slots}
-            onRejected={() => setConfirmed(undefined)}
-            onClose={onClose}
-          />
+        {isDone ? (
+          <Done child={child} box={box} onClose={onClose} />
         ) : (
           <Builder
             key={date}

@@ -1,10 +1,8 @@
 import partyPopper from '@iconify/icons-noto/party-popper';
 import sparkles from '@iconify/icons-noto/sparkles';
 import { useLingui } from '@lingui/react/macro';
-import type { Box, ChosenSlots } from '@snackbox/core/records/box';
-import type { CalendarDate } from '@snackbox/core/records/calendar-date';
 import type { Child } from '@snackbox/core/records/child';
-import { hasConfirmation, hasSameContents } from '@snackbox/core/rules/confirmation';
+import type { ConfirmedBox } from '@snackbox/core/rules/confirmation';
 import { getSendProgress, type SendProgress } from '@snackbox/core/sync/send-progress';
 import Eye from 'lucide-react-native/icons/eye';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -16,7 +14,7 @@ import { BoxDisplay } from '../../builder/box-display';
 import { useSpokenText } from '../../builder/use-speech';
 import { Avatar } from '../../pictures/avatar';
 import { Drawing } from '../../pictures/drawing';
-import { useBox, useSyncState } from '../../state/use-household';
+import { useSyncState } from '../../state/use-household';
 import { useDevice } from '../../state/use-services';
 import { Row } from '../../ui/layout';
 import { ScaleIn } from '../../ui/motion';
@@ -31,7 +29,10 @@ const TAP_GUARD_MS = 1500;
 const AUTO_CLOSE_MS = 5000;
 const CELEBRATION_DURATION_MS = 600;
 
-function useSendStatus(box: Box): Status {
+/** Speaking the send status any earlier would cut the title off. */
+const TITLE_SPEECH_MS = 2500;
+
+function useSendStatus(box: ConfirmedBox): Status {
   const { t } = useLingui();
   const progress = useSyncState((state) => getSendProgress(state, box));
   const statuses: Record<SendProgress, Status> = {
@@ -58,32 +59,24 @@ function Celebration({ child }: { readonly child: Child }): ReactNode {
 
 interface DoneProps {
   readonly child: Child;
-  readonly date: CalendarDate;
-  readonly slots: ChosenSlots;
-  /** Called if the server rejects the confirmation, which then must not be celebrated. */
-  readonly onRejected: () => void;
+  readonly box: ConfirmedBox;
   readonly onClose: () => void;
 }
 
-export function Done({ child, date, slots, onRejected, onClose }: DoneProps): ReactNode {
+export function Done({ child, box, onClose }: DoneProps): ReactNode {
   const { t } = useLingui();
   const { announceToScreenReader } = useDevice();
-  const box = useBox({ childId: child.id, date });
   const status = useSendStatus(box);
   const acceptsTaps = useHasElapsed(TAP_GUARD_MS);
+  const isTitleSpoken = useHasElapsed(TITLE_SPEECH_MS);
   useTimeout(child.calm ? null : AUTO_CLOSE_MS, onClose);
 
   const childName = child.name;
   const title = t`Your box is ready, ${childName}!`;
-  const isRejected = !hasConfirmation(box) || !hasSameContents(box.confirmation, slots);
   useEffect(() => {
-    if (isRejected) onRejected();
-  }, [isRejected, onRejected]);
-  useEffect(() => {
-    if (!isRejected) announceToScreenReader(`${title} ${status.text}`);
-  }, [isRejected, title, status.text, announceToScreenReader]);
-  useSpokenText(child, isRejected ? null : title);
-  if (isRejected) return null;
+    announceToScreenReader(`${title} ${status.text}`);
+  }, [title, status.text, announceToScreenReader]);
+  useSpokenText(child, isTitleSpoken ? status.text : title);
 
   const header = (
     <>
@@ -95,7 +88,7 @@ export function Done({ child, date, slots, onRejected, onClose }: DoneProps): Re
   );
   return (
     <CenteredScrollView>
-      <BoxDisplay child={child} slots={slots} header={header}>
+      <BoxDisplay child={child} slots={box.confirmation.slots} header={header}>
         <StatusPill isLarge {...status} />
       </BoxDisplay>
       <Touchable
