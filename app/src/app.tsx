@@ -50,9 +50,17 @@ export function App({ device }: { readonly device: Device }): ReactNode {
 
   useEffect(() => {
     if (hasFailed) return undefined;
-    const opening = openServices(device).catch(() => setHasFailed(true));
-    void opening.then((opened) => setServices(opened ?? undefined));
-    return (): void => void opening.then((opened) => opened?.close());
+    let isCancelled = false;
+    const opening = openServices(device).catch(() => undefined);
+    void opening.then((opened) => {
+      if (isCancelled) return;
+      setServices(opened);
+      setHasFailed(opened === undefined);
+    });
+    return (): void => {
+      isCancelled = true;
+      void opening.then((opened) => opened?.close());
+    };
   }, [device, hasFailed]);
 
   if (services) return <RunningApp services={services} />;

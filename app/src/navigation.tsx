@@ -184,6 +184,12 @@ function HouseholdFlow({ screens }: Partial<FlowProps>): ReactNode {
   // Kept when the gate locks itself, so that a parent who looked up a number can carry on.
   const [parentState, setParentState] = useState<NavigationState>();
 
+  function handleStateChange(state: NavigationState | undefined): void {
+    setParentState(state);
+    // A screen reader activates controls without the touches that `ActivityObserver` reports.
+    gate.recordActivity();
+  }
+
   function leaveParentArea(): void {
     gate.lockGate();
     formDrafts.clear();
@@ -195,7 +201,7 @@ function HouseholdFlow({ screens }: Partial<FlowProps>): ReactNode {
     <ParentFlow
       screens={screens}
       initialState={parentState}
-      onStateChange={setParentState}
+      onStateChange={handleStateChange}
       onLeave={leaveParentArea}
     />
   );

@@ -62,7 +62,8 @@ export async function openAccount(
 
   function handleServerError(session: SavedSession, { code }: ApiError): void {
     if (store.getState().account?.session.token !== session.token) return;
-    if (code === 'session-revoked') void eraseDevice();
+    // If erasing fails, the household still closes, and the next launch erases again.
+    if (code === 'session-revoked') void eraseDevice().catch(() => expireSession(session));
     if (code === 'session-expired' || code === 'not-a-member') void expireSession(session);
   }
 

@@ -4,7 +4,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import { Count } from '@snackbox/core/records/primitives';
 import { decodeEntry, encodeEntry } from '@snackbox/core/sync/saved-format';
 import * as v from 'valibot';
-import type { Device } from '../device/device';
+import type { SecretStore } from '../device/device';
 
 export const MIN_PIN_LENGTH = 4;
 export const MAX_PIN_LENGTH = 8;
@@ -31,8 +31,6 @@ const SavedPin = v.object({
   lastFailureAt: v.number(),
 });
 type SavedPin = v.InferOutput<typeof SavedPin>;
-
-type PinDevice = Pick<Device, 'secrets' | 'runtime'>;
 
 export interface PinCheck {
   readonly isCorrect: boolean;
@@ -66,11 +64,10 @@ export async function encodePin(pin: string, salt: string): Promise<string> {
 }
 
 /** An unreadable record matches no PIN, which leaves the emailed code as the way in. */
-export async function checkPin({ secrets, runtime }: PinDevice, pin: string): Promise<PinCheck> {
+export async function checkPin(secrets: SecretStore, pin: string, now: number): Promise<PinCheck> {
   const savedPin = decodeEntry(SavedPin, (await secrets.readSecret('pin')) ?? '');
   if (!savedPin) return { isCorrect: false, lockoutMs: 0 };
 
-  const now = runtime.getTime();
   const lockoutMs = getRemainingLockoutMs(savedPin, now);
   if (lockoutMs > 0) return { isCorrect: false, lockoutMs };
 

@@ -8,6 +8,9 @@ import { startClock, type ClockService } from './clock';
 import { createGate, type GateService } from './gate';
 import { openSettings, type SettingsService } from './settings';
 
+/** A mutation's variables can hold a one-time code, so it is not cached after unmounting. */
+const MUTATION_GC_TIME_MS = 100;
+
 export interface Toast {
   readonly kind: 'error' | 'success';
   readonly message: string;
@@ -37,7 +40,9 @@ function createQueryClient(): QueryClient {
     retry: (failureCount: number, error: Error): boolean =>
       failureCount < 1 && getApiErrorCode(error) === 'unreachable',
   } as const;
-  return new QueryClient({ defaultOptions: { queries: options, mutations: options } });
+  return new QueryClient({
+    defaultOptions: { queries: options, mutations: { ...options, gcTime: MUTATION_GC_TIME_MS } },
+  });
 }
 
 /** Loads the device's saved state. Rejects if its storage cannot be read. */

@@ -46,7 +46,9 @@ export function Toaster(): ReactNode {
       toast[kind](message, { id: message, duration: TOAST_DURATIONS_MS[kind] });
       device.announceToScreenReader(message);
     }
-    toastQueue.setState((state) => ({ toasts: state.toasts.slice(toasts.length) }));
+    toastQueue.setState((state) => ({
+      toasts: state.toasts.filter((queuedToast) => !toasts.includes(queuedToast)),
+    }));
   }, [toasts, toastQueue, device]);
 
   return (

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useState, type ReactNode } from 'react';
 import { useHasPin, useServices } from '../../state/use-services';
@@ -12,14 +13,20 @@ import { PinCheck } from './pin-check';
 export function GateScreen({ onCancel }: { readonly onCancel: () => void }): ReactNode {
   const { t } = useLingui();
   const { device, gate } = useServices();
+  const navigation = useNavigation();
   const hasPin = useHasPin();
   const [usesEmail, setUsesEmail] = useState(false);
 
+  function unlockGate(): void {
+    // A slow check can succeed after the parent has gone back and handed the device to a child.
+    if (navigation.isFocused()) gate.unlockGate();
+  }
+
   function renderCheck(): ReactNode {
-    if (usesEmail) return <EmailCheck onSuccess={gate.unlockGate} />;
+    if (usesEmail) return <EmailCheck onSuccess={unlockGate} />;
     // A PIN replaces the device's check, because children often know a tablet's passcode.
-    if (hasPin || !device.lock) return <PinCheck onSuccess={gate.unlockGate} />;
-    return <DeviceCheck lock={device.lock} onSuccess={gate.unlockGate} onCancel={onCancel} />;
+    if (hasPin || !device.lock) return <PinCheck onSuccess={unlockGate} />;
+    return <DeviceCheck lock={device.lock} onSuccess={unlockGate} onCancel={onCancel} />;
   }
 
   return (

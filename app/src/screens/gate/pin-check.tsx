@@ -28,7 +28,7 @@ function getFailureMessage(lockoutMs: number): MessageDescriptor {
 
 export function PinCheck({ onSuccess }: { readonly onSuccess: () => void }): ReactNode {
   const { t } = useLingui();
-  const device = useDevice();
+  const { secrets, runtime } = useDevice();
   const [failure, setFailure] = useState<MessageDescriptor>();
   const form = useForm({
     resolver: valibotResolver(PinFields),
@@ -39,7 +39,7 @@ export function PinCheck({ onSuccess }: { readonly onSuccess: () => void }): Rea
   async function submitPin({ pin }: v.InferOutput<typeof PinFields>): Promise<void> {
     setFailure(undefined);
     try {
-      const { isCorrect, lockoutMs } = await checkPin(device, pin);
+      const { isCorrect, lockoutMs } = await checkPin(secrets, pin, runtime.getTime());
       if (isCorrect) onSuccess();
       else setFailure(getFailureMessage(lockoutMs));
     } catch {
