@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { EMPTY_SLOTS } from '@snackbox/core/records/box';
 import type { Language } from '@snackbox/core/records/language';
+import { CATEGORIES } from '@snackbox/core/records/snack';
 import type { FakeSmtpServer } from '@snackbox/dev/fakes/smtp-server';
 import { translateText } from './translations';
 
@@ -7,10 +9,20 @@ type Role = Parameters<Page['getByRole']>[0];
 
 export type TabName = 'Today' | 'Snacks' | 'Children' | 'Recipients' | 'Settings';
 
+/** The longest time that the app waits before it retries a failed sync. */
+const MAX_RETRY_DELAY_MS = 8000;
+const DONE_DURATION_MS = 5000;
+
+const TILE_LABEL_PATTERN = new RegExp(`, (${CATEGORIES.join('|')})(,|$)`);
+
 /** Matches `name` alone or followed by more detail, as in "Water, drink, favorite". */
 function createNamePattern(name: string): RegExp {
   const escapedName = name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&').replace(/\s/g, '\\s');
   return new RegExp(`^${escapedName}(,|$)`);
+}
+
+function listLabels(elements: Locator): Promise<(string | null)[]> {
+  return elements.evaluateAll((matches) => matches.map((element) => element.ariaLabel));
 }
 
 /** Operates the app as a user does: by role and name. Names are given in English. */
@@ -43,6 +55,43 @@ export class AppDriver {
     return this.getByRole('textbox', label);
   }
 
+  getPickerHeading(): Locator {
+    return this.getByRole('heading', 'Who is packing?');
+  }
+
+  getDoneHeading(): Locator {
+    return this.page.getByRole('heading', { name: 'Your box is ready' });
+  }
+
+  /** The latest message for screen readers. */
+  getAnnouncement(): Locator {
+    return this.page.locator('[aria-live] > p');
+  }
+
+  /** Expects `snackNames` in the first slots of the editable box, and the others to be empty. */
+  async expectDraft(snackNames: readonly (string | null)[]): Promise<void> {
+    await this.expectSlots('button', snackNames);
+  }
+
+  /** Like `expectDraft`, for a box that cannot be edited. */
+  async expectReadOnlyBox(snackNames: readonly (string | null)[]): Promise<void> {
+    await this.expectSlots('img', snackNames);
+  }
+
+  /** Expects the palette's tiles to have exactly `labels`, in this order. */
+  async expectPalette(labels: readonly string[]): Promise<void> {
+    const tiles = this.page.getByRole('button', { name: TILE_LABEL_PATTERN });
+    await expect.poll(() => listLabels(tiles)).toEqual(labels);
+  }
+
+  private async expectSlots(role: Role, snackNames: readonly (string | null)[]): Promise<void> {
+    const slots = this.page.getByRole(role, { name: /^Slot \d/ });
+    const labels = EMPTY_SLOTS.map(
+      (_, index) => `Slot ${index + 1}, ${snackNames[index] ?? 'empty'}`,
+    );
+    await expect.poll(() => listLabels(slots)).toEqual(labels);
+  }
+
   async pressButton(name: string, scope?: Locator): Promise<void> {
     await this.getButton(name, scope).click();
   }
@@ -63,6 +112,12 @@ export class AppDriver {
   async enterMailedCode(email: string): Promise<void> {
     await expect(this.getField('Code')).toBeVisible();
     await this.getField('Code').fill(this.smtpServer.getLatestCode(email));
+  }
+
+  async enterWrongCode(email: string): Promise<void> {
+    await expect(this.getField('Code')).toBeVisible();
+    const mailedCode = this.smtpServer.getLatestCode(email);
+    await this.getField('Code').fill(mailedCode === '000000' ? '111111' : '000000');
   }
 
   async choosePin(pin: string): Promise<void> {
@@ -106,5 +161,65 @@ export class AppDriver {
     await this.pressButton(childName);
     await this.pickSnacks(snackNames);
     await this.confirmBox();
+  }
+
+  /** Like `confirmBox`, but no time passes from "Yes" on, so Done stays open. */
+  async confirmBoxAndPauseClock(): Promise<void> {
+    await this.pressButton('Confirm');
+    await expect(this.getButton('Yes')).toBeEnabled();
+    await this.pauseClock();
+    await this.pressButton('Yes');
+    // Done announces itself in the same commit that starts its timers.
+    await expect(this.getAnnouncement()).toContainText('Your box is ready');
+  }
+
+  /** From Done, after `confirmBoxAndPauseClock`, to the child picker. The clock stays paused. */
+  async skipDone(): Promise<void> {
+    await this.page.clock.fastForward(DONE_DURATION_MS);
+    await expect(this.getPickerHeading()).toBeVisible();
+  }
+
+  /** From the builder to the child picker. */
+  async finishBox(): Promise<void> {
+    await this.confirmBoxAndPauseClock();
+    await this.skipDone();
+    await this.page.clock.resume();
+  }
+
+  /** Stops the page's time and timers where they are. */
+  async pauseClock(): Promise<void> {
+    const { clock } = this.page;
+    const now = await this.page.evaluate(() => Date.now());
+    // `pauseAt` rejects a time that has passed, so the time must not move until it has run.
+    await clock.setFixedTime(now);
+    await clock.pauseAt(now);
+    await clock.setSystemTime(now);
+  }
+
+  async openNewTab(): Promise<AppDriver> {
+    const page = await this.page.context().newPage();
+    await page.goto(this.page.url());
+    return new AppDriver(page, this.smtpServer, this.language);
+  }
+
+  async disconnectNetwork(): Promise<void> {
+    await this.page.context().setOffline(true);
+  }
+
+  async reconnectNetwork(): Promise<void> {
+    await this.page.context().setOffline(false);
+    await this.skipRetryDelay();
+  }
+
+  async skipRetryDelay(): Promise<void> {
+    await this.page.clock.fastForward(MAX_RETRY_DELAY_MS);
+  }
+
+  /** A headless page is always visible, so this sends the event that a browser would. */
+  async setVisibility(visibilityState: DocumentVisibilityState): Promise<void> {
+    await this.page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+    }, visibilityState);
   }
 }

@@ -7,6 +7,7 @@ import {
   type Page,
 } from '@playwright/test';
 import { selectLanguage } from '@snackbox/core/records/language';
+import type { TestDevice } from '../../support/device';
 import { startSystem, type TestSystem } from '../../support/system';
 import { AppDriver } from './app-driver';
 
@@ -29,6 +30,12 @@ interface Fixtures {
   launchApp: (options?: AppOptions) => Promise<AppDriver>;
   /** Like `launchApp`, and signs in. */
   openApp: (account: { email: string }, options?: AppOptions) => Promise<AppDriver>;
+  /** A device without screens. Its household has Mia and Leo; Apple, Banana and Water; and Mum. */
+  otherDevice: TestDevice;
+  /** Opens the child picker of that household, with all that `otherDevice` has done so far. */
+  openPicker: (options?: AppOptions) => Promise<AppDriver>;
+  /** Like `openPicker`, and taps Mia. */
+  openBuilder: (options?: AppOptions) => Promise<AppDriver>;
 }
 
 async function setTextScale(page: Page, textScale: number): Promise<void> {
@@ -77,6 +84,27 @@ export const test = baseTest.extend<Fixtures>({
       const app = await launchApp(options);
       await app.pressButton('Skip');
       await app.signIn(email);
+      return app;
+    });
+  },
+
+  otherDevice: async ({ system }, provideFixture) => {
+    await provideFixture(await system.openDevice(await system.seedFamily()));
+  },
+
+  openPicker: async ({ system, otherDevice, openApp }, provideFixture) => {
+    await provideFixture(async (options) => {
+      await system.waitUntilSynced();
+      const app = await openApp(otherDevice.parent, options);
+      await expect(app.getPickerHeading()).toBeVisible();
+      return app;
+    });
+  },
+
+  openBuilder: async ({ openPicker }, provideFixture) => {
+    await provideFixture(async (options) => {
+      const app = await openPicker(options);
+      await app.pressButton('Mia');
       return app;
     });
   },

@@ -1,0 +1,56 @@
+import { expect } from '@playwright/test';
+import { MUM } from '../support/family';
+import type { TestSystem } from '../support/system';
+import type { AppDriver } from './support/app-driver';
+import { test, TODAY } from './support/fixtures';
+import { listStoredKeys } from './support/stored-data';
+
+/** From the child picker to the sign-in screen, with a box in the queue. */
+async function expireSessionWithUnsentBox(system: TestSystem, app: AppDriver): Promise<void> {
+  await app.pressButton('Mia');
+  await app.disconnectNetwork();
+  await app.pickSnacks(['Apple']);
+  await app.confirmBox();
+  await system.database.runQuery('update sessions set last_seen_at = 0');
+  await app.reconnectNetwork();
+  await expect(
+    app.getText('Please sign in again. Anything not yet sent is safe on this device.'),
+  ).toBeVisible();
+}
+
+test('an unsent box is sent after the same parent signs in again', async ({ system, openApp }) => {
+  const parent = await system.seedFamily();
+  const app = await openApp(parent);
+  await expireSessionWithUnsentBox(system, app);
+
+  await app.page.reload();
+  await expect(app.getField('Email')).toHaveValue(parent.email);
+  await app.signIn(parent.email);
+
+  await expect.poll(() => system.listTextsTo(MUM)).toEqual([`Mia's lunchbox for ${TODAY}: Apple.`]);
+});
+
+test('an unsent box never reaches another household', async ({ system, openApp }) => {
+  const app = await openApp(await system.seedFamily());
+  await expireSessionWithUnsentBox(system, app);
+  const otherParent = await system.seedFamily({ childNames: ['Noah'] });
+
+  const syncRequest = app.page.waitForRequest('**/sync');
+  await app.signIn(otherParent.email);
+
+  expect((await syncRequest).postDataJSON()).toMatchObject({ commands: [] });
+  await expect(app.getButton('Noah')).toBeVisible();
+  await expect(app.getButton('Mia')).toBeHidden();
+});
+
+test('a revoked session erases the device', async ({ otherDevice: { parent }, openBuilder }) => {
+  const app = await openBuilder();
+  const { devices } = await parent.callApi('listDevices', {});
+
+  for (const { sessionId } of devices.filter(({ isCurrent }) => !isCurrent)) {
+    await parent.callApi('revokeSession', { params: { id: sessionId } });
+  }
+
+  await expect(app.getField('Email')).toHaveValue('');
+  await expect.poll(() => listStoredKeys(app.page)).toEqual(['device/settings']);
+});

@@ -1,0 +1,43 @@
+// What parents do on another device while a test watches the app.
+import type { Stock } from '@snackbox/core/commands/snacks';
+import type { ChildFields } from '@snackbox/core/records/child';
+import { addCalendarDays } from '@snackbox/core/rules/box-date';
+import { getConfirmationKey, hasConfirmation } from '@snackbox/core/rules/confirmation';
+import { buildConfirmBox } from '@snackbox/dev/runner/seeding';
+import type { TestDevice } from '../../support/device';
+
+export function markStock(device: TestDevice, snackName: string, stock: Stock): Promise<void> {
+  return device.runCommand({ type: 'markStock', snackId: device.getSnack(snackName).id, stock });
+}
+
+export function editChild(
+  device: TestDevice,
+  childName: string,
+  fields: Partial<ChildFields>,
+): Promise<void> {
+  return device.runCommand({ type: 'editChild', childId: device.getChild(childName).id, fields });
+}
+
+/** Runs a command on the latest confirmation of the child's box for today. */
+export function runBoxCommand(
+  device: TestDevice,
+  type: 'unlockBox' | 'markPacked',
+  childName: string,
+): Promise<void> {
+  const box = device.getBox(childName);
+  if (!hasConfirmation(box)) throw new Error(`The box of ${childName} has no confirmation`);
+  return device.runCommand({ type, ...getConfirmationKey(box) });
+}
+
+/** Confirms one of `boxes` per day, ending yesterday. Each box is a list of snack names. */
+export async function confirmPastBoxes(
+  device: TestDevice,
+  childName: string,
+  boxes: readonly (readonly string[])[],
+): Promise<void> {
+  const { childId, date: today } = device.getBox(childName);
+  for (const [index, snackNames] of boxes.entries()) {
+    const date = addCalendarDays(today, index - boxes.length);
+    await device.runCommand(buildConfirmBox({ childId, date }, snackNames.map(device.getSnack)));
+  }
+}
