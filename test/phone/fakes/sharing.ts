@@ -1,6 +1,7 @@
-// expo-clipboard, expo-sharing and the part of expo-file-system that sharing a file needs.
+// expo-clipboard, expo-print, expo-sharing and the part of expo-file-system that sharing a file needs.
 import { beforeEach, jest } from '@jest/globals';
 import type { setStringAsync } from 'expo-clipboard';
+import type { FilePrintOptions, FilePrintResult, printAsync } from 'expo-print';
 import type { shareAsync } from 'expo-sharing';
 
 /** File contents by URI. */
@@ -23,6 +24,13 @@ class File {
   }
 }
 
+async function printToFileAsync({ html }: FilePrintOptions): Promise<FilePrintResult> {
+  const uri = `file:///cache/Print/${files.size}.pdf`;
+  files.set(uri, `PDF of ${html}`);
+  return { uri, numberOfPages: 1 };
+}
+
+export const printModule = { printAsync: jest.fn<typeof printAsync>(), printToFileAsync };
 export const fileSystemModule = { File, Paths: { cache: 'file:///cache' } };
 export const clipboardModule = { setStringAsync: jest.fn<typeof setStringAsync>() };
 export const sharingModule = { shareAsync: jest.fn<typeof shareAsync>() };
