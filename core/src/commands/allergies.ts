@@ -37,8 +37,9 @@ export const AddAllergy = v.object({
 
 export function addAllergy(
   { childId, allergen, today }: v.InferOutput<typeof AddAllergy>,
-  { state, commandId }: CommandContext,
+  context: CommandContext,
 ): Decision {
+  const { state, commandId } = context;
   const child = findActiveRecord(state.children, childId);
   if (!child) return rejectCommand('child-not-found');
 
@@ -49,7 +50,7 @@ export function addAllergy(
   }
 
   const allergies = [...otherAllergies, { id: getRestrictionId(previous, commandId), allergen }];
-  return acceptWithAllergyWarnings(state, { children: [{ ...child, allergies }] }, today);
+  return acceptWithAllergyWarnings(context, { children: [{ ...child, allergies }] }, today);
 }
 
 export const RemoveAllergy = v.object({
@@ -88,8 +89,9 @@ export const AnswerAllergen = v.object({
 
 export function answerAllergen(
   command: v.InferOutput<typeof AnswerAllergen>,
-  { state, commandId }: CommandContext,
+  context: CommandContext,
 ): Decision {
+  const { state, commandId } = context;
   const { allergen, contains } = command;
   // A deleted snack takes answers too, because it may be in a confirmed box.
   const snack = state.snacks.get(command.snack.id);
@@ -109,7 +111,7 @@ export function answerAllergen(
   const id = contains && previous?.contains ? getRestrictionId(previous, commandId) : commandId;
   const allergenAnswers = [...otherAnswers, { id, allergen, contains, expired: false }];
   return acceptWithAllergyWarnings(
-    state,
+    context,
     { snacks: [{ ...snack, allergenAnswers }] },
     command.today,
   );

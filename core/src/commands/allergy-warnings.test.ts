@@ -46,13 +46,17 @@ test('a disabled recipient is not warned', () => {
   expect(listTextedIds(household.addAllergy(KIWI))).toEqual([DAD.id]);
 });
 
-test("tomorrow's box is warned of, and yesterday's is not", () => {
+test.each([
+  ['right', '2027-01-07'],
+  ['a year behind', '2026-01-07'],
+  ['a year ahead', '2028-01-07'],
+])("with a date that is %s, tomorrow's box is warned of and yesterday's is not", (_, today) => {
   for (const date of ['2027-01-06', '2027-01-08']) {
     household.runCommand(buildConfirmBox([CHEESE], { childId: MIA.id, date }));
   }
-  expect(household.answerAllergen(CHEESE, 'contains').changes.boxes).toMatchObject([
-    { date: '2027-01-08' },
-  ]);
+  const command = { ...buildAnswerAllergen(CHEESE, 'contains'), today };
+  const { changes } = household.runCommand(command, Date.parse('2027-01-07T18:00Z'));
+  expect(changes.boxes).toMatchObject([{ date: '2027-01-08' }]);
 });
 
 test('a deleted snack in the box is warned of', () => {

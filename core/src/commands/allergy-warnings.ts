@@ -2,9 +2,10 @@ import type { CalendarDate } from '../records/calendar-date';
 import { applyChanges, type Changes } from '../records/changes';
 import { listByCreation, type HouseholdState } from '../records/household-state';
 import { listAllergyWarnings, type AllergyWarning } from '../rules/allergies';
+import { countDaysBetween, getPossibleDates } from '../rules/box-date';
 import { hasConfirmation, type ConfirmedBox } from '../rules/confirmation';
 import { queueBoxTexts } from './box-texts';
-import { acceptCommand, type Decision } from './decision';
+import { acceptCommand, type CommandContext, type Decision } from './decision';
 
 function listBoxWarnings(state: HouseholdState, box: ConfirmedBox): AllergyWarning[] {
   const child = state.children.get(box.childId);
@@ -22,9 +23,21 @@ function hasNewWarning(
   });
 }
 
-/** Accepts `changes`, and texts a warning for each box from `today` on in which they rule out a snack. */
+/** An evening household with one school day chooses this far ahead. */
+const MAX_DAYS_AHEAD = 7;
+
+/** With a wrong clock, both the device's own boxes and those of the real day are upcoming. */
+function isUpcoming(date: CalendarDate, deviceDate: CalendarDate, timestamp: number): boolean {
+  const { earliest, latest } = getPossibleDates(timestamp);
+  const isClockPlausible = earliest <= deviceDate && deviceDate <= latest;
+  if (isClockPlausible) return date >= deviceDate;
+  const daysAhead = countDaysBetween(deviceDate, date);
+  return date >= earliest || (daysAhead >= 0 && daysAhead <= MAX_DAYS_AHEAD);
+}
+
+/** Accepts `changes`, and texts a warning for each upcoming box in which they rule out a snack. */
 export function acceptWithAllergyWarnings(
-  state: HouseholdState,
+  { state, timestamp }: CommandContext,
   changes: Omit<Changes, 'boxes'>,
   today: CalendarDate,
 ): Decision {
@@ -33,7 +46,7 @@ export function acceptWithAllergyWarnings(
 
   const queued = [...state.boxes.values()]
     .filter(hasConfirmation)
-    .filter((box) => box.date >= today)
+    .filter((box) => isUpcoming(box.date, today, timestamp))
     .filter((box) => hasNewWarning(listBoxWarnings(state, box), listBoxWarnings(newState, box)))
     .flatMap((box) => {
       const child = newState.children.get(box.childId);

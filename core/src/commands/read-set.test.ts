@@ -28,7 +28,10 @@ test('the read set gives the same decision as the full state', () => {
     let state = buildState();
     for (const envelope of queue) {
       const expected = decideCommand(state, envelope);
-      const restrictedState = restrictState(state, getReadSet([envelope.command]));
+      const restrictedState = restrictState(
+        state,
+        getReadSet([envelope.command], envelope.timestamp),
+      );
       expect(decideCommand(restrictedState, envelope)).toEqual(expected);
       state = applyChanges(state, expected.changes);
     }
@@ -40,7 +43,13 @@ test("a batch's read set gives the same decisions as the full state", () => {
   const property = fc.property(anyQueue, fc.nat(30), (queue, batchStart) => {
     const batch = queue.slice(batchStart, batchStart + 4);
     let state = replayCommands(buildState(), queue.slice(0, batchStart));
-    let restrictedState = restrictState(state, getReadSet(batch.map(({ command }) => command)));
+    let restrictedState = restrictState(
+      state,
+      getReadSet(
+        batch.map(({ command }) => command),
+        0,
+      ),
+    );
     for (const envelope of batch) {
       const expected = decideCommand(state, envelope);
       expect(decideCommand(restrictedState, envelope)).toEqual(expected);
@@ -58,11 +67,11 @@ test('a batch reads the boxes from the earliest date that its commands call toda
     fields: {},
     today,
   }));
-  expect(getReadSet(commands).boxesFrom).toBe('2027-01-06');
+  expect(getReadSet(commands, Date.parse('2027-01-07T18:00Z')).boxesFrom).toBe('2027-01-06');
 });
 
 test('adding a snack reads all active snacks, to check their limit', () => {
   expect(
-    getReadSet([{ type: 'addSnack', snackId: APPLE.id, fields: APPLE }]).readsAllActiveSnacks,
+    getReadSet([{ type: 'addSnack', snackId: APPLE.id, fields: APPLE }], 0).readsAllActiveSnacks,
   ).toBe(true);
 });

@@ -1,5 +1,6 @@
 import type { BoxKey } from '../records/box';
 import type { CalendarDate } from '../records/calendar-date';
+import { getPossibleDates } from '../rules/box-date';
 import { getSlotIds } from '../rules/contents';
 import { listSnackIds } from '../rules/slots';
 import type { Command } from './command';
@@ -28,8 +29,11 @@ function listReferencedBoxKeys(command: Command): BoxKey[] {
   return 'date' in command ? [{ childId: command.childId, date: command.date }] : [];
 }
 
-export function getReadSet(commands: readonly Command[]): ReadSet {
-  const dates = commands.flatMap((command) => ('today' in command ? [command.today] : []));
+/** `earliestTimestamp` is at most the timestamp with which any of `commands` will be decided. */
+export function getReadSet(commands: readonly Command[], earliestTimestamp: number): ReadSet {
+  const dates = commands.flatMap((command) =>
+    'today' in command ? [command.today, getPossibleDates(earliestTimestamp).earliest] : [],
+  );
   return {
     snackIds: commands.flatMap(listReferencedSnackIds),
     readsAllActiveSnacks: commands.some((command) => command.type === 'addSnack'),

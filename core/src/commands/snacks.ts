@@ -48,15 +48,16 @@ export const EditSnack = v.object({
 
 export function editSnack(
   { snackId, fields, today }: v.InferOutput<typeof EditSnack>,
-  { state, timestamp }: CommandContext,
+  context: CommandContext,
 ): Decision {
+  const { state, timestamp } = context;
   const snack = findActiveRecord(state.snacks, snackId);
   if (!snack) return rejectCommand('snack-not-found');
   const edited = mergeFields(snack, fields, timestamp);
   if (isSameFood(edited, snack)) return acceptCommand({ snacks: [edited] });
 
   const allergenAnswers = snack.allergenAnswers.map((answer) => ({ ...answer, expired: true }));
-  return acceptWithAllergyWarnings(state, { snacks: [{ ...edited, allergenAnswers }] }, today);
+  return acceptWithAllergyWarnings(context, { snacks: [{ ...edited, allergenAnswers }] }, today);
 }
 
 const Stock = v.picklist(['full', 'low', 'out']);

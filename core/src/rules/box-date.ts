@@ -7,11 +7,31 @@ import type { CalendarDate } from '../records/calendar-date';
 import type { Schedule } from '../records/schedule';
 
 const WORKING_SET_DAYS = 30;
-const MILLISECONDS_PER_DAY = 24 * 60 * 60 * 1000;
+const MILLISECONDS_PER_HOUR = 60 * 60 * 1000;
+const MILLISECONDS_PER_DAY = 24 * MILLISECONDS_PER_HOUR;
+
+const MIN_UTC_OFFSET_HOURS = -12;
+const MAX_UTC_OFFSET_HOURS = 14;
 
 /** Returns the date of `instant` in the device's time zone. */
 export function getLocalDate(instant: number | Date): CalendarDate {
   return formatISO(instant, { representation: 'date' });
+}
+
+function getDateAtOffset(timestamp: number, utcOffsetHours: number): CalendarDate {
+  const isoString = new Date(timestamp + utcOffsetHours * MILLISECONDS_PER_HOUR).toISOString();
+  return isoString.slice(0, isoString.indexOf('T'));
+}
+
+/** Returns the range of dates that `timestamp` has over all time zones. */
+export function getPossibleDates(timestamp: number): {
+  earliest: CalendarDate;
+  latest: CalendarDate;
+} {
+  return {
+    earliest: getDateAtOffset(timestamp, MIN_UTC_OFFSET_HOURS),
+    latest: getDateAtOffset(timestamp, MAX_UTC_OFFSET_HOURS),
+  };
 }
 
 /** Returns the first instant of `date` in the device's time zone. */

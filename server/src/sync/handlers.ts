@@ -21,7 +21,15 @@ export function createSyncHandlers({ database, writer, clock }: Services): Handl
   async function commitCommands(request: SyncRequest, sessionId: string): Promise<Delta> {
     const commands = request.commands.map(parseCommand);
     const commandIds = commands.map((command) => command.id);
-    const readSet = getReadSet(commands.flatMap(({ envelope }) => envelope?.command ?? []));
+    const envelopes = commands.flatMap(({ envelope }) => envelope ?? []);
+    const earliestTimestamp = Math.min(
+      clock.getTime(),
+      ...envelopes.map(({ timestamp }) => timestamp),
+    );
+    const readSet = getReadSet(
+      envelopes.map(({ command }) => command),
+      earliestTimestamp,
+    );
 
     const { delta } = await writer.commitBatched(
       { householdId: request.householdId, sessionId, readSet, commandIds },
