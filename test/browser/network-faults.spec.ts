@@ -17,7 +17,8 @@ test('a hanging server leaves the app usable and truthful', async ({ system, ope
 
   await app.pickSnacks(['Apple']);
   await app.confirmBoxAndPauseClock();
-  await expect(app.getText('Sending…').or(app.getText('Will send when online'))).toBeVisible();
+  await app.page.clock.fastForward(3000);
+  await expect(app.getText('Will send when online')).toBeVisible();
   await app.skipDone();
   await expect(app.getButton('Mia, box waiting to be sent')).toBeVisible();
 

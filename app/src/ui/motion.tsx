@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { Animated, Easing, Platform, type ViewStyle } from 'react-native';
 import { useTheme } from './theme';
 
@@ -7,6 +7,7 @@ const SHAKE_KEYFRAMES = {
   inputRange: [0, 0.2, 0.4, 0.6, 0.8, 1],
   outputRange: [0, -5, 5, -3, 3, 0],
 };
+const FADE_KEYFRAMES = { inputRange: [0, 0.5, 1], outputRange: [1, 0.6, 1] };
 
 // react-native-web has no native driver and warns when it is requested.
 const useNativeDriver = Platform.OS !== 'web';
@@ -16,18 +17,22 @@ interface Shake {
   readonly startShake: () => void;
 }
 
+/** With reduced motion the shake becomes a brief fade, so that the tap still gets an answer. */
 export function useShake(): Shake {
   const { isMotionReduced } = useTheme();
   const [progress] = useState(() => new Animated.Value(0));
-  const [shakeStyle] = useState(() => ({
-    transform: [{ translateX: progress.interpolate(SHAKE_KEYFRAMES) }],
-  }));
+  const shakeStyle = useMemo(
+    () =>
+      isMotionReduced
+        ? { opacity: progress.interpolate(FADE_KEYFRAMES) }
+        : { transform: [{ translateX: progress.interpolate(SHAKE_KEYFRAMES) }] },
+    [isMotionReduced, progress],
+  );
 
   const startShake = useCallback(() => {
-    if (isMotionReduced) return;
     progress.setValue(0);
     Animated.timing(progress, { toValue: 1, duration: SHAKE_DURATION_MS, useNativeDriver }).start();
-  }, [isMotionReduced, progress]);
+  }, [progress]);
 
   return { shakeStyle, startShake };
 }

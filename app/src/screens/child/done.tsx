@@ -3,7 +3,11 @@ import sparkles from '@iconify/icons-noto/sparkles';
 import { useLingui } from '@lingui/react/macro';
 import type { Child } from '@snackbox/core/records/child';
 import type { ConfirmedBox } from '@snackbox/core/rules/confirmation';
-import { getSendProgress, type SendProgress } from '@snackbox/core/sync/send-progress';
+import {
+  getSendProgress,
+  hasQueuedConfirmation,
+  type SendProgress,
+} from '@snackbox/core/sync/send-progress';
 import Eye from 'lucide-react-native/icons/eye';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Send from 'lucide-react-native/icons/send';
@@ -27,6 +31,8 @@ import { Touchable } from '../../ui/touchable';
 /** A burst of taps on "Yes" must neither skip this screen nor land on the picker. */
 const TAP_GUARD_MS = 1500;
 const AUTO_CLOSE_MS = 5000;
+/** A request to a hanging server times out only after this screen has closed. */
+const RESPONSE_OVERDUE_MS = 3000;
 const CELEBRATION_DURATION_MS = 600;
 
 /** Speaking the send status any earlier would cut the title off. */
@@ -35,13 +41,15 @@ const TITLE_SPEECH_MS = 2500;
 function useSendStatus(box: ConfirmedBox): Status {
   const { t } = useLingui();
   const progress = useSyncState((state) => getSendProgress(state, box));
+  const isQueued = useSyncState(({ queue }) => hasQueuedConfirmation(queue, box));
+  const isResponseOverdue = useHasElapsed(RESPONSE_OVERDUE_MS) && isQueued;
   const statuses: Record<SendProgress, Status> = {
     sending: { tone: 'neutral', icon: Hourglass, text: t`Sending…` },
     'waiting-for-network': { tone: 'neutral', icon: CloudOff, text: t`Will send when online` },
     sent: { tone: 'success', icon: Send, text: t`Sent to your grown-ups` },
     stored: { tone: 'success', icon: Eye, text: t`Your grown-ups can see your box` },
   };
-  return statuses[progress];
+  return statuses[isResponseOverdue ? 'waiting-for-network' : progress];
 }
 
 function Celebration({ child }: { readonly child: Child }): ReactNode {

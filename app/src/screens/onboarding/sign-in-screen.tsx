@@ -18,6 +18,7 @@ import { Button } from '../../ui/button';
 import { Intro } from '../../ui/intro';
 import { FormScreen } from '../../ui/screen';
 import { Banner, ErrorMessage } from '../../ui/status';
+import { useAndroidBack } from '../../ui/use-android-back';
 import { useSingleAction } from '../../ui/use-single-action';
 import { ServerUrl } from './server-url';
 
@@ -104,6 +105,8 @@ export function SignInScreen(): ReactNode {
     email: expiredSession?.email ?? '',
     serverUrl: expiredSession?.serverUrl ?? device.server.defaultUrl,
   });
+
+  useAndroidBack(isCodeSent, () => setIsCodeSent(false));
 
   function createPublicClient(serverUrl: string): CallApi {
     return createApiClient({
