@@ -54,7 +54,7 @@ const FORBIDDEN_IMPORTS = [
   },
   {
     name: 'only-the-toaster-loads-reanimated',
-    from: { pathNot: '^app/src/toasts/toaster.tsx' },
+    from: { pathNot: '^app/(index.ts|src/toasts/toaster.tsx)' },
     to: { path: 'sonner-native|react-native-(reanimated|gesture-handler)' },
   },
   {

@@ -183,3 +183,19 @@ test('an editor keeps its text when the gate locks itself', async ({ openPicker 
 
   await expect(app.getField('Label')).toHaveValue('Grandma');
 });
+
+test('a setup screen that was left open does not lead past the gate', async ({
+  system,
+  openApp,
+}) => {
+  const email = 'parent@example.com';
+  const app = await openApp({ email });
+  await system.seedFamily({ email });
+  await app.page.reload();
+
+  await app.getField('Household name').fill('x');
+  await expect(app.getButton('Delete account')).toBeHidden();
+  await app.pressButton('Create household');
+
+  await expect(app.getPickerHeading()).toBeVisible();
+});

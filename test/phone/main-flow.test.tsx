@@ -3,6 +3,7 @@ import { App } from '@snackbox/app/src/app';
 import { createPhoneDevice } from '@snackbox/app/src/device/phone/phone-device';
 import { getLocalDate } from '@snackbox/core/rules/box-date';
 import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { DAD, MUM } from '../support/family';
 import { startRemoteSystem, type RemoteSystem } from '../support/remote-system';
 import { installNodeNetwork } from './fakes/network';
@@ -23,7 +24,8 @@ async function pressButton(name: string): Promise<void> {
 }
 
 async function selectTab(name: string): Promise<void> {
-  await userEvent.press(await screen.findByRole('tab', { name }));
+  const role = Platform.OS === 'ios' ? 'button' : 'tab';
+  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 async function fillField(label: string, text: string): Promise<void> {

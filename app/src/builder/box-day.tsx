@@ -20,7 +20,11 @@ export function BoxDay({ date }: { readonly date: CalendarDate }): ReactNode {
   const weekday = useDateFormats().formatWeekday(date);
   const nightCount = countDaysBetween(useToday(), date);
   const drawings = nightCount > 0 ? Array.from({ length: nightCount }, () => crescentMoon) : [sun];
-  const relativeDay = [t`Today, ${weekday}`, t`Tomorrow, ${weekday}`][nightCount];
+
+  function describeDay(): string {
+    if (isNarrow || nightCount > 1) return weekday;
+    return nightCount === 1 ? t`Tomorrow, ${weekday}` : t`Today, ${weekday}`;
+  }
 
   return (
     <Row gap="xs" wraps>
@@ -28,7 +32,7 @@ export function BoxDay({ date }: { readonly date: CalendarDate }): ReactNode {
         <Drawing key={index} data={drawing} size={PICTURE_SIZE} />
       ))}
       <Text variant="caption" color="quietText">
-        {isNarrow ? weekday : (relativeDay ?? weekday)}
+        {describeDay()}
       </Text>
     </Row>
   );

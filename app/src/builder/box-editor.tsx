@@ -64,7 +64,7 @@ export function BoxEditor({ child, box, swap, onConfirm }: BoxEditorProps): Reac
       <Slot
         index={slotIndex}
         snack={draft.chosenSlots[slotIndex] ?? null}
-        lostSnack={isSwapSlot ? box.confirmation?.slots[slotIndex] : undefined}
+        replacedSnack={isSwapSlot ? box.confirmation?.slots[slotIndex] : undefined}
         color={child.color}
         size={slotSize}
         isNext={slotIndex === draft.nextIndex}

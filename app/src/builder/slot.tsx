@@ -19,7 +19,7 @@ interface SlotProps {
   readonly index: number;
   readonly snack: ChosenSnack | null;
   /** During a swap, the snack that was here. It shows greyed out while the slot is empty. */
-  readonly lostSnack: ChosenSnack | null | undefined;
+  readonly replacedSnack: ChosenSnack | null | undefined;
   readonly color: ChildColor;
   readonly size: number;
   /** Whether the next snack goes here. */
@@ -31,7 +31,7 @@ interface SlotProps {
 export const Slot = memo(function Slot({
   index,
   snack,
-  lostSnack,
+  replacedSnack,
   color,
   size,
   isNext,
@@ -49,7 +49,7 @@ export const Slot = memo(function Slot({
     if (wasCleared) startShake();
   }, [wasCleared, startShake]);
 
-  const greyedSnack = snack ? undefined : lostSnack;
+  const greyedSnack = snack ? undefined : replacedSnack;
   const label = greyedSnack
     ? `${getSlotLabel(index, greyedSnack)}, ${t`unavailable`}`
     : getSlotLabel(index, snack);

@@ -4,7 +4,7 @@ import type { Child } from '@snackbox/core/records/child';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../pictures/avatar';
 import { useServices } from '../state/use-services';
@@ -35,7 +35,9 @@ export function Summary({ child, slots, onConfirm, onBack }: SummaryProps): Reac
   const { device, lastConfirmTimes } = useServices();
   const { getTime } = device.runtime;
   const [cooldownMs] = useState(() => {
-    const elapsedMs = Math.abs(getTime() - (lastConfirmTimes.get(child.id) ?? -Infinity));
+    const lastConfirmTime = lastConfirmTimes.get(child.id);
+    if (lastConfirmTime === undefined) return 0;
+    const elapsedMs = Math.abs(getTime() - lastConfirmTime);
     return Math.max(0, CONFIRM_COOLDOWN_MS - elapsedMs);
   });
   const isCoolingDown = !useHasElapsed(cooldownMs) && cooldownMs > 0;
@@ -43,12 +45,16 @@ export function Summary({ child, slots, onConfirm, onBack }: SummaryProps): Reac
 
   useSpokenText(child, slots.flatMap((snack) => snack?.name ?? []).join(', '));
 
+  // A native modal does not read out its label.
+  const question = t`Is your box ready?`;
+  useEffect(() => device.announceToScreenReader(question), [device, question]);
+
   const { runAction: confirmOnce, isRunning } = useSingleAction(async () => {
     if (await onConfirm()) lastConfirmTimes.set(child.id, getTime());
   });
 
   return (
-    <Overlay label={t`Is your box ready?`} onClose={onBack}>
+    <Overlay label={question} onClose={onBack}>
       <CenteredScrollView>
         <BoxDisplay child={child} slots={slots} header={<Avatar child={child} size={88} />}>
           <Row style={styles.buttons}>

@@ -16,7 +16,7 @@ interface BoxTaps {
 }
 
 /** The returned functions are stable, so that the memoized palette and slots skip rendering. */
-export function useBoxTaps(child: Child, draft: Draft, nudgeBox: () => void): BoxTaps {
+export function useBoxTaps(child: Child, draft: Draft, shakeBox: () => void): BoxTaps {
   const { t } = useLingui();
   const { announceToScreenReader, playLightHaptic } = useDevice();
   const getSlotLabel = useSlotLabel();
@@ -29,7 +29,7 @@ export function useBoxTaps(child: Child, draft: Draft, nudgeBox: () => void): Bo
     speakText(snack.name);
     const result = fillNextSlot(slots, snack, draft.nextIndex);
     if (!result.ok) {
-      nudgeBox();
+      shakeBox();
       announceToScreenReader(
         result.code === 'box-full' ? t`Your box is full.` : t`You have enough of that one.`,
       );
@@ -43,7 +43,7 @@ export function useBoxTaps(child: Child, draft: Draft, nudgeBox: () => void): Bo
   const emptySlot = useLatestCallback((slotIndex: number): void => {
     if (slots[slotIndex] === null || !acceptTap(`slot-${slotIndex}`)) return;
     if (!draft.editableIndexes.includes(slotIndex)) {
-      nudgeBox();
+      shakeBox();
       announceToScreenReader(t`That one stays in your box.`);
       return;
     }

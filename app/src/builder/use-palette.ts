@@ -26,21 +26,21 @@ export function usePalette(child: Child): PaletteContents {
   const recentBoxes = useRecentBoxes(child.id);
   const [favoriteIds] = useState(() => getFavoriteIds(recentBoxes));
 
-  function listUnplacedIds(placedIds: readonly string[]): string[] {
-    const placedIdSet = new Set(placedIds);
-    const unplacedSnacks = [...snacks.values()].filter(
-      (snack) => !placedIdSet.has(snack.id) && isSnackOffered(snack, child),
+  function listUnindexedIds(indexedIds: readonly string[]): string[] {
+    const indexedIdSet = new Set(indexedIds);
+    const unindexedSnacks = [...snacks.values()].filter(
+      (snack) => !indexedIdSet.has(snack.id) && isSnackOffered(snack, child),
     );
-    return sortSnacks(unplacedSnacks, language, child.fixedLayout ? undefined : favoriteIds).map(
+    return sortSnacks(unindexedSnacks, language, child.fixedLayout ? undefined : favoriteIds).map(
       ({ id }) => id,
     );
   }
 
   const [snackIds, setSnackIds] = useState(() => [
     ...child.layoutSnackIds,
-    ...listUnplacedIds(child.layoutSnackIds),
+    ...listUnindexedIds(child.layoutSnackIds),
   ]);
-  const newIds = listUnplacedIds(snackIds);
+  const newIds = listUnindexedIds(snackIds);
   if (newIds.length > 0) setSnackIds([...snackIds, ...newIds]);
 
   const storeLayout = useEffectEvent(() => {

@@ -83,6 +83,8 @@ export interface Device {
   readonly lock: DeviceLock | null;
   readonly photoPicker: PhotoPicker;
   readonly sharing: Sharing;
+  /** Deletes the copies that picking photos and sharing files leave behind. */
+  readonly deleteCachedFiles: () => void;
   readonly fetch: Fetch;
   readonly createWebSocket: (url: string) => WebSocket;
   /** Tells screen readers the app's language, where the platform allows it. */

@@ -29,12 +29,12 @@ export interface AccountService {
 
 interface AccountListeners {
   readonly onSessionEnd: () => void;
-  readonly onErase: () => Promise<void>;
+  readonly resetFamilySettings: () => Promise<void>;
 }
 
 export async function openAccount(
   device: Device,
-  { onSessionEnd, onErase }: AccountListeners,
+  { onSessionEnd, resetFamilySettings }: AccountListeners,
 ): Promise<AccountService> {
   const store = createStore<AccountState>(() => ({ account: null, expiredSession: null }));
 
@@ -53,11 +53,12 @@ export async function openAccount(
     await close();
     device.setBackgroundSyncEnabled(false);
     await device.storage.deleteAllEntries();
+    device.deleteCachedFiles();
     // After the data: if the app is killed in between, the revoked token triggers another erase.
     await device.secrets.deleteSecret('session');
     store.setState({ account: null, expiredSession: null });
     onSessionEnd();
-    await onErase();
+    await resetFamilySettings();
   }
 
   function handleServerError(session: SavedSession, { code }: ApiError): void {
@@ -85,6 +86,10 @@ export async function openAccount(
   }
 
   async function startSession(session: SavedSession): Promise<void> {
+    // The previous household's queue stays on disk, in case its parent signs in again.
+    const { expiredSession } = store.getState();
+    if (expiredSession && expiredSession.householdId !== session.householdId)
+      await resetFamilySettings();
     await saveSession(device.secrets, session);
     await openSession(session);
   }

@@ -1,5 +1,5 @@
 import type { CancelTimer } from '@snackbox/core/runtime';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Device } from '../device/device';
 
@@ -62,7 +62,9 @@ export function createGate({ secrets, runtime }: Device, hasPin: boolean): GateS
 
   // Not on 'inactive', which iOS also reports for a permission prompt or Control Center.
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'background' && openSystemUiCount === 0) lockGate();
+    // On iOS the camera and the picker run inside the app, so only the user can background it.
+    const isCausedBySystemUi = openSystemUiCount > 0 && Platform.OS !== 'ios';
+    if (appState === 'background' && !isCausedBySystemUi) lockGate();
   });
 
   function close(): void {

@@ -63,7 +63,7 @@ export async function encodePin(pin: string, salt: string): Promise<string> {
   return encodeEntry(savedPin);
 }
 
-/** An unreadable record matches no PIN, which leaves the emailed code as the way in. */
+/** An unreadable record matches no PIN, which leaves the emailed code as the fallback. */
 export async function checkPin(secrets: SecretStore, pin: string, now: number): Promise<PinCheck> {
   const savedPin = decodeEntry(SavedPin, (await secrets.readSecret('pin')) ?? '');
   if (!savedPin) return { isCorrect: false, lockoutMs: 0 };

@@ -61,13 +61,13 @@ export async function openServices(device: Device): Promise<Services> {
     queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'module' });
   }
 
-  async function onErase(): Promise<void> {
+  async function resetFamilySettings(): Promise<void> {
     await gate.storePin(null);
     // Also saves the language and appearance again, which are not the family's data.
     await settings.updateSettings({ visibleChildren: ALL_CHILDREN });
   }
 
-  const account = await openAccount(device, { onSessionEnd, onErase });
+  const account = await openAccount(device, { onSessionEnd, resetFamilySettings });
   const clock = startClock(device.runtime);
   const toastQueue = createStore<{ toasts: readonly Toast[] }>(() => ({ toasts: [] }));
 

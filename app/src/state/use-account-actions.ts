@@ -6,7 +6,7 @@ const SIGN_OUT_TIMEOUT_MS = 3000;
 export type Departure = EndpointRequest<'leaveHousehold'>['body'];
 
 interface AccountActions {
-  /** Works offline too: the token is then deleted without the server hearing of it. */
+  /** Works offline too: the token is then deleted without revoking the session. */
   readonly signOut: () => Promise<void>;
   readonly leaveHousehold: (departure: Departure) => Promise<void>;
   readonly deleteAccount: (departure: Departure) => Promise<void>;

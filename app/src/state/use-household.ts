@@ -86,14 +86,17 @@ export function useUnsentCount(): number {
 /** The returned function resolves to whether the command was saved, and shows a toast if not. */
 export function useSubmitCommand(): (command: Command) => Promise<boolean> {
   const { t } = useLingui();
+  const { gate } = useServices();
   const { syncClient } = useConnection();
   const showToast = useShowToast();
   return useCallback(
     async (command) => {
+      // A screen reader activates controls without touches.
+      gate.recordActivity();
       const result = await syncClient.submitCommand(command);
       if (!result.ok) showToast('error', t(REJECTION_MESSAGES[result.code]));
       return result.ok;
     },
-    [syncClient, showToast, t],
+    [gate, syncClient, showToast, t],
   );
 }

@@ -2,8 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useContext, useEffect, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StyleSheet, View } from 'react-native';
 import { Toaster as SonnerToaster, toast } from 'sonner-native';
 import { useStore } from 'zustand';
 import { REJECTION_MESSAGES } from '../locales/rejection-messages';
@@ -52,9 +51,11 @@ export function Toaster(): ReactNode {
   }, [toasts, toastQueue, device]);
 
   return (
-    <GestureHandlerRootView style={styles.overlay}>
+    <View style={styles.overlay}>
       <SonnerToaster
         theme={scheme}
+        // iOS treats that overlay as modal, which would trap VoiceOver in a toast.
+        fullWindowOverlay={false}
         icons={{
           error: <Icon glyph={CircleAlert} color="danger" />,
           success: <Icon glyph={CircleCheck} color="success" />,
@@ -65,7 +66,7 @@ export function Toaster(): ReactNode {
         }}
       />
       {hasHousehold && <RejectionReporter />}
-    </GestureHandlerRootView>
+    </View>
   );
 }
 

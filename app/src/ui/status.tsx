@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { TONE_COLORS, type Tone } from './colors';
 import { Icon, type Glyph } from './icon';
 import { Row, Stack } from './layout';
@@ -74,6 +74,11 @@ export function Banner({
 
 /** Renders nothing without a `message`. */
 export function ErrorMessage({ message }: { readonly message: string | undefined }): ReactNode {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (message === undefined) return null;
   return (
     <Stack role="alert" aria-live="assertive">

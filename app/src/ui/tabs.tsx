@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { useScreenSize } from './screen';
 import { Text } from './text';
@@ -8,6 +8,9 @@ import { Touchable } from './touchable';
 
 /** The width that five French labels need at a text scale of 1. */
 const MIN_WIDTH_FOR_LABELS = 356;
+
+// iOS has no trait for a tab, so VoiceOver would not say that it can be activated.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function useHasRoomForLabels(): boolean {
   const { textScale } = useTheme();
@@ -43,7 +46,7 @@ export function Tabs<Key extends string>({
     return (
       <Touchable
         key={key}
-        role="tab"
+        role={TAB_ROLE}
         label={alert === undefined ? label : `${label}, ${alert}`}
         aria-selected={isSelected}
         onPress={() => onSelect(key)}

@@ -28,7 +28,11 @@ export const MAX_DEVICE_NAME_LENGTH = 60;
 const Acknowledgement = v.object({ ok: v.literal(true) });
 
 const MailLanguage = v.optional(Language, DEFAULT_LANGUAGE);
-const Membership = v.object({ householdId: Id });
+const Membership = v.object({
+  householdId: Id,
+  /** False if the caller was a member already, possibly since a request from another device. */
+  isNewMember: v.boolean(),
+});
 const IdParams = v.object({ id: Id });
 const PhotoParams = v.object({ hash: PhotoHash });
 

@@ -20,22 +20,27 @@ export function getContentsKey(slots: ChosenSlots): string {
   return getSnackIdsKey(listSnackIds(getSlotIds(slots)));
 }
 
+export function getFoodKey({ id, name, picture }: ChosenSnack): string {
+  return `${id}:${getPictureKey(picture)}:${name}`;
+}
+
 /** Like `getContentsKey`, but a snack under another name or picture counts as another food. */
 export function getFoodsKey(slots: ChosenSlots): string {
   return slots
     .filter((snack) => snack !== null)
-    .map(({ id, name, picture }) => `${id}:${getPictureKey(picture)}:${name}`)
+    .map(getFoodKey)
     .sort()
     .join(',');
 }
 
-/** Groups `slots` by snack, in the order of each snack's first slot. */
+/** Groups `slots` by food, in the order of each food's first slot. */
 export function listPackingItems(slots: ChosenSlots): PackingItem[] {
-  const itemsBySnackId = new Map<string, PackingItem>();
+  const itemsByFoodKey = new Map<string, PackingItem>();
   for (const snack of slots) {
     if (!snack) continue;
-    const previousCount = itemsBySnackId.get(snack.id)?.count ?? 0;
-    itemsBySnackId.set(snack.id, { snack, count: previousCount + 1 });
+    const foodKey = getFoodKey(snack);
+    const previousCount = itemsByFoodKey.get(foodKey)?.count ?? 0;
+    itemsByFoodKey.set(foodKey, { snack, count: previousCount + 1 });
   }
-  return [...itemsBySnackId.values()];
+  return [...itemsByFoodKey.values()];
 }

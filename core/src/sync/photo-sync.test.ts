@@ -6,6 +6,7 @@ import { flushPromises, TEST_RUNTIME } from '../../../test/builders/runtime';
 import { buildSyncState } from '../../../test/builders/sync-state';
 import { TestHousehold } from '../../../test/builders/test-household';
 import type { CallApi } from '../api/client';
+import { ApiError } from '../api/errors';
 import type { HouseholdState } from '../records/household-state';
 import type { Snack } from '../records/snack';
 import type { SyncState } from './local-state';
@@ -28,6 +29,7 @@ let storage: MemoryStore;
 let serverPhotos: Record<string, string>;
 let requestedHashes: string[];
 let failingHash: string | undefined;
+let invalidHash: string | undefined;
 let cache: PhotoCache;
 let syncStore: StoreApi<SyncState>;
 let photoSync: PhotoSync;
@@ -37,6 +39,7 @@ async function handleRequest(
   { params: { hash }, body }: PhotoRequest,
 ): Promise<unknown> {
   requestedHashes.push(hash);
+  if (hash === invalidHash) throw new ApiError('photo-invalid', 'Simulated rejection');
   const jpegBase64 = body?.jpegBase64 ?? serverPhotos[hash];
   if (hash === failingHash || jpegBase64 === undefined) {
     throw new Error('Simulated request failure');
@@ -80,6 +83,7 @@ beforeEach(async () => {
   serverPhotos = {};
   requestedHashes = [];
   failingHash = undefined;
+  invalidHash = undefined;
   await startOffline();
 });
 
@@ -179,4 +183,15 @@ describe("another device's photo", () => {
     await download;
     expect(storage.entries.size).toBe(0);
   });
+});
+
+test('a photo that the server rejects is reported and not retried', async () => {
+  invalidHash = CAKE_HASH;
+  await photoSync.addPhoto(CAKE_HASH, 'cake');
+  await receiveSnacks(CAKE);
+
+  await vi.advanceTimersByTimeAsync(3 * MAX_RETRY_DELAY_MS);
+
+  expect(requestedHashes).toEqual([CAKE_HASH]);
+  expect(photoSync.store.getState().hasRejectedUpload).toBe(true);
 });

@@ -1,10 +1,17 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CallApi } from '../api/client';
+import { getApiErrorCode, type ApiErrorCode } from '../api/errors';
 import type { HouseholdState } from '../records/household-state';
 import type { CancelTimer, Runtime } from '../runtime';
 import { getRetryDelayMs } from './backoff';
 import type { SyncClient } from './client';
 import type { PhotoCache } from './photo-cache';
+
+const FINAL_UPLOAD_ERRORS: readonly ApiErrorCode[] = [
+  'photo-invalid',
+  'photo-limit-reached',
+  'payload-too-large',
+];
 
 export interface PhotoSyncOptions {
   readonly cache: PhotoCache;
@@ -15,7 +22,10 @@ export interface PhotoSyncOptions {
 
 /** Uploads this device's photos and downloads the others ahead of need, outside the command queue. */
 export interface PhotoSync {
-  readonly store: Omit<StoreApi<{ pendingUploadCount: number }>, 'setState'>;
+  readonly store: Omit<
+    StoreApi<{ pendingUploadCount: number; hasRejectedUpload: boolean }>,
+    'setState'
+  >;
   /** Saves a photo on the device. It is uploaded once a record refers to `hash`. */
   readonly addPhoto: (hash: string, jpegBase64: string) => Promise<void>;
   /** Rejects if neither the device nor the server can supply the photo. */
@@ -39,10 +49,12 @@ export function startPhotoSync({
   callApi,
   runtime,
 }: PhotoSyncOptions): PhotoSync {
-  const store = createStore(() => ({ pendingUploadCount: 0 }));
+  const store = createStore(() => ({ pendingUploadCount: 0, hasRejectedUpload: false }));
   const activeDownloads = new Map<string, Promise<string>>();
   // An open editor may hold one of these before any record refers to it.
   const addedHashes = new Set<string>();
+  // Retrying these cannot succeed, so they wait for the next launch.
+  const rejectedHashes = new Set<string>();
   let cancelRetry: CancelTimer | undefined;
   let isTransferring = false;
   let isStopped = false;
@@ -59,7 +71,12 @@ export function startPhotoSync({
 
   async function uploadPhoto(hash: string): Promise<void> {
     const jpegBase64 = await loadPhoto(hash);
-    await callApi('uploadPhoto', { params: { hash }, body: { jpegBase64 } });
+    try {
+      await callApi('uploadPhoto', { params: { hash }, body: { jpegBase64 } });
+    } catch (error) {
+      if (FINAL_UPLOAD_ERRORS.includes(getApiErrorCode(error))) rejectedHashes.add(hash);
+      throw error;
+    }
     if (!isStopped) await cache.markUploaded(hash);
   }
 
@@ -94,8 +111,12 @@ export function startPhotoSync({
   }
 
   async function transferPhotos(): Promise<void> {
-    const { uploads, downloads } = listRemainingTransfers();
-    store.setState({ pendingUploadCount: uploads.length });
+    const { uploads: allUploads, downloads } = listRemainingTransfers();
+    const uploads = allUploads.filter((hash) => !rejectedHashes.has(hash));
+    store.setState({
+      pendingUploadCount: allUploads.length,
+      hasRejectedUpload: uploads.length < allUploads.length,
+    });
     if (isTransferring || !canTransfer()) return;
     cancelRetry?.();
     if (uploads.length + downloads.length === 0) {

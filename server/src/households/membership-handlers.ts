@@ -22,12 +22,10 @@ export function createMembershipHandlers({
   'createHousehold' | 'joinHousehold' | 'getInvite' | 'leaveHousehold' | 'removeMember'
 > {
   return {
-    createHousehold: async ({ caller, body }): Promise<EndpointResponse<'createHousehold'>> => {
-      const householdId = await database
+    createHousehold: ({ caller, body }): Promise<EndpointResponse<'createHousehold'>> =>
+      database
         .transaction()
-        .execute((transaction) => createHousehold(transaction, caller, body, clock.getTime()));
-      return { householdId };
-    },
+        .execute((transaction) => createHousehold(transaction, caller, body, clock.getTime())),
 
     joinHousehold: async ({
       caller,
@@ -39,16 +37,17 @@ export function createMembershipHandlers({
 
       const householdId = await findInvitingHouseholdId(database, inviteCode, clock.getTime());
       if (householdId) {
-        await writer.commitAlone({ householdId, sessionId: null }, (household, transaction) =>
-          joinHousehold(transaction, household, caller, inviteCode),
+        const { mutation } = await writer.commitAlone(
+          { householdId, sessionId: null },
+          (household, transaction) => joinHousehold(transaction, household, caller, inviteCode),
         );
-        return { householdId };
+        return { householdId, isNewMember: mutation.changes !== undefined };
       }
 
       // A repeated request finds its code used up, possibly only since it was authenticated.
       const currentCaller = await authenticator.findCaller(caller.sessionId);
       if (!currentCaller?.householdId) throw new InviteInvalidError();
-      return { householdId: currentCaller.householdId };
+      return { householdId: currentCaller.householdId, isNewMember: false };
     },
 
     getInvite: async ({ caller }): Promise<EndpointResponse<'getInvite'>> => {

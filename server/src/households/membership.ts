@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { EndpointRequest } from '@snackbox/core/api/endpoints';
+import type { EndpointRequest, EndpointResponse } from '@snackbox/core/api/endpoints';
 import { ApiError } from '@snackbox/core/api/errors';
 import { MAX_MEMBERS } from '@snackbox/core/limits';
 import type { HouseholdFields } from '@snackbox/core/records/household';
@@ -19,15 +19,15 @@ const INITIAL_VERSION = 1;
 
 type Departure = Required<EndpointRequest<'leaveHousehold'>['body']>;
 
-/** Returns the new household's id, or that of the household that the caller already has. */
+/** Returns the new household, or the one that the caller already has. */
 export async function createHousehold(
   transaction: Database,
   caller: Caller,
   fields: v.InferOutput<typeof HouseholdFields>,
   now: number,
-): Promise<string> {
+): Promise<EndpointResponse<'createHousehold'>> {
   const currentHouseholdId = await lockUser(transaction, caller);
-  if (currentHouseholdId) return currentHouseholdId;
+  if (currentHouseholdId) return { householdId: currentHouseholdId, isNewMember: false };
 
   const household = {
     id: randomUUID(),
@@ -44,7 +44,7 @@ export async function createHousehold(
     ...buildBulkInsert('members', [memberRow]),
   ];
   for (const statement of statements) await statement.execute(transaction);
-  return household.id;
+  return { householdId: household.id, isNewMember: true };
 }
 
 export async function joinHousehold(

@@ -1,4 +1,5 @@
 import { expect, jest, test } from '@jest/globals';
+import { deleteCachedFiles } from '@snackbox/app/src/device/phone/file-cache';
 import { phoneSharing } from '@snackbox/app/src/device/phone/sharing';
 import { Share } from 'react-native';
 import { clipboardModule, files, printModule, sharingModule } from '../fakes/sharing';
@@ -33,6 +34,14 @@ test('shareFile replaces an earlier file of the same name', async () => {
   await phoneSharing.shareFile({ ...EXPORT_FILE, content: '[]' });
 
   expect(files.get(EXPORT_URI)).toBe('[]');
+});
+
+test('deleteCachedFiles deletes an export', async () => {
+  await phoneSharing.shareFile(EXPORT_FILE);
+
+  deleteCachedFiles();
+
+  expect(files.size).toBe(0);
 });
 
 test('printPage opens the print dialog', async () => {

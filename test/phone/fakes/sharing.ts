@@ -10,8 +10,8 @@ export const files = new Map<string, string>();
 class File {
   readonly uri: string;
 
-  constructor(directoryUri: string, fileName: string) {
-    this.uri = `${directoryUri}/${fileName}`;
+  constructor(directory: { uri: string }, fileName: string) {
+    this.uri = `${directory.uri}/${fileName}`;
   }
 
   create({ overwrite = false } = {}): void {
@@ -30,8 +30,13 @@ async function printToFileAsync({ html }: FilePrintOptions): Promise<FilePrintRe
   return { uri, numberOfPages: 1 };
 }
 
+const cacheDirectory = {
+  uri: 'file:///cache',
+  list: () => [...files.keys()].map((uri) => ({ delete: () => files.delete(uri) })),
+};
+
 export const printModule = { printAsync: jest.fn<typeof printAsync>(), printToFileAsync };
-export const fileSystemModule = { File, Paths: { cache: 'file:///cache' } };
+export const fileSystemModule = { File, Paths: { cache: cacheDirectory } };
 export const clipboardModule = { setStringAsync: jest.fn<typeof setStringAsync>() };
 export const sharingModule = { shareAsync: jest.fn<typeof shareAsync>() };
 

@@ -37,7 +37,7 @@ function setContentLanguage(language: string): void {
 }
 
 function skipUnsupportedFeature(): void {
-  // Haptics and background tasks exist only on phones.
+  // Haptics, cached files and background tasks exist only on phones.
 }
 
 /** Call this once per page, because it adds the live region to the document. */
@@ -56,6 +56,7 @@ export function createBrowserDevice(serverUrl: string, ownership: TabOwnership):
     lock: null,
     photoPicker,
     sharing: browserSharing,
+    deleteCachedFiles: skipUnsupportedFeature,
     // Wrapped, because `fetch` throws when it is called as a method of another object.
     fetch: (url, init) => fetch(url, init),
     createWebSocket: (url) => new WebSocket(url),

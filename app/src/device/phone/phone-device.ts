@@ -5,6 +5,7 @@ import { photoPicker } from '../photos/photo-picker';
 import { createSystemRuntime } from '../system-runtime';
 import { defineBackgroundSync } from './background-sync';
 import { createBiometricLock } from './biometric-lock';
+import { deleteCachedFiles } from './file-cache';
 import { playLightHaptic } from './haptics';
 import { getPhoneLocale } from './locale';
 import { getPhoneName } from './phone-name';
@@ -35,6 +36,7 @@ export function createPhoneDevice(defaultServerUrl: string): Device {
     lock: createBiometricLock(),
     photoPicker,
     sharing: phoneSharing,
+    deleteCachedFiles,
     fetch,
     createWebSocket: (url) => new WebSocket(url),
     announceToScreenReader: (message) => AccessibilityInfo.announceForAccessibility(message),

@@ -1,6 +1,7 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useLingui } from '@lingui/react/macro';
 import { InviteCode } from '@snackbox/core/api/credentials';
+import type { EndpointResponse } from '@snackbox/core/api/endpoints';
 import { MAX_HOUSEHOLD_NAME_LENGTH } from '@snackbox/core/limits';
 import { HouseholdFields } from '@snackbox/core/records/household';
 import type { ReactNode } from 'react';
@@ -17,8 +18,10 @@ import { useSingleAction } from '../../ui/use-single-action';
 const CreateFields = v.pick(HouseholdFields, ['name']);
 const JoinFields = v.object({ inviteCode: InviteCode });
 
+export type Membership = EndpointResponse<'joinHousehold'>;
+
 interface HouseholdFormProps {
-  readonly enterHousehold: (householdId: string) => Promise<void>;
+  readonly enterHousehold: (membership: Membership) => Promise<void>;
 }
 
 export function CreateHouseholdForm({ enterHousehold }: HouseholdFormProps): ReactNode {
@@ -27,8 +30,7 @@ export function CreateHouseholdForm({ enterHousehold }: HouseholdFormProps): Rea
   const language = useSetting('language');
   const form = useForm({ resolver: valibotResolver(CreateFields), defaultValues: { name: '' } });
   const creation = useServerAction(async ({ name }: v.InferOutput<typeof CreateFields>) => {
-    const { householdId } = await callApi('createHousehold', { body: { name, language } });
-    await enterHousehold(householdId);
+    await enterHousehold(await callApi('createHousehold', { body: { name, language } }));
   });
   const submission = useSingleAction(form.handleSubmit(creation.runAction));
 
@@ -61,8 +63,7 @@ export function JoinHouseholdForm({ enterHousehold }: HouseholdFormProps): React
     defaultValues: { inviteCode: '' },
   });
   const joining = useServerAction(async (body: v.InferOutput<typeof JoinFields>) => {
-    const { householdId } = await callApi('joinHousehold', { body });
-    await enterHousehold(householdId);
+    await enterHousehold(await callApi('joinHousehold', { body }));
   });
   const submission = useSingleAction(form.handleSubmit(joining.runAction));
 

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import House from 'lucide-react-native/icons/house';
 import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { useAccountActions } from '../../state/use-account-actions';
 import { useServerAction } from '../../state/use-server-action';
 import { useAccount, useServices } from '../../state/use-services';
@@ -10,20 +11,21 @@ import { Intro } from '../../ui/intro';
 import { Row } from '../../ui/layout';
 import { FormScreen } from '../../ui/screen';
 import { ErrorMessage } from '../../ui/status';
-import { CreateHouseholdForm, JoinHouseholdForm } from './household-forms';
+import { CreateHouseholdForm, JoinHouseholdForm, type Membership } from './household-forms';
 
 export function HouseholdSetupScreen(): ReactNode {
   const { t } = useLingui();
   const { account, gate } = useServices();
+  const { isUnlocked } = useStore(gate.store);
   const { session } = useAccount();
   const { signOut, deleteAccount } = useAccountActions();
   const deletion = useServerAction(deleteAccount);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const { email } = session;
 
-  async function enterHousehold(householdId: string): Promise<void> {
-    // The parent has just signed in, so setup leads into the parent area without a check.
-    gate.unlockGate();
+  async function enterHousehold({ householdId, isNewMember }: Membership): Promise<void> {
+    // This screen may have been left open, for a child to find, after setup on another device.
+    if (isNewMember) gate.unlockGate();
     await account.startSession({ ...session, householdId });
   }
 
@@ -38,11 +40,13 @@ export function HouseholdSetupScreen(): ReactNode {
       <JoinHouseholdForm enterHousehold={enterHousehold} />
       <Row wraps isCentered>
         <Button variant="plain" label={t`Sign out`} onPress={signOut} />
-        <Button
-          variant="plain"
-          label={t`Delete account`}
-          onPress={() => setIsConfirmingDeletion(true)}
-        />
+        {isUnlocked && (
+          <Button
+            variant="plain"
+            label={t`Delete account`}
+            onPress={() => setIsConfirmingDeletion(true)}
+          />
+        )}
       </Row>
       {isConfirmingDeletion && (
         <ConfirmDialog

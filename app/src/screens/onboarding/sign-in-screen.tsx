@@ -97,7 +97,7 @@ function EmailForm({ defaultValues, requestCode }: EmailFormProps): ReactNode {
 
 export function SignInScreen(): ReactNode {
   const { t } = useLingui();
-  const { device, account } = useServices();
+  const { device, account, gate } = useServices();
   const language = useSetting('language');
   const { expiredSession } = useStore(account.store);
   const [isCodeSent, setIsCodeSent] = useState(false);
@@ -129,6 +129,8 @@ export function SignInScreen(): ReactNode {
     const session = await callApi('verifySignInCode', {
       body: { email, code, deviceName: device.name },
     });
+    // Household setup offers to delete the account, which needs a parent to be present.
+    if (session.householdId === null) gate.unlockGate();
     await account.startSession({ ...session, serverUrl });
   }
 

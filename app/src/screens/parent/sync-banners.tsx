@@ -5,8 +5,10 @@ import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Download from 'lucide-react-native/icons/download';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
-import { useSyncState, useUnsentCount } from '../../state/use-household';
+import { useStore } from 'zustand';
+import { useConnection, useSyncState, useUnsentCount } from '../../state/use-household';
 import { Banner } from '../../ui/status';
 
 function OfflineBanner(): ReactNode {
@@ -25,6 +27,7 @@ export function SyncBanners(): ReactNode {
   const connection = useSyncState((state) => state.connection);
   const isStorageFailing = useSyncState((state) => state.isStorageFailing);
   const wasStorageCorrupt = useSyncState((state) => state.wasStorageCorrupt);
+  const { hasRejectedUpload } = useStore(useConnection().photoSync.store);
   const hasWrongClock = useSyncState(({ cursor }) => isClockSkewed(cursor.clockOffsetMs));
   return (
     <>
@@ -48,6 +51,13 @@ export function SyncBanners(): ReactNode {
           tone="danger"
           icon={HardDrive}
           text={t`Some data on this device was damaged and has been set aside. Please check today's boxes.`}
+        />
+      )}
+      {hasRejectedUpload && (
+        <Banner
+          tone="warning"
+          icon={ImageOff}
+          text={t`The server refused a photo, so only this device shows it. Choose another picture for that snack.`}
         />
       )}
       {hasWrongClock && (

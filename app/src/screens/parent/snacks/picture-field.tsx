@@ -34,7 +34,7 @@ export function PictureField({
 }: PictureFieldProps): ReactNode {
   const { t } = useLingui();
   const [isGridOpen, setIsGridOpen] = useState(false);
-  const { pickPhoto, deniedSources, error } = usePhotoPicker(onPickPhoto);
+  const { pickPhoto, deniedSources, error } = usePhotoPicker(onPickPhoto, picture !== null);
   const errorMessages = {
     unreadable: t`That file isn't a picture that this device can open. Try another photo.`,
     'storage-failed': t(REJECTION_MESSAGES['storage-failed']),

@@ -1,5 +1,6 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
+import { toByteArray } from 'base64-js';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { PhotoResult, PhotoSource } from '../../../device/device';
 import { useConnection } from '../../../state/use-household';
@@ -12,12 +13,14 @@ interface PhotoPickerState {
 }
 
 function hashPhoto(jpegBase64: string): string {
-  const bytes = Uint8Array.from(atob(jpegBase64), (character) => character.charCodeAt(0));
-  return bytesToHex(sha256(bytes));
+  return bytesToHex(sha256(toByteArray(jpegBase64)));
 }
 
 /** Calls `onPhoto` with the hash of each picked photo, once the photo is on disk. */
-export function usePhotoPicker(onPhoto: (hash: string) => void): PhotoPickerState {
+export function usePhotoPicker(
+  onPhoto: (hash: string) => void,
+  hasPicture: boolean,
+): PhotoPickerState {
   const { device, gate } = useServices();
   const { photoSync } = useConnection();
   const [deniedSources, setDeniedSources] = useState<readonly PhotoSource[]>([]);
@@ -43,8 +46,10 @@ export function usePhotoPicker(onPhoto: (hash: string) => void): PhotoPickerStat
 
   const storeRecoveredPhoto = useEffectEvent(storePhoto);
   useEffect(() => {
+    // It is unknown which snack the photo was for, so it must not replace a picture.
+    if (hasPicture) return;
     void device.photoPicker.recoverPhoto().then((result) => storeRecoveredPhoto(result));
-  }, [device]);
+  }, [device, hasPicture]);
 
   return { pickPhoto, deniedSources, error };
 }

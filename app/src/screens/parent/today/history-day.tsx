@@ -1,4 +1,4 @@
-import { listPackingItems } from '@snackbox/core/rules/contents';
+import { getFoodKey, listPackingItems } from '@snackbox/core/rules/contents';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo, useState, type ReactNode } from 'react';
@@ -43,7 +43,7 @@ const HistoryEntry = memo(function HistoryEntry({ box, child }: BoxProps): React
             {!isExpanded && (
               <Row gap="xs" wraps>
                 {items.map(({ snack }) => (
-                  <SnackPicture key={snack.id} picture={snack.picture} size={26} />
+                  <SnackPicture key={getFoodKey(snack)} picture={snack.picture} size={26} />
                 ))}
               </Row>
             )}

@@ -1,6 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import { getConfirmationKey, type ConfirmedBox } from '@snackbox/core/rules/confirmation';
-import { listPackingItems, type PackingItem } from '@snackbox/core/rules/contents';
+import { getFoodKey, listPackingItems, type PackingItem } from '@snackbox/core/rules/contents';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -104,7 +104,7 @@ export function PackingList({ facts, tickableBox }: PackingListProps): ReactNode
   return (
     <View role="list">
       {listPackingItems(facts.slots).map((item) => (
-        <View key={item.snack.id} role="listitem">
+        <View key={getFoodKey(item.snack)} role="listitem">
           <PackingRow item={item} facts={facts} tickableBox={tickableBox} />
         </View>
       ))}

@@ -29,7 +29,8 @@ export function useBoxFacts({ box, child }: BoxProps): BoxFacts {
   return {
     slots,
     isCurrent,
-    swap: isCurrent ? findSwap(box, snacks, child) : undefined,
+    // An unlocked box still lists its confirmation, so what ran out stays marked.
+    swap: isCurrent ? findSwap({ ...box, unlocked: false }, snacks, child) : undefined,
     allergyWarnings: isPast ? [] : listAllergyWarnings(slots, snacks, child),
   };
 }

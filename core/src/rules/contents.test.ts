@@ -1,0 +1,4 @@
+test('a snack that a swap added under a new name is listed apart from its old name', () => {
+  const slots = buildChosenSlots([APPLE, { ...APPLE, name: 'Pear' }]);
+  expect(listPackingItems(slots).map(({ snack }) => snack.name)).toEqual(['Apple', 'Pear']);
+});
