@@ -11,7 +11,7 @@ const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x6
 
 export interface ExpoExportOptions {
   /** The workspace whose entry point is bundled. */
-  readonly project: 'app' | 'web' | 'dev';
+  readonly project: 'app' | 'web' | 'dev' | 'bench';
   readonly platform: 'ios' | 'android' | 'web';
   /** Its previous contents are deleted. */
   readonly outputDirectory: string;
