@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import type { AppDriver } from './support/app-driver';
 import { test } from './support/fixtures';
+import { leaveAppAndReturn } from './support/parent-actions';
 
 const PIN = '2468';
 const WRONG_PIN = '1357';
@@ -176,10 +177,7 @@ test('an editor keeps its text when the gate locks itself', async ({ openPicker 
   await app.pressButton('Add recipient');
   await app.getField('Label').fill('Grandma');
 
-  await app.setVisibility('hidden');
-  await app.setVisibility('visible');
-  await app.pressButton('Parent area');
-  await app.answerDeviceCheck('Recognise');
+  await leaveAppAndReturn(app);
 
   await expect(app.getField('Label')).toHaveValue('Grandma');
 });

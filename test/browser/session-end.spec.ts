@@ -1,12 +1,11 @@
 import { expect } from '@playwright/test';
 import { MUM } from '../support/family';
-import type { TestSystem } from '../support/system';
 import type { AppDriver } from './support/app-driver';
-import { test, TODAY } from './support/fixtures';
+import { test, TODAY, type BrowserSystem } from './support/fixtures';
 import { listStoredKeys } from './support/stored-data';
 
 /** From the child picker to the sign-in screen, with a box in the queue. */
-async function expireSessionWithUnsentBox(system: TestSystem, app: AppDriver): Promise<void> {
+async function expireSessionWithUnsentBox(system: BrowserSystem, app: AppDriver): Promise<void> {
   await app.pressButton('Mia');
   await app.disconnectNetwork();
   await app.pickSnacks(['Apple']);

@@ -8,7 +8,7 @@ import {
 } from '@playwright/test';
 import { selectLanguage } from '@snackbox/core/records/language';
 import type { TestDevice } from '../../support/device';
-import { startSystem, type TestSystem } from '../../support/system';
+import { startSystem, type ProcessSystem, type TestSystem } from '../../support/system';
 import { AppDriver } from './app-driver';
 
 const DEV_APP_DIRECTORY = path.join(import.meta.dirname, '../../../.cache/dev-app');
@@ -16,6 +16,9 @@ const DEFAULT_FONT_SIZE_PX = 16;
 
 /** A Thursday. */
 export const TODAY = '2027-01-07';
+
+/** The server runs in this process, except in the tests of the production build. */
+export type BrowserSystem = TestSystem | ProcessSystem;
 
 export interface AppOptions extends BrowserContextOptions {
   /** Sets the browser's default font size, as a user does in its settings. */
@@ -25,7 +28,7 @@ export interface AppOptions extends BrowserContextOptions {
 interface Fixtures {
   /** The local time at which the server's and the browsers' clocks start. */
   startTime: string;
-  system: TestSystem;
+  system: BrowserSystem;
   /** Opens a fresh install of the dev entry in a browser context of its own. */
   launchApp: (options?: AppOptions) => Promise<AppDriver>;
   /** Like `launchApp`, and signs in. */

@@ -1,13 +1,24 @@
 // What parents do on another device while a test watches the app.
 import type { Stock } from '@snackbox/core/commands/snacks';
 import type { ChildFields } from '@snackbox/core/records/child';
+import type { SnackFields } from '@snackbox/core/records/snack';
 import { addCalendarDays } from '@snackbox/core/rules/box-date';
 import { getConfirmationKey, hasConfirmation } from '@snackbox/core/rules/confirmation';
 import { buildConfirmBox } from '@snackbox/dev/runner/seeding';
 import type { TestDevice } from '../../support/device';
+import { TODAY } from './fixtures';
 
 export function markStock(device: TestDevice, snackName: string, stock: Stock): Promise<void> {
   return device.runCommand({ type: 'markStock', snackId: device.getSnack(snackName).id, stock });
+}
+
+export function editSnack(
+  device: TestDevice,
+  snackName: string,
+  fields: Partial<SnackFields>,
+): Promise<void> {
+  const snackId = device.getSnack(snackName).id;
+  return device.runCommand({ type: 'editSnack', snackId, fields, today: TODAY });
 }
 
 export function editChild(
@@ -39,5 +50,19 @@ export async function confirmPastBoxes(
   for (const [index, snackNames] of boxes.entries()) {
     const date = addCalendarDays(today, index - boxes.length);
     await device.runCommand(buildConfirmBox({ childId, date }, snackNames.map(device.getSnack)));
+  }
+}
+
+/** Also checks every snack: dairy snacks contain milk, and the others are free of it. */
+export async function addMilkAllergy(device: TestDevice, childName: string): Promise<void> {
+  const fields = { allergen: { kind: 'standard', key: 'milk' }, today: TODAY } as const;
+  await device.runCommand({
+    type: 'addAllergy',
+    childId: device.getChild(childName).id,
+    ...fields,
+  });
+  for (const snack of device.getState().view.snacks.values()) {
+    const answer = { snack, contains: snack.category === 'dairy', previousAnswerId: null };
+    await device.runCommand({ type: 'answerAllergen', ...answer, ...fields });
   }
 }

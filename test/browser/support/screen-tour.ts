@@ -1,33 +1,18 @@
 import { expect } from '@playwright/test';
-import { FOODS, type FoodKey } from '@snackbox/core/foods/foods';
-import type { Language } from '@snackbox/core/records/language';
+import type { FoodKey } from '@snackbox/core/foods/foods';
 import { addCalendarDays } from '@snackbox/core/rules/box-date';
 import { buildConfirmBox } from '@snackbox/dev/runner/seeding';
 import type { TestDevice } from '../../support/device';
 import { DAD, MUM } from '../../support/family';
 import { rejectTextsTo } from '../../support/gateway-faults';
-import type { TestSystem } from '../../support/system';
 import type { AppDriver } from './app-driver';
-import { TODAY } from './fixtures';
+import { TODAY, type BrowserSystem } from './fixtures';
+import { getFoodName, STOCKED_FOODS } from './foods';
 
 export const TOUR_TIMEOUT_MS = 400_000;
 
 const EMAIL = 'second.parent@example.com';
 
-const STOCKED_FOODS: FoodKey[] = [
-  'apple',
-  'banana',
-  'blueberries',
-  'strawberries',
-  'carrot',
-  'sandwich_cheese',
-  'cheese',
-  'yoghurt',
-  'crackers',
-  'pretzel',
-  'cookie',
-  'water',
-];
 const DAIRY_FOODS: FoodKey[] = ['sandwich_cheese', 'cheese', 'yoghurt'];
 const PAST_BOXES: FoodKey[][] = [
   ['sandwich_cheese', 'crackers', 'blueberries', 'water'],
@@ -36,14 +21,10 @@ const PAST_BOXES: FoodKey[][] = [
 ];
 
 interface Tour {
-  readonly system: TestSystem;
+  readonly system: BrowserSystem;
   readonly app: AppDriver;
   /** Called once each screen is shown. */
   readonly inspectScreen: (screenName: string) => Promise<void>;
-}
-
-function getFoodName(foodKey: FoodKey, language: Language): string {
-  return FOODS.find(({ key }) => key === foodKey)?.names[language] ?? foodKey;
 }
 
 /** Returns a second device of a family with twelve foods and three days of history. */
