@@ -75,12 +75,14 @@ test('an idle app picks up a new version and keeps its queue', async ({
   const app = await openBuilder();
   await app.page.context().route('**/sync', (route) => route.abort());
   await app.pickSnacks(['Apple']);
-  await app.finishBox();
+  // Pausing stops the sync retries. Requests through the old worker delay the new one's activation.
+  await app.confirmBoxAndPauseClock();
 
   await deployNewVersion(deployDirectory, 'Snackbox 2');
   await app.page.clock.fastForward('15:00');
 
   await expect(app.page).toHaveTitle('Snackbox 2');
+  await app.page.clock.resume();
   await expect(app.getButton('Mia, box waiting to be sent')).toBeVisible();
   await app.page.context().unroute('**/sync');
   await app.skipRetryDelay();
