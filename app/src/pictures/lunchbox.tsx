@@ -1,7 +1,7 @@
 import { EMPTY_SLOTS, type ChosenSlots } from '@snackbox/core/records/box';
 import type { ChildColor } from '@snackbox/core/records/child';
-import type { ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { layoutStyles } from '../ui/layout';
 import { useTheme } from '../ui/theme';
 import { useChildShades } from './child-colors';
@@ -21,16 +21,6 @@ export const LUNCHBOX_HEIGHT_RATIO = 1 + HANDLE_HEIGHT + SHADOW_HEIGHT;
 
 /** A picture's size divided by its slot's size. */
 export const SLOT_PICTURE_RATIO = 0.8;
-
-function getSlotPosition(slotIndex: number, width: number): ViewStyle {
-  const column = slotIndex % COLUMN_COUNT;
-  const row = Math.floor(slotIndex / COLUMN_COUNT);
-  return {
-    position: 'absolute',
-    left: width * (RIM + column * (SLOT + DIVIDER)),
-    top: width * (RIM + row * (SLOT + DIVIDER)),
-  };
-}
 
 interface LunchboxFrameProps {
   readonly color: ChildColor;
@@ -72,11 +62,11 @@ interface LunchboxProps extends Omit<LunchboxFrameProps, 'children'> {
 export function Lunchbox({ color, width, renderSlot }: LunchboxProps): ReactNode {
   return (
     <LunchboxFrame color={color} width={width}>
-      {EMPTY_SLOTS.map((_, slotIndex) => (
-        <View key={slotIndex} style={getSlotPosition(slotIndex, width)}>
-          {renderSlot(slotIndex, width * SLOT)}
-        </View>
-      ))}
+      <View style={[styles.slots, { padding: width * RIM }]}>
+        {EMPTY_SLOTS.map((_, slotIndex) => (
+          <Fragment key={slotIndex}>{renderSlot(slotIndex, width * SLOT)}</Fragment>
+        ))}
+      </View>
     </LunchboxFrame>
   );
 }
@@ -142,3 +132,13 @@ export function FilledLunchbox({
   }
   return <Lunchbox color={color} width={width} renderSlot={renderSlot} />;
 }
+
+const styles = StyleSheet.create({
+  slots: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    alignContent: 'space-between',
+  },
+});
