@@ -1,34 +1,31 @@
 import { useLingui } from '@lingui/react/macro';
-import { selectLanguage } from '@snackbox/core/records/language';
 import { QueryClientProvider } from '@tanstack/react-query';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useStore } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import { AppShell } from './app-shell';
 import type { Device } from './device/device';
 import { Navigation } from './navigation';
 import { PictureSourcesProvider } from './state/picture-sources-provider';
 import { openServices, type Services } from './state/services';
+import { getDefaultSettings } from './state/settings';
 import { AccountContext, ServicesContext } from './state/use-services';
 import { ToastHost } from './toasts/toast-host';
 import { MessageScreen } from './ui/message-screen';
 
 function RunningApp({ services }: { readonly services: Services }): ReactNode {
-  const { language, appearance } = useStore(services.settings.store);
   const { account } = useStore(services.account.store);
   return (
-    <AppShell device={services.device} language={language} appearance={appearance}>
-      <ServicesContext value={services}>
-        <AccountContext value={account}>
-          <QueryClientProvider client={services.queryClient}>
-            <PictureSourcesProvider>
-              <Navigation />
-            </PictureSourcesProvider>
-            <ToastHost />
-          </QueryClientProvider>
-        </AccountContext>
-      </ServicesContext>
-    </AppShell>
+    <ServicesContext value={services}>
+      <AccountContext value={account}>
+        <QueryClientProvider client={services.queryClient}>
+          <PictureSourcesProvider>
+            <Navigation />
+          </PictureSourcesProvider>
+          <ToastHost />
+        </QueryClientProvider>
+      </AccountContext>
+    </ServicesContext>
   );
 }
 
@@ -47,6 +44,10 @@ function StartupError({ onRetry }: { readonly onRetry: () => void }): ReactNode 
 export function App({ device }: { readonly device: Device }): ReactNode {
   const [services, setServices] = useState<Services>();
   const [hasFailed, setHasFailed] = useState(false);
+  const [defaultSettingsStore] = useState(() =>
+    createStore(() => getDefaultSettings(device.languageTags)),
+  );
+  const { language, appearance } = useStore(services?.settings.store ?? defaultSettingsStore);
 
   useEffect(() => {
     if (hasFailed) return undefined;
@@ -63,9 +64,10 @@ export function App({ device }: { readonly device: Device }): ReactNode {
     };
   }, [device, hasFailed]);
 
-  if (services) return <RunningApp services={services} />;
+  // One shell throughout, so that fonts and insets load in parallel with the saved state.
   return (
-    <AppShell device={device} language={selectLanguage(device.languageTags)} appearance="system">
+    <AppShell device={device} language={language} appearance={appearance}>
+      {services && <RunningApp services={services} />}
       {hasFailed && <StartupError onRetry={() => setHasFailed(false)} />}
     </AppShell>
   );

@@ -1,7 +1,7 @@
 import { setupI18n } from '@lingui/core';
 import { I18nProvider } from '@lingui/react';
 import type { Language } from '@snackbox/core/records/language';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { messages as de } from './catalogs/de';
 import { messages as en } from './catalogs/en';
 import { messages as es } from './catalogs/es';
@@ -14,7 +14,8 @@ interface LanguageProviderProps {
 
 export function LanguageProvider({ language, children }: LanguageProviderProps): ReactNode {
   const [i18n] = useState(() => setupI18n({ locale: language, messages: { de, en, es, fr } }));
-  useEffect(() => {
+  // A layout effect, so that no frame shows the previous language.
+  useLayoutEffect(() => {
     if (i18n.locale !== language) i18n.activate(language);
   }, [i18n, language]);
   return <I18nProvider i18n={i18n}>{children}</I18nProvider>;

@@ -21,6 +21,15 @@ export interface SettingsService {
   readonly updateSettings: (changes: Partial<DeviceSettings>) => Promise<void>;
 }
 
+export function getDefaultSettings(languageTags: Device['languageTags']): DeviceSettings {
+  return {
+    language: selectLanguage(languageTags),
+    appearance: 'system',
+    visibleChildren: ALL_CHILDREN,
+    welcomeSeen: false,
+  };
+}
+
 export async function openSettings({
   storage,
   languageTags,
@@ -33,13 +42,7 @@ export async function openSettings({
     await quarantineEntries(storage, entries, runtime.createId());
   }
 
-  const defaultSettings: DeviceSettings = {
-    language: selectLanguage(languageTags),
-    appearance: 'system',
-    visibleChildren: ALL_CHILDREN,
-    welcomeSeen: false,
-  };
-  const store = createStore(() => savedSettings ?? defaultSettings);
+  const store = createStore(() => savedSettings ?? getDefaultSettings(languageTags));
 
   async function updateSettings(changes: Partial<DeviceSettings>): Promise<void> {
     store.setState(changes);
