@@ -1,7 +1,9 @@
 import { subtle } from 'node:crypto';
 import { errors, jwtVerify, SignJWT } from 'jose';
+import { LRUCache } from 'lru-cache';
 
 const ALGORITHM = 'HS256';
+const MAX_CACHED_TOKENS = 10_000;
 
 /** A token only names a session. Whether that session is still valid is in the database. */
 export interface Tokens {
@@ -22,7 +24,7 @@ export async function createTokens(secret: string): Promise<Tokens> {
     return new SignJWT().setProtectedHeader({ alg: ALGORITHM }).setJti(sessionId).sign(key);
   }
 
-  async function verifyToken(token: string): Promise<string | undefined> {
+  async function verifySignature(token: string): Promise<string | undefined> {
     try {
       const { payload } = await jwtVerify(token, key, { algorithms: [ALGORITHM] });
       return payload.jti;
@@ -30,6 +32,15 @@ export async function createTokens(secret: string): Promise<Tokens> {
       if (error instanceof errors.JOSEError) return undefined;
       throw error;
     }
+  }
+
+  // A token has no expiry, so the result of verifying it never changes.
+  const sessionIdsByToken = new LRUCache<string, string>({ max: MAX_CACHED_TOKENS });
+
+  async function verifyToken(token: string): Promise<string | undefined> {
+    const sessionId = sessionIdsByToken.get(token) ?? (await verifySignature(token));
+    if (sessionId) sessionIdsByToken.set(token, sessionId);
+    return sessionId;
   }
 
   return { signToken, verifyToken };
