@@ -4,12 +4,17 @@ import { sql, type Insertable, type RawBuilder } from 'kysely';
 import { toSnakeCase } from './snake-case';
 import type { Tables } from './tables';
 
-function toColumnValues(row: object): object {
-  const entries = Object.entries(row).map(([key, value]): [string, unknown] => [
-    toSnakeCase(key),
-    value,
-  ]);
-  return Object.fromEntries(entries);
+type Row = Record<string, unknown>;
+
+/** Returns a JSON array with the fields `fieldNames` of each row, under their column names. */
+function serializeRows(rows: readonly Row[], fieldNames: readonly string[]): string {
+  const names = fieldNames.map((fieldName) => ({ fieldName, columnName: toSnakeCase(fieldName) }));
+  const renamedRows = rows.map((row) => {
+    const renamedRow: Row = {};
+    for (const { fieldName, columnName } of names) renamedRow[columnName] = row[fieldName];
+    return renamedRow;
+  });
+  return JSON.stringify(renamedRows);
 }
 
 function buildConflictClause(keyFields: readonly string[], columns: readonly string[]): string {
@@ -28,14 +33,13 @@ export function buildBulkInsert<Name extends keyof Tables>(
   if (!firstRow) return [];
 
   const table = sql.table(tableName);
-  const columns = Object.keys(firstRow)
-    .map((key) => `"${toSnakeCase(key)}"`)
-    .sort();
+  const fieldNames = Object.keys(firstRow).sort();
+  const columns = fieldNames.map((fieldName) => `"${toSnakeCase(fieldName)}"`);
   const columnList = sql.raw(columns.join());
   const statement = sql`
     insert into ${table} (${columnList})
     select ${columnList}
-    from json_populate_recordset(null::${table}, ${JSON.stringify(rows.map(toColumnValues))})
+    from json_populate_recordset(null::${table}, ${serializeRows(rows, fieldNames)})
     ${sql.raw(keyFields ? buildConflictClause(keyFields, columns) : '')}`;
   return [statement];
 }
@@ -47,10 +51,10 @@ export function buildBulkDelete(
   if (rows.length === 0) return [];
 
   const table = sql.table(tableName);
-  const keys = rows.map(({ householdId, id }) => toColumnValues({ householdId, id }));
+  const keys = serializeRows(rows, ['householdId', 'id']);
   const statement = sql`
     delete from ${table} where (household_id, id) in (
-      select household_id, id from json_populate_recordset(null::${table}, ${JSON.stringify(keys)})
+      select household_id, id from json_populate_recordset(null::${table}, ${keys})
     )`;
   return [statement];
 }
