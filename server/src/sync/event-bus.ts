@@ -24,8 +24,6 @@ const ServerEvent = v.variant('type', [
 ]);
 export type ServerEvent = v.InferOutput<typeof ServerEvent>;
 
-const Notification = v.object({ originId: v.string(), event: ServerEvent });
-
 /** Carries events to all server processes that share the database. */
 export interface EventBus extends Listener {
   /** Returns the statement that sends `events` to the other processes when it commits. */
@@ -36,13 +34,14 @@ export interface EventBus extends Listener {
 }
 
 export async function openEventBus(dependencies: ListenerDependencies): Promise<EventBus> {
+  // Prefixes each payload, so that a process can skip its own notifications without parsing them.
   const originId = randomUUID();
   const subscribers: ((event: ServerEvent) => void)[] = [];
 
   function serializeEvent(event: ServerEvent): string {
-    const payload = JSON.stringify({ originId, event });
+    const payload = originId + JSON.stringify(event);
     if (Buffer.byteLength(payload) < PAYLOAD_BYTE_LIMIT) return payload;
-    return JSON.stringify({ originId, event: { ...event, deltaJson: undefined } });
+    return originId + JSON.stringify({ ...event, deltaJson: undefined });
   }
 
   function buildNotifyStatement(events: readonly ServerEvent[]): RawBuilder<unknown> {
@@ -59,9 +58,10 @@ export async function openEventBus(dependencies: ListenerDependencies): Promise<
 
   const listener = await openListener(dependencies, {
     channel: CHANNEL,
-    onNotification: (payload) => {
-      const notification = parseJson(Notification, payload);
-      if (notification && notification.originId !== originId) emitLocally([notification.event]);
+    onNotification: (payload = '') => {
+      if (payload.startsWith(originId)) return;
+      const event = parseJson(ServerEvent, payload.slice(originId.length));
+      if (event) emitLocally([event]);
     },
     onDisconnect: () => emitLocally([{ type: 'listener-disconnected' }]),
   });
