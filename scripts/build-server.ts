@@ -33,6 +33,9 @@ await build({
   banner: { js: REQUIRE_SHIM },
   // sharp loads a native binary, so it is copied instead.
   external: ['sharp'],
+  // V8 keeps the source text in its heap. Identifiers stay, because logged stacks show them.
+  minifyWhitespace: true,
+  minifySyntax: true,
   sourcemap: true,
   sourcesContent: false,
   logLevel: 'warning',
