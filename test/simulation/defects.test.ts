@@ -11,6 +11,9 @@ import { isWarningText } from './names';
 /** Most defects show on the first day. Some need a rarer conflict. */
 const MAX_DAYS_PER_DEFECT = 30;
 
+/** The server caps this at the time of arrival. */
+const FUTURE_TIMESTAMP = Date.UTC(2100, 0, 1);
+
 type Commands = SyncRequest['commands'];
 
 interface DefectCase {
@@ -103,7 +106,7 @@ const DEFECT_CASES: readonly DefectCase[] = [
     description: 'a transport has commands timestamped on arrival',
     invariant: 'later-edit-wins',
     defect: alterCommands((commands) =>
-      commands.map((command) => ({ ...command, timestamp: Number.MAX_SAFE_INTEGER })),
+      commands.map((command) => ({ ...command, timestamp: FUTURE_TIMESTAMP })),
     ),
   },
   {

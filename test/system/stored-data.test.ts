@@ -143,7 +143,9 @@ describe.for(listFormatNames())('%s', (formatName) => {
 
       expect((await openSettings(device)).store.getState()).toMatchObject(expected.settings);
       expect(await loadSession(device.secrets)).toMatchObject(expected.session);
-      expect(await checkPin(device, expected.pin)).toMatchObject({ isCorrect: true });
+      expect(await checkPin(device.secrets, expected.pin, Date.now())).toMatchObject({
+        isCorrect: true,
+      });
     });
   });
 });

@@ -88,8 +88,9 @@ export async function openAccount(
   async function startSession(session: SavedSession): Promise<void> {
     // The previous household's queue stays on disk, in case its parent signs in again.
     const { expiredSession } = store.getState();
-    if (expiredSession && expiredSession.householdId !== session.householdId)
+    if (expiredSession && expiredSession.householdId !== session.householdId) {
       await resetFamilySettings();
+    }
     await saveSession(device.secrets, session);
     await openSession(session);
   }
