@@ -60,7 +60,7 @@ const FORBIDDEN_IMPORTS = [
   {
     name: 'lazy-chunks-stay-lazy',
     from: {},
-    to: { path: '/(adult-screens.ts|food-drawings.ts|toaster.tsx)$', dynamic: false },
+    to: { path: '/(adult-screens.ts|lazy-drawings.ts|toaster.tsx)$', dynamic: false },
   },
   { name: 'no-cycles', from: {}, to: { circular: true } },
   { name: 'no-unresolved-imports', from: {}, to: { couldNotResolve: true } },

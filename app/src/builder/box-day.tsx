@@ -1,10 +1,8 @@
-import crescentMoon from '@iconify/icons-noto/crescent-moon';
-import sun from '@iconify/icons-noto/sun';
 import { useLingui } from '@lingui/react/macro';
 import type { CalendarDate } from '@snackbox/core/records/calendar-date';
 import { countDaysBetween } from '@snackbox/core/rules/box-date';
 import type { ReactNode } from 'react';
-import { Drawing } from '../pictures/drawing';
+import { SymbolPicture } from '../pictures/symbol-picture';
 import { useDateFormats } from '../state/use-date-formats';
 import { useToday } from '../state/use-services';
 import { Row } from '../ui/layout';
@@ -19,7 +17,7 @@ export function BoxDay({ date }: { readonly date: CalendarDate }): ReactNode {
   const { isNarrow } = useTheme();
   const weekday = useDateFormats().formatWeekday(date);
   const nightCount = countDaysBetween(useToday(), date);
-  const drawings = nightCount > 0 ? Array.from({ length: nightCount }, () => crescentMoon) : [sun];
+  const symbolName = nightCount > 0 ? 'crescentMoon' : 'sun';
 
   function describeDay(): string {
     if (isNarrow || nightCount > 1) return weekday;
@@ -28,8 +26,8 @@ export function BoxDay({ date }: { readonly date: CalendarDate }): ReactNode {
 
   return (
     <Row gap="xs" wraps>
-      {drawings.map((drawing, index) => (
-        <Drawing key={index} data={drawing} size={PICTURE_SIZE} />
+      {Array.from({ length: Math.max(1, nightCount) }, (_, index) => (
+        <SymbolPicture key={index} name={symbolName} size={PICTURE_SIZE} />
       ))}
       <Text variant="caption" color="quietText">
         {describeDay()}

@@ -44,7 +44,8 @@ function SnackGrid({ child, layout, fullCategories, onPick }: PaletteProps): Rea
       renderItem={renderCell}
       initialNumToRender={layout.visibleRowCount}
       maxToRenderPerBatch={2}
-      windowSize={5}
+      // Each mounted tile adds to the hit testing and painting of every tap.
+      windowSize={3}
       columnWrapperStyle={layout.columnCount > 1 ? styles.row : undefined}
       contentContainerStyle={styles.content}
       ListEmptyComponent={

@@ -1,12 +1,11 @@
-import star from '@iconify/icons-noto/star';
 import { useLingui } from '@lingui/react/macro';
 import type { Snack } from '@snackbox/core/records/snack';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CATEGORY_NAMES } from '../locales/category-names';
 import { CategoryBadge } from '../pictures/category-badge';
-import { Drawing } from '../pictures/drawing';
 import { SnackPicture } from '../pictures/snack-picture';
+import { SymbolPicture } from '../pictures/symbol-picture';
 import { Text } from '../ui/text';
 import { createStyleHook, RADIUS, SPACING } from '../ui/theme';
 import { Touchable } from '../ui/touchable';
@@ -72,7 +71,7 @@ export const SnackTile = memo(function SnackTile({
       </View>
       {isFavorite && (
         <View style={styles.star}>
-          <Drawing data={star} size={BADGE_SIZE} />
+          <SymbolPicture name="star" size={BADGE_SIZE} />
         </View>
       )}
     </Touchable>

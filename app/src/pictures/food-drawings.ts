@@ -46,7 +46,6 @@ import type { FoodKey } from '@snackbox/core/foods/foods';
 import type { DrawingData } from './drawing';
 import { DRAWN_FOODS } from './foods.generated';
 
-/** Large, so this module is only ever loaded with `import()`. */
 export const FOOD_DRAWINGS: Readonly<Record<FoodKey, DrawingData>> = {
   ...DRAWN_FOODS,
   apple: redApple,

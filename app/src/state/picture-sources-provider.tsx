@@ -8,10 +8,14 @@ function rejectPhoto(hash: string): Promise<string> {
 }
 
 export function PictureSourcesProvider({ children }: { readonly children: ReactNode }): ReactNode {
-  const drawingsModule = useLazyModule('food-drawings', () => import('../pictures/food-drawings'));
+  const drawingsModule = useLazyModule('drawings', () => import('../pictures/lazy-drawings'));
   const loadPhoto = useContext(AccountContext)?.connection?.photoSync.loadPhoto ?? rejectPhoto;
   const sources = useMemo(
-    (): PictureSources => ({ foodDrawings: drawingsModule?.FOOD_DRAWINGS ?? {}, loadPhoto }),
+    (): PictureSources => ({
+      foodDrawings: drawingsModule?.FOOD_DRAWINGS ?? {},
+      symbolDrawings: drawingsModule?.SYMBOL_DRAWINGS ?? {},
+      loadPhoto,
+    }),
     [drawingsModule, loadPhoto],
   );
   return <PictureSourcesContext value={sources}>{children}</PictureSourcesContext>;

@@ -1,5 +1,3 @@
-import partyPopper from '@iconify/icons-noto/party-popper';
-import sparkles from '@iconify/icons-noto/sparkles';
 import { useLingui } from '@lingui/react/macro';
 import type { Child } from '@snackbox/core/records/child';
 import type { ConfirmedBox } from '@snackbox/core/rules/confirmation';
@@ -17,7 +15,7 @@ import { StyleSheet } from 'react-native';
 import { BoxDisplay } from '../../builder/box-display';
 import { useSpokenText } from '../../builder/use-speech';
 import { Avatar } from '../../pictures/avatar';
-import { Drawing } from '../../pictures/drawing';
+import { SymbolPicture } from '../../pictures/symbol-picture';
 import { useSyncState } from '../../state/use-household';
 import { useDevice } from '../../state/use-services';
 import { Row } from '../../ui/layout';
@@ -57,9 +55,9 @@ function Celebration({ child }: { readonly child: Child }): ReactNode {
   return (
     <ScaleIn initialScale={0.7} durationMs={CELEBRATION_DURATION_MS}>
       <Row gap="lg">
-        <Drawing data={sparkles} size={avatarSize * 0.36} />
+        <SymbolPicture name="sparkles" size={avatarSize * 0.36} />
         <Avatar child={child} size={avatarSize} />
-        <Drawing data={partyPopper} size={avatarSize * 0.36} />
+        <SymbolPicture name="partyPopper" size={avatarSize * 0.36} />
       </Row>
     </ScaleIn>
   );
