@@ -3,19 +3,17 @@ import { listFiles } from './list-files';
 
 const UNSHIPPED_PATH_PATTERN = /^(dev|test)\//;
 
-/** Returns the modules of an Expo export, relative to the repository, from its source maps. */
-export async function listExportSources(exportDirectory: string): Promise<string[]> {
+/** Metro writes the repository's root as `/`, and esbuild as `../../`. */
+const ROOT_PREFIX_PATTERN = /^[./]+/;
+
+/** Returns the modules of a build, relative to the repository, from its source maps. */
+export async function listBundleSources(buildDirectory: string): Promise<string[]> {
   const sources: string[] = [];
-  for (const mapFile of await listFiles(exportDirectory, /\.map$/)) {
+  for (const mapFile of await listFiles(buildDirectory, /\.map$/)) {
     const sourceMap = JSON.parse(await readFile(mapFile, 'utf8')) as { sources: string[] };
-    sources.push(...sourceMap.sources.map((source) => source.replace(/^\//, '')));
+    sources.push(...sourceMap.sources.map((source) => source.replace(ROOT_PREFIX_PATTERN, '')));
   }
   return sources;
-}
-
-/** Returns the modules of an unminified esbuild bundle, where each follows a `// path` comment. */
-export function listEsbuildSources(bundleCode: string): string[] {
-  return bundleCode.match(/(?<=^\/\/ )\S+$/gm) ?? [];
 }
 
 /** Returns those of a bundle's `sources` that are in dev/ or test/. */

@@ -1,13 +1,13 @@
 // Exports the phone bundles, and fails if they or the build in dist/ hold dev or test code.
 import { existsSync } from 'node:fs';
-import { readFile, stat } from 'node:fs/promises';
+import { stat } from 'node:fs/promises';
 import path from 'node:path';
-import { findUnshippedSources, listEsbuildSources, listExportSources } from './bundle-sources';
+import { findUnshippedSources, listBundleSources } from './bundle-sources';
 import { exportExpoProject } from './expo-export';
 import { listFiles } from './list-files';
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '..');
-const SERVER_BUNDLE_FILE = path.join(ROOT_DIRECTORY, 'dist/server/main.mjs');
+const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist/server');
 const WEB_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist/web');
 const BYTES_PER_MEGABYTE = 1_000_000;
 
@@ -32,14 +32,14 @@ function checkSources(bundleName: string, sources: readonly string[]): void {
   }
 }
 
-if (!existsSync(SERVER_BUNDLE_FILE) || !existsSync(WEB_DIRECTORY)) {
+if (!existsSync(SERVER_DIRECTORY) || !existsSync(WEB_DIRECTORY)) {
   console.error('dist/server or dist/web is missing. Run "npm run build" first.');
   process.exit(1);
 }
 
-checkSources('server', listEsbuildSources(await readFile(SERVER_BUNDLE_FILE, 'utf8')));
-checkSources('web', await listExportSources(WEB_DIRECTORY));
+checkSources('server', await listBundleSources(SERVER_DIRECTORY));
+checkSources('web', await listBundleSources(WEB_DIRECTORY));
 for (const platform of ['ios', 'android'] as const) {
   const exportDirectory = await exportPhoneBundle(platform);
-  checkSources(platform, await listExportSources(exportDirectory));
+  checkSources(platform, await listBundleSources(exportDirectory));
 }
