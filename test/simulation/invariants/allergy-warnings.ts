@@ -2,6 +2,8 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Allergen } from '@snackbox/core/records/allergen';
 import type { Box, ChosenSnack } from '@snackbox/core/records/box';
 import type { HouseholdState } from '@snackbox/core/records/household-state';
+import { getLocalDate } from '@snackbox/core/rules/box-date';
+import type { DecidedCommand } from '../decisions';
 import { isTextAboutBox, isWarningText } from '../names';
 import type { ServerStep, Trace } from '../trace';
 import { listBusyPeriods, listCallsTo, type BusyPeriod } from './busy-periods';
@@ -23,16 +25,19 @@ function isSafeToPack(state: HouseholdState, { childId, confirmation }: Box): bo
   );
 }
 
+/** A clock that is far behind does not make the boxes of past days upcoming. */
+function isUpcoming({ date }: Box, { today, time }: DecidedCommand): boolean {
+  return date === today || (date > today && date >= getLocalDate(time));
+}
+
 /** Returns the current and future boxes that are unsafe from `step` to the end of `period`. */
 function listNewlyUnsafeBoxes(period: BusyPeriod, step: ServerStep): Box[] {
   const remainingSteps = period.steps.filter(({ index }) => index >= step.index);
-  const deviceDates = period.acceptedCommands
-    .filter((accepted) => accepted.step === step)
-    .map(({ today }) => today);
+  const commands = period.acceptedCommands.filter((accepted) => accepted.step === step);
 
   return [...step.before.boxes.values()].filter(
     (box) =>
-      deviceDates.every((today) => box.date >= today) &&
+      commands.every((command) => isUpcoming(box, command)) &&
       isSafeToPack(step.before, box) &&
       remainingSteps.every(
         ({ after }) =>
