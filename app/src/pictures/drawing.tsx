@@ -26,7 +26,8 @@ function convertToGreyscale(body: string): string {
 }
 
 interface DrawingProps {
-  readonly data: DrawingData;
+  /** Undefined until a lazy drawing has loaded. Its space is reserved meanwhile. */
+  readonly data: DrawingData | undefined;
   readonly size: number;
   readonly isGreyscale?: boolean;
 }
@@ -36,7 +37,10 @@ export const Drawing = memo(function Drawing({
   size,
   isGreyscale = false,
 }: DrawingProps): ReactNode {
-  const body = prefixIds(isGreyscale ? convertToGreyscale(data.body) : data.body, useId());
+  const idPrefix = useId();
+  if (!data) return <View style={{ width: size, height: size }} />;
+
+  const body = prefixIds(isGreyscale ? convertToGreyscale(data.body) : data.body, idPrefix);
   return (
     <View aria-hidden>
       <SvgXml

@@ -30,7 +30,6 @@ export function FoodPicture({
   isGreyscale,
 }: AppearanceProps & { readonly iconKey: string }): ReactNode {
   const drawing = usePictureSources().foodDrawings[iconKey];
-  if (!drawing) return <View style={{ width: size, height: size }} />;
   return <Drawing data={drawing} size={size} isGreyscale={isGreyscale} />;
 }
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Drawing } from './drawing';
 import type { SymbolName } from './lazy-drawings';
 import { usePictureSources } from './picture-sources';
@@ -11,9 +10,5 @@ interface SymbolPictureProps {
 
 export function SymbolPicture({ name, size }: SymbolPictureProps): ReactNode {
   const drawing = usePictureSources().symbolDrawings[name];
-  return drawing ? (
-    <Drawing data={drawing} size={size} />
-  ) : (
-    <View style={{ width: size, height: size }} />
-  );
+  return <Drawing data={drawing} size={size} />;
 }

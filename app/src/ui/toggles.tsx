@@ -5,7 +5,7 @@ import { Icon, type Glyph } from './icon';
 import { layoutStyles, Stack } from './layout';
 import { Text } from './text';
 import { createStyleHook, RADIUS, SPACING } from './theme';
-import { Touchable } from './touchable';
+import { Touchable, type TouchableProps } from './touchable';
 
 interface ToggleProps {
   readonly label: string;
@@ -14,22 +14,24 @@ interface ToggleProps {
   readonly children?: ReactNode;
 }
 
+function Toggle({
+  value,
+  onChange,
+  ...props
+}: ToggleProps & Pick<TouchableProps, 'role' | 'style'>): ReactNode {
+  return <Touchable {...props} aria-checked={value} onPress={() => onChange(!value)} />;
+}
+
 /** `children` are shown before the switch and toggle it too. */
-export function Switch({ label, value, onChange, children }: ToggleProps): ReactNode {
+export function Switch({ children, ...props }: ToggleProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable
-      role="switch"
-      label={label}
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-      style={styles.row}
-    >
+    <Toggle role="switch" {...props} style={styles.row}>
       {children}
-      <View style={[styles.track, value && styles.trackOn]}>
+      <View style={[styles.track, props.value && styles.trackOn]}>
         <View style={styles.thumb} />
       </View>
-    </Touchable>
+    </Toggle>
   );
 }
 
@@ -61,40 +63,27 @@ export function CheckMark({ isChecked }: { readonly isChecked: boolean }): React
 }
 
 /** Shows `children`, or else `label`, beside the check mark. */
-export function Checkbox({ label, value, onChange, children }: ToggleProps): ReactNode {
+export function Checkbox({ children, ...props }: ToggleProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable
-      role="checkbox"
-      label={label}
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-      style={styles.row}
-    >
-      <CheckMark isChecked={value} />
-      {children ?? <Text>{label}</Text>}
-    </Touchable>
+    <Toggle role="checkbox" {...props} style={styles.row}>
+      <CheckMark isChecked={props.value} />
+      {children ?? <Text>{props.label}</Text>}
+    </Toggle>
   );
 }
 
 /** A checkbox that is drawn as a round icon, filled when it is on. */
-export function IconToggle({
-  label,
-  value,
-  icon,
-  onChange,
-}: ToggleProps & { readonly icon: Glyph }): ReactNode {
+export function IconToggle({ icon, ...props }: ToggleProps & { readonly icon: Glyph }): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable
+    <Toggle
       role="checkbox"
-      label={label}
-      aria-checked={value}
-      onPress={() => onChange(!value)}
-      style={[layoutStyles.centered, value && styles.iconToggleOn]}
+      {...props}
+      style={[layoutStyles.centered, props.value && styles.iconToggleOn]}
     >
-      <Icon glyph={icon} color={value ? 'warning' : 'controlLine'} />
-    </Touchable>
+      <Icon glyph={icon} color={props.value ? 'warning' : 'controlLine'} />
+    </Toggle>
   );
 }
 
