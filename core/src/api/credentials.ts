@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { normalizeName } from '../records/name';
+import { normalizeLine } from '../records/name';
 
 export const ONE_TIME_CODE_LENGTH = 6;
 export const INVITE_CODE_LENGTH = 6;
@@ -11,7 +11,7 @@ const MAX_EMAIL_LENGTH = 254;
 
 /** Converts full-width characters and removes the separators that people type or paste. */
 function normalizeCode(input: string): string {
-  return normalizeName(input)
+  return normalizeLine(input)
     .normalize('NFKC')
     .replace(/[\s\p{Pd}]/gu, '')
     .toUpperCase();
@@ -19,7 +19,7 @@ function normalizeCode(input: string): string {
 
 export const EmailAddress = v.pipe(
   v.string(),
-  v.transform(normalizeName),
+  v.transform(normalizeLine),
   v.toLowerCase(),
   v.maxLength(MAX_EMAIL_LENGTH),
   v.rfcEmail(),

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { ConfirmationKey, PackingKey, type Box } from '../records/box';
 import { getBox } from '../records/household-state';
 import { Id } from '../records/primitives';
-import { getFoodsKey, getSlotIds } from '../rules/contents';
+import { getBoxFoodsKey, getSlotIds } from '../rules/contents';
 import {
   acceptCommand,
   ignoreCommand,
@@ -29,7 +29,7 @@ export function tickSnack(
   const { snackId, ticked } = command;
   const box = getBox(state.boxes, command);
   const slots = box.confirmation?.slots ?? [];
-  if (getFoodsKey(slots) !== command.foodsKey) return rejectCommand('box-changed');
+  if (getBoxFoodsKey(slots) !== command.foodsKey) return rejectCommand('box-changed');
   if (!getSlotIds(slots).includes(snackId)) return rejectCommand('box-changed');
 
   const previous = box.packing.ticks.find((tick) => tick.snackId === snackId);
@@ -49,7 +49,7 @@ export function markPacked(
   const box = getBox(state.boxes, command);
   if (!box.confirmation) return rejectCommand('box-changed');
   if (wasPackedAfter(box, timestamp)) return ignoreCommand();
-  if (getFoodsKey(box.confirmation.slots) !== command.foodsKey) {
+  if (getBoxFoodsKey(box.confirmation.slots) !== command.foodsKey) {
     return rejectCommand('box-changed', {
       boxes: [{ ...box, packing: { ...box.packing, outdated: true } }],
     });

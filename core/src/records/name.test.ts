@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import * as v from 'valibot';
 import { expect, test } from 'vitest';
 import { PROPERTY_OPTIONS } from '../../../test/builders/arbitraries';
-import { createNameSchema, normalizeName } from './name';
+import { createNameSchema, normalizeLine } from './name';
 
 test.each([
   ['extra spaces', '  Anna \u00A0 Lena ', 'Anna Lena'],
@@ -12,7 +12,7 @@ test.each([
   ['lone surrogates', '\uDE00Mia\uD83D', 'Mia'],
   ['a direction override', '\u202EMia', 'Mia'],
 ])('a name with %s is normalized', (_, input, expected) => {
-  expect(normalizeName(input)).toBe(expected);
+  expect(normalizeLine(input)).toBe(expected);
 });
 
 test.each(['👨\u200D👩\u200D👧', '❤\uFE0F', 'נועה', 'علی\u200Cرضا', 'O’Neil', '美咲'])(
@@ -36,8 +36,8 @@ test('normalizing twice equals normalizing once', () => {
     fc.constantFrom(' ', '\n', '\0', 'e', '\u0301', '\u200B', '\u200D', '\uD83D', '\uDE00'),
     fc.string({ unit: 'binary', maxLength: 1 }),
   );
-  const property = fc.property(fc.string({ unit }).map(normalizeName), (name) => {
-    expect(normalizeName(name)).toBe(name);
+  const property = fc.property(fc.string({ unit }).map(normalizeLine), (name) => {
+    expect(normalizeLine(name)).toBe(name);
   });
   fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 1000 });
 });

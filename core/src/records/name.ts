@@ -7,7 +7,7 @@ const UNPRINTABLE_CHARACTERS = /[\p{Cc}\p{Cs}\p{Bidi_Control}\u00AD\u200B\u2060]
 const VISIBLE_CHARACTER = /[^\s\p{M}\p{Default_Ignorable_Code_Point}]/u;
 
 /** Converts typed or pasted text to a single trimmed line in NFC. Idempotent. */
-export function normalizeName(input: string): string {
+export function normalizeLine(input: string): string {
   return input
     .replace(/[\s\u0085]/g, ' ')
     .replace(UNPRINTABLE_CHARACTERS, '')
@@ -20,7 +20,7 @@ export function normalizeName(input: string): string {
 export function createLineSchema(maxLength: number): v.GenericSchema<string> {
   return v.pipe(
     v.string(),
-    v.transform(normalizeName),
+    v.transform(normalizeLine),
     v.check((line) => Array.from(line).length <= maxLength, 'name-too-long' satisfies NameIssue),
   );
 }

@@ -51,7 +51,7 @@ export function isUnchecked(snack: Snack, allergens: readonly Allergen[]): boole
 }
 
 /** Returns the worst risk of `snack` over all of the child's allergies. */
-export function getAllergyRisk(snack: Snack, child: Child): AllergenRisk | null {
+export function getWorstRiskForChild(snack: Snack, child: Child): AllergenRisk | null {
   const risks = child.allergies.map(({ allergen }) => getAllergenRisk(snack, allergen));
   if (risks.includes('contains')) return 'contains';
   return risks.includes('unchecked') ? 'unchecked' : null;
@@ -65,7 +65,7 @@ function getChosenSnackRisk(
   if (child.allergies.length === 0) return null;
   const snack = snacks.get(chosen.id);
   if (!snack) return 'unchecked';
-  if (isSameFood(snack, chosen)) return getAllergyRisk(snack, child);
+  if (isSameFood(snack, chosen)) return getWorstRiskForChild(snack, child);
 
   // The box holds the food from before a rename: no later answer clears it, and a `contains` that
   // the rename expired still describes it.

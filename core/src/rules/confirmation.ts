@@ -8,7 +8,7 @@ import type {
 } from '../records/box';
 import type { Child } from '../records/child';
 import { createFailure, createSuccess, type Result } from '../result';
-import { getContentsKey, getFoodsKey, getSlotIds } from './contents';
+import { getContentsKey, getBoxFoodsKey, getSlotIds } from './contents';
 
 export type ConfirmedBox = Box & { confirmation: Confirmation };
 
@@ -30,7 +30,7 @@ export function getConfirmationKey({
     childId,
     date,
     confirmationId: confirmation.id,
-    foodsKey: getFoodsKey(confirmation.slots),
+    foodsKey: getBoxFoodsKey(confirmation.slots),
   };
 }
 

@@ -25,7 +25,7 @@ export function getFoodKey({ id, name, picture }: ChosenSnack): string {
 }
 
 /** Like `getContentsKey`, but a snack under another name or picture counts as another food. */
-export function getFoodsKey(slots: ChosenSlots): string {
+export function getBoxFoodsKey(slots: ChosenSlots): string {
   return slots
     .filter((snack) => snack !== null)
     .map(getFoodKey)

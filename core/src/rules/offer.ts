@@ -3,14 +3,14 @@ import type { Child } from '../records/child';
 import { isChildSelected } from '../records/child-selection';
 import type { Table } from '../records/household-state';
 import type { Category, Snack } from '../records/snack';
-import { getAllergyRisk } from './allergies';
+import { getWorstRiskForChild } from './allergies';
 
 /** Whether the child's palette shows `snack`. An unavailable snack is shown, greyed out. */
 export function isSnackOffered(snack: Snack, child: Child): boolean {
   return (
     !snack.deleted &&
     isChildSelected(snack.offeredTo, child.id) &&
-    getAllergyRisk(snack, child) === null
+    getWorstRiskForChild(snack, child) === null
   );
 }
 

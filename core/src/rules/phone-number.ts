@@ -3,7 +3,7 @@ import {
   parsePhoneNumberFromString,
   type PhoneNumberType,
 } from 'libphonenumber-js/max';
-import { normalizeName } from '../records/name';
+import { normalizeLine } from '../records/name';
 import { createFailure, createSuccess, type Result } from '../result';
 
 export type PhoneNumberError = 'phone-invalid' | 'phone-not-textable';
@@ -23,7 +23,7 @@ export function parseTextableNumber(
   input: string,
   defaultRegion?: string,
 ): Result<TextableNumber, PhoneNumberError> {
-  const text = normalizeName(input)
+  const text = normalizeLine(input)
     .normalize('NFKC')
     .replace(/^tel:/i, '')
     .replace(/[()]/g, ' ')

@@ -44,7 +44,7 @@ export function startTextDispatcher(services: Services): TextDispatcher {
     }
   }
 
-  async function expireAbandonedTexts(): Promise<void> {
+  async function failAbandonedTexts(): Promise<void> {
     for (const text of await claimAbandonedTexts(database, clock.getTime())) {
       startCompletion(text, Promise.resolve(createFailedResult('may-have-arrived')));
     }
@@ -56,17 +56,17 @@ export function startTextDispatcher(services: Services): TextDispatcher {
     intervalMs: POLL_INTERVAL_MS,
     run: startQueuedSends,
   });
-  const expiryJob = startJob(services, {
-    name: 'text-expiry',
+  const abandonedTextJob = startJob(services, {
+    name: 'abandoned-texts',
     intervalMs: POLL_INTERVAL_MS,
-    run: expireAbandonedTexts,
+    run: failAbandonedTexts,
   });
   eventBus.subscribe((event) => {
     if (event.type === 'texts-queued') sendJob.requestRun();
   });
 
   async function stop(): Promise<void> {
-    await expiryJob.stop();
+    await abandonedTextJob.stop();
     await sendJob.stop();
     await Promise.all(activeTasks);
     await failureMailJob.stop();

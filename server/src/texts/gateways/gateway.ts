@@ -1,6 +1,6 @@
 import { parseJson } from '@snackbox/core/json';
 import type { TextFailureCode } from '@snackbox/core/records/delivery';
-import { normalizeName } from '@snackbox/core/records/name';
+import { normalizeLine } from '@snackbox/core/records/name';
 import * as v from 'valibot';
 import type { Clock } from '../../scheduling/clock';
 import {
@@ -48,7 +48,7 @@ export interface Gateway {
 function parseRejection(gateway: Gateway, status: number, body: string): SendResult {
   const { code, message = `HTTP ${status}` } = parseJson(ErrorBody, body) ?? {};
   const failureCode = gateway.failureCodes?.get(code) ?? FAILURE_CODES_BY_STATUS.get(status);
-  const detail = normalizeName(message.slice(0, MAX_DETAIL_LENGTH));
+  const detail = normalizeLine(message.slice(0, MAX_DETAIL_LENGTH));
   return createFailedResult(failureCode ?? 'gateway-rejected', detail);
 }
 

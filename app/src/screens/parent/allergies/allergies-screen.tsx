@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { Child } from '@snackbox/core/records/child';
 import { listActiveRecords } from '@snackbox/core/records/household-state';
 import type { Snack } from '@snackbox/core/records/snack';
-import { getAllergyRisk } from '@snackbox/core/rules/allergies';
+import { getWorstRiskForChild } from '@snackbox/core/rules/allergies';
 import { sortSnacks } from '@snackbox/core/rules/snack-order';
 import type { ReactNode } from 'react';
 import { SnackPicture } from '../../../pictures/snack-picture';
@@ -50,7 +50,7 @@ export function AllergiesScreen({ childId, onClose }: PageProps<'Allergies'>): R
   if (!child) return <Screen />;
 
   const childName = child.name;
-  const hiddenSnacks = snacks.filter((snack) => getAllergyRisk(snack, child) !== null);
+  const hiddenSnacks = snacks.filter((snack) => getWorstRiskForChild(snack, child) !== null);
   return (
     <Screen>
       <PageHeader title={t`Allergies: ${childName}`} onBack={onClose} />
