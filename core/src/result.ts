@@ -3,7 +3,7 @@ export interface Success<Value> {
   readonly value: Value;
 }
 
-export interface Failure<Code extends string> {
+interface Failure<Code extends string> {
   readonly ok: false;
   readonly code: Code;
 }

@@ -13,7 +13,7 @@ const DEFAULT_TIMEOUT_MS = 15_000;
 
 export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
 
-export interface ApiClientOptions {
+interface ApiClientOptions {
   /** Without a trailing slash. */
   readonly serverUrl: string;
   readonly token?: string;

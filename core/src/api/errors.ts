@@ -25,7 +25,7 @@ export const ERROR_STATUS = {
   'mail-unavailable': 503,
 } as const;
 
-export type ServerErrorCode = keyof typeof ERROR_STATUS;
+type ServerErrorCode = keyof typeof ERROR_STATUS;
 
 export const ErrorResponse = v.object({
   error: v.picklist(Object.keys(ERROR_STATUS) as ServerErrorCode[]),

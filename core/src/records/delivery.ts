@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { Count, Id, Timestamp } from './primitives';
 
-export const TEXT_FAILURE_CODES = [
+const TEXT_FAILURE_CODES = [
   // The request may have reached the gateway: a timeout, a cut connection or a server crash.
   'may-have-arrived',
   'gateway-rejected',

@@ -2,8 +2,8 @@ import { expect, test } from 'vitest';
 import { APPLE, buildRecords, buildSlots, buildSnack, WATER } from '../../../test/builders/records';
 import { clearSlot, fillNextSlot } from './slots';
 
-test('a snack fills the first empty slot, up to three of a kind', () => {
-  expect(fillNextSlot(buildSlots([APPLE, null, APPLE]), APPLE)).toEqual({
+test('a snack fills an empty slot, up to three of a kind', () => {
+  expect(fillNextSlot(buildSlots([APPLE, null, APPLE]), APPLE, 1)).toEqual({
     ok: true,
     value: buildSlots([APPLE, APPLE, APPLE]),
   });
@@ -14,7 +14,8 @@ test.each([
   ['too-many-of-snack', [APPLE, APPLE, APPLE], APPLE],
   ['box-full', buildRecords(9, buildSnack), APPLE],
 ])('a tap that cannot add fails as %s', (code, snacks, snack) => {
-  expect(fillNextSlot(buildSlots(snacks), snack)).toEqual({ ok: false, code });
+  const slots = buildSlots(snacks);
+  expect(fillNextSlot(slots, snack, slots.indexOf(null))).toEqual({ ok: false, code });
 });
 
 test('clearing a slot does not move the others', () => {

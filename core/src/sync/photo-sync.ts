@@ -13,7 +13,7 @@ const FINAL_UPLOAD_ERRORS: readonly ApiErrorCode[] = [
   'payload-too-large',
 ];
 
-export interface PhotoSyncOptions {
+interface PhotoSyncOptions {
   readonly cache: PhotoCache;
   readonly syncStore: SyncClient['store'];
   readonly callApi: CallApi;

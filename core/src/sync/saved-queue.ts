@@ -6,7 +6,7 @@ import { PROTOCOL_VERSION } from './protocol';
 import { decodeState, getHouseholdKeyPrefix } from './state-entries';
 import type { SyncTransport } from './transport';
 
-export interface SavedQueueOptions {
+interface SavedQueueOptions {
   readonly householdId: string;
   readonly readEntries: KeyValueStore['readEntries'];
   readonly sendRequest: SyncTransport['sendRequest'];
