@@ -1,4 +1,5 @@
 import { addDays } from 'date-fns/addDays';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
@@ -6,9 +7,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { CalendarDate } from '../records/calendar-date';
 import type { Schedule } from '../records/schedule';
 
-const WORKING_SET_DAYS = 30;
-const MILLISECONDS_PER_HOUR = 60 * 60 * 1000;
-const MILLISECONDS_PER_DAY = 24 * MILLISECONDS_PER_HOUR;
+export const WORKING_SET_DAYS = 30;
 
 const MIN_UTC_OFFSET_HOURS = -12;
 const MAX_UTC_OFFSET_HOURS = 14;
@@ -19,7 +18,7 @@ export function getLocalDate(instant: number | Date): CalendarDate {
 }
 
 function getDateAtOffset(timestamp: number, utcOffsetHours: number): CalendarDate {
-  const isoString = new Date(timestamp + utcOffsetHours * MILLISECONDS_PER_HOUR).toISOString();
+  const isoString = new Date(timestamp + utcOffsetHours * millisecondsInHour).toISOString();
   return isoString.slice(0, isoString.indexOf('T'));
 }
 
@@ -70,5 +69,5 @@ export function getWorkingSetStart(today: CalendarDate): CalendarDate {
 
 /** Whether the device's clock is a day or more from the server's, which misdates its boxes. */
 export function isClockSkewed(clockOffsetMs: number): boolean {
-  return Math.abs(clockOffsetMs) >= MILLISECONDS_PER_DAY;
+  return Math.abs(clockOffsetMs) >= millisecondsInDay;
 }

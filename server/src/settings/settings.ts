@@ -1,5 +1,6 @@
 import { isIP } from 'node:net';
 import { EmailAddress } from '@snackbox/core/api/credentials';
+import { WORKING_SET_DAYS } from '@snackbox/core/rules/box-date';
 import ipaddr from 'ipaddr.js';
 import { isSupportedCountry } from 'libphonenumber-js/max';
 import * as v from 'valibot';
@@ -10,7 +11,7 @@ import { createIntegerSetting, createListSetting, createUrlSetting } from './set
 const MIN_SECRET_LENGTH = 32;
 
 /** Longer than a device's working set in any time zone, so a deletion need not reach devices. */
-const MIN_HISTORY_DAYS = 32;
+const MIN_HISTORY_DAYS = WORKING_SET_DAYS + 2;
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error'] as const;
 
