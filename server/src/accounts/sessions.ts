@@ -5,6 +5,21 @@ import type { ServerEvent } from '../sync/event-bus';
 
 export const SESSION_IDLE_TIMEOUT_MS = 365 * DAY_MS;
 
+/** Returns the new session's id. */
+export async function insertSession(
+  transaction: Database,
+  userId: string,
+  deviceName: string | undefined,
+  now: number,
+): Promise<string> {
+  const session = await transaction
+    .insertInto('sessions')
+    .values({ userId, deviceName, lastSeenAt: now })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return session.id;
+}
+
 /** Replaces sessions with tombstones. Publish the returned events to close their sockets. */
 export async function revokeSessions(
   transaction: Database,

@@ -5,6 +5,8 @@ import type { MailContent } from '../mail/mailer';
 import type { Services } from '../services';
 import { formatGateMail, formatSignInMail, formatSignUpClosedMail } from './code-mails';
 import { CodeInvalidError, issueCode, redeemCode } from './one-time-codes';
+import { insertSession } from './sessions';
+import { hasUser, upsertUser } from './users';
 
 export function createSignInHandlers(
   services: Services,
@@ -13,12 +15,7 @@ export function createSignInHandlers(
 
   async function canSignIn(email: string): Promise<boolean> {
     if (!config.signUpEmails) return true;
-    const user = await database
-      .selectFrom('users')
-      .select('id')
-      .where('email', '=', email)
-      .executeTakeFirst();
-    return user !== undefined || config.signUpEmails.includes(email);
+    return (await hasUser(database, email)) || config.signUpEmails.includes(email);
   }
 
   async function sendMail(email: string, content: MailContent): Promise<void> {
@@ -31,23 +28,13 @@ export function createSignInHandlers(
 
   async function createSession(email: string, deviceName: string | undefined): Promise<Session> {
     const now = clock.getTime();
-    const { id, userId } = await database.transaction().execute(async (transaction) => {
-      const user = await transaction
-        .insertInto('users')
-        .values({ email, createdAt: now })
-        // Unlike `do nothing`, this returns an existing user and locks it against deletion.
-        .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
-        .returning('id')
-        .executeTakeFirstOrThrow();
-      return transaction
-        .insertInto('sessions')
-        .values({ userId: user.id, deviceName, lastSeenAt: now })
-        .returning(['id', 'userId'])
-        .executeTakeFirstOrThrow();
+    const { sessionId, userId } = await database.transaction().execute(async (transaction) => {
+      const id = await upsertUser(transaction, email, now);
+      return { userId: id, sessionId: await insertSession(transaction, id, deviceName, now) };
     });
 
-    const token = await tokens.signToken(id);
-    const caller = await authenticator.findCaller(id);
+    const token = await tokens.signToken(sessionId);
+    const caller = await authenticator.findCaller(sessionId);
     return { token, userId, email, householdId: caller?.householdId ?? null };
   }
 

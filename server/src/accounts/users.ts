@@ -2,6 +2,31 @@ import type { Database } from '../database/database';
 import type { Caller } from './authenticator';
 import { createEndedSessionError } from './sessions';
 
+export async function hasUser(database: Database, email: string): Promise<boolean> {
+  const user = await database
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  return user !== undefined;
+}
+
+/** Returns the id of the user with `email`, who is created if there is none. */
+export async function upsertUser(
+  transaction: Database,
+  email: string,
+  now: number,
+): Promise<string> {
+  const user = await transaction
+    .insertInto('users')
+    .values({ email, createdAt: now })
+    // Unlike `do nothing`, this returns an existing user and locks it against deletion.
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return user.id;
+}
+
 /**
  * Orders the caller's concurrent attempts to create a household, join one or delete the account.
  * Returns their household id as of the lock. Lock the household first, if there is one to lock.
