@@ -1,6 +1,9 @@
 import type { MultiplicationSign } from './texts/formatting';
 
-/** The operator's choices. `.env.example` describes the settings that they come from. */
+/**
+ * An entry point sets `allowedOrigins` and `webDirectory`. The other fields come from the
+ * operator's settings, which `.env.example` describes.
+ */
 export interface ServerConfig {
   readonly sessionSecret: string;
   /** The only addresses that may create an account. By default any may. */
