@@ -21,7 +21,7 @@ export function createLineSchema(maxLength: number): v.GenericSchema<string> {
   return v.pipe(
     v.string(),
     v.transform(normalizeLine),
-    v.check((line) => Array.from(line).length <= maxLength, 'name-too-long' satisfies NameIssue),
+    v.maxCodePoints(maxLength, 'name-too-long' satisfies NameIssue),
   );
 }
 
