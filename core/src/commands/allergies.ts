@@ -7,7 +7,8 @@ import { ChosenSnack } from '../records/box';
 import { CalendarDate } from '../records/calendar-date';
 import { findActiveRecord } from '../records/household-state';
 import { Id } from '../records/primitives';
-import { findByAllergen, isSameFood } from '../rules/allergies';
+import { findByAllergen } from '../rules/allergies';
+import { isSameFood } from '../rules/contents';
 import { acceptWithAllergyWarnings } from './allergy-warnings';
 import {
   acceptCommand,

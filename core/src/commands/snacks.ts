@@ -4,7 +4,7 @@ import { CalendarDate } from '../records/calendar-date';
 import { countActiveRecords, findActiveRecord } from '../records/household-state';
 import { Id } from '../records/primitives';
 import { SnackFields, type Snack } from '../records/snack';
-import { isSameFood } from '../rules/allergies';
+import { isSameFood } from '../rules/contents';
 import { mergeFields } from '../rules/field-merge';
 import { acceptWithAllergyWarnings } from './allergy-warnings';
 import {

@@ -2,7 +2,8 @@ import type { Allergen } from '../records/allergen';
 import type { ChosenSlots, ChosenSnack } from '../records/box';
 import type { Child } from '../records/child';
 import type { Table } from '../records/household-state';
-import { getPictureKey, type Snack } from '../records/snack';
+import type { Snack } from '../records/snack';
+import { isSameFood } from './contents';
 import { getSearchKey } from './search';
 
 export type AllergenRisk = 'contains' | 'unchecked';
@@ -30,13 +31,6 @@ export function findByAllergen<Entry extends { allergen: Allergen }>(
 export function listAllergens(children: readonly Child[]): Allergen[] {
   const allergens = children.flatMap((child) => child.allergies).map(({ allergen }) => allergen);
   return [...new Map(allergens.map((allergen) => [getAllergenKey(allergen), allergen])).values()];
-}
-
-/** A snack with another name or picture may be another food. */
-export function isSameFood(first: ChosenSnack, second: ChosenSnack): boolean {
-  return (
-    first.name === second.name && getPictureKey(first.picture) === getPictureKey(second.picture)
-  );
 }
 
 /** Returns null only if a parent has answered that `snack`, as it is now, is free of `allergen`. */

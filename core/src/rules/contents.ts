@@ -20,11 +20,16 @@ export function getContentsKey(slots: ChosenSlots): string {
   return getSnackIdsKey(listSnackIds(getSlotIds(slots)));
 }
 
+/** Identifies a food: a snack under another name or picture may be another food. */
 export function getFoodKey({ id, name, picture }: ChosenSnack): string {
   return `${id}:${getPictureKey(picture)}:${name}`;
 }
 
-/** Like `getContentsKey`, but a snack under another name or picture counts as another food. */
+export function isSameFood(first: ChosenSnack, second: ChosenSnack): boolean {
+  return getFoodKey(first) === getFoodKey(second);
+}
+
+/** Like `getContentsKey`, but compares foods and not snack ids. */
 export function getBoxFoodsKey(slots: ChosenSlots): string {
   return slots
     .filter((snack) => snack !== null)

@@ -10,9 +10,9 @@ import type { Child } from '../records/child';
 import type { Table } from '../records/household-state';
 import { Id } from '../records/primitives';
 import type { Snack } from '../records/snack';
-import { isSameFood, listAllergyWarnings } from './allergies';
+import { listAllergyWarnings } from './allergies';
 import { hasSameContents, replaceContents, type ConfirmedBox } from './confirmation';
-import { listPackingItems } from './contents';
+import { isSameFood, listPackingItems } from './contents';
 import { isSnackPickable } from './offer';
 
 /** Names what the child saw greyed out, since a snack may be restocked before the swap arrives. */
@@ -47,8 +47,7 @@ export function listSwapSlotIndexes({ slots }: Confirmation, swap: Swap): number
 }
 
 function isSameChoice(first?: ChosenSnack | null, second?: ChosenSnack | null): boolean {
-  if (!first || !second) return !first && !second;
-  return first.id === second.id && isSameFood(first, second);
+  return first && second ? isSameFood(first, second) : !first && !second;
 }
 
 function changesOnlySwapSlots(previous: Confirmation, swap: Swap, slots: ChosenSlots): boolean {
