@@ -1,5 +1,6 @@
 import { decideCommand, type Command } from '@snackbox/core/commands/command';
-import type { Decision } from '@snackbox/core/commands/decision';
+import type { Decision, TextRequest } from '@snackbox/core/commands/decision';
+import { completeDelivery } from '@snackbox/core/commands/delivery-completion';
 import { createResendRequest, resendBox, type ResendRequest } from '@snackbox/core/commands/resend';
 import type { Allergen } from '@snackbox/core/records/allergen';
 import type { Box } from '@snackbox/core/records/box';
@@ -18,7 +19,7 @@ import {
   hasConfirmation,
   type ConfirmedBox,
 } from '@snackbox/core/rules/confirmation';
-import { countAttempts, getBoxStatus, type BoxStatus } from '@snackbox/core/rules/deliveries';
+import { getBoxStatus, type BoxStatus } from '@snackbox/core/rules/deliveries';
 import { findSwap, type Swap } from '@snackbox/core/rules/swap';
 import { buildAddAllergy, buildAnswerAllergen, buildConfirmBox, buildEditDraft } from './commands';
 import { buildChosenSlots, buildId, buildState, MIA, MIA_BOX_KEY } from './records';
@@ -31,6 +32,7 @@ export function listTextedIds(decision: Decision): string[] {
 export class TestHousehold {
   state: HouseholdState;
   private commandCount = 0;
+  private readonly latestTextsByRecipientId = new Map<string, TextRequest>();
 
   constructor(overrides: Changes = {}) {
     this.state = buildState(overrides);
@@ -126,18 +128,16 @@ export class TestHousehold {
 
   /** Records the gateway's result for the recipient's latest text. */
   completeText(recipient: Recipient, status: Delivery['status'], code?: TextFailureCode): void {
+    const request = this.latestTextsByRecipientId.get(recipient.id);
+    if (!request) throw new Error(`No text was queued for recipient ${recipient.id}`);
     const failure = code ? { code, detail: null } : null;
-    const latestAttempt = countAttempts(this.box, recipient.id);
-    const deliveries = this.box.deliveries.map((delivery) =>
-      delivery.recipientId === recipient.id && delivery.attempt === latestAttempt
-        ? { ...delivery, status, failure }
-        : delivery,
-    );
-    this.state = applyChanges(this.state, { boxes: [{ ...this.box, deliveries }] });
+    const completion = { status, failure, completedAt: this.commandCount };
+    this.state = applyChanges(this.state, completeDelivery(this.state, request, completion));
   }
 
   private applyDecision(decision: Decision): Decision {
     this.state = applyChanges(this.state, decision.changes);
+    for (const text of decision.texts) this.latestTextsByRecipientId.set(text.recipientId, text);
     return decision;
   }
 }

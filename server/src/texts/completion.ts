@@ -1,66 +1,10 @@
-import type {
-  BoxTextRequest,
-  TestTextRequest,
-  TextRequest,
-} from '@snackbox/core/commands/decision';
+import { completeDelivery } from '@snackbox/core/commands/delivery-completion';
 import { getBoxId } from '@snackbox/core/records/box';
-import type { Changes } from '@snackbox/core/records/changes';
-import type { Delivery } from '@snackbox/core/records/delivery';
-import { getBox, type HouseholdState } from '@snackbox/core/records/household-state';
 import type { Tables } from '../database/tables';
 import { NotAMemberError } from '../households/not-a-member-error';
 import type { Services } from '../services';
 import type { TextResult } from './attempt';
 import type { QueuedText } from './queue';
-
-type Completion = Pick<Delivery, 'status' | 'failure' | 'completedAt'>;
-
-/** False once a later text to the same recipient has replaced the delivery. */
-function isAwaitingResult(delivery: Delivery, request: TextRequest): boolean {
-  return delivery.status === 'pending' && delivery.attempt === request.delivery.attempt;
-}
-
-function completeBoxDelivery(
-  state: HouseholdState,
-  request: BoxTextRequest,
-  completion: Completion,
-): Changes {
-  const box = getBox(state.boxes, request);
-  const pending = box.deliveries.find(
-    (delivery) =>
-      delivery.recipientId === request.recipientId && isAwaitingResult(delivery, request),
-  );
-  if (!pending) return {};
-  const deliveries = box.deliveries.map((delivery) =>
-    delivery === pending ? { ...delivery, ...completion } : delivery,
-  );
-  return { boxes: [{ ...box, deliveries }] };
-}
-
-function completeTestDelivery(
-  state: HouseholdState,
-  request: TestTextRequest,
-  completion: Completion,
-): Changes {
-  const recipient = state.recipients.get(request.recipientId);
-  const pending = recipient?.testDelivery;
-  if (!pending || !isAwaitingResult(pending, request)) return {};
-  return { recipients: [{ ...recipient, testDelivery: { ...pending, ...completion } }] };
-}
-
-function completeDelivery(
-  state: HouseholdState,
-  request: TextRequest,
-  completion: Completion,
-): Changes {
-  switch (request.kind) {
-    case 'box':
-    case 'warning':
-      return completeBoxDelivery(state, request, completion);
-    case 'test':
-      return completeTestDelivery(state, request, completion);
-  }
-}
 
 /** A failed test text needs no mail: the parent who sent it is looking at its result. */
 function createFailedTextRow(
