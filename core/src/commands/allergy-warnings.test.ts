@@ -75,6 +75,14 @@ test('a warning is not repeated when its snack is renamed and answered again', (
   expect(household.answerAllergen(APPLE, 'contains').texts).toEqual([]);
 });
 
+test('a food is warned of although an earlier food of the same snack already was', () => {
+  const pear = { ...APPLE, name: 'Pear' };
+  household.runCommand(buildRenameSnack(APPLE, 'Pear'));
+  household.answerAllergen(pear, 'free');
+  household.confirmBox([APPLE, pear]);
+  expect(household.addAllergy(KIWI).texts).toHaveLength(2);
+});
+
 describe('a warning that fails', () => {
   beforeEach(() => {
     household.answerAllergen(APPLE, 'contains');

@@ -4,6 +4,7 @@ import { listByCreation, type HouseholdState } from '../records/household-state'
 import { listAllergyWarnings, type AllergyWarning } from '../rules/allergies';
 import { countDaysBetween, getPossibleDates } from '../rules/box-date';
 import { hasConfirmation, type ConfirmedBox } from '../rules/confirmation';
+import { isSameFood } from '../rules/contents';
 import { queueBoxTexts } from './box-texts';
 import { acceptCommand, type CommandContext, type Decision } from './decision';
 
@@ -12,13 +13,13 @@ function listBoxWarnings(state: HouseholdState, box: ConfirmedBox): AllergyWarni
   return child ? listAllergyWarnings(box.confirmation.slots, state.snacks, child) : [];
 }
 
-/** A warning is new unless the parents already had it, or a stronger one, for that snack. */
+/** A warning is new unless the parents already had it, or a stronger one, for that food. */
 function hasNewWarning(
   before: readonly AllergyWarning[],
   after: readonly AllergyWarning[],
 ): boolean {
   return after.some(({ snack, risk }) => {
-    const previousRisk = before.find((warning) => warning.snack.id === snack.id)?.risk;
+    const previousRisk = before.find((warning) => isSameFood(warning.snack, snack))?.risk;
     return previousRisk !== risk && previousRisk !== 'contains';
   });
 }

@@ -42,3 +42,8 @@ test('an answer after a rename does not clear the slot that holds the earlier fo
   household.answerAllergen(PEAR, 'free');
   expect(describeWarnings([APPLE, PEAR])).toEqual(['Apple: unchecked']);
 });
+
+test('two foods under one snack id each have a warning', () => {
+  household.runCommand(buildRenameSnack(APPLE, 'Pear'));
+  expect(describeWarnings([APPLE, PEAR])).toEqual(['Apple: unchecked', 'Pear: unchecked']);
+});

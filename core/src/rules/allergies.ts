@@ -3,7 +3,7 @@ import type { ChosenSlots, ChosenSnack } from '../records/box';
 import type { Child } from '../records/child';
 import type { Table } from '../records/household-state';
 import type { Snack } from '../records/snack';
-import { isSameFood } from './contents';
+import { getFoodKey, isSameFood } from './contents';
 import { getSearchKey } from './search';
 
 export type AllergenRisk = 'contains' | 'unchecked';
@@ -69,17 +69,17 @@ function getChosenSnackRisk(
   return containsAllergen ? 'contains' : 'unchecked';
 }
 
-/** Returns the snacks of a box that the child's allergies rule out. */
+/** Returns the foods of a box that the child's allergies rule out. */
 export function listAllergyWarnings(
   slots: ChosenSlots,
   snacks: Table<Snack>,
   child: Child,
 ): AllergyWarning[] {
-  // Slot by slot, because after a swap two slots can hold one snack under different names.
-  const warningsBySnackId = new Map<string, AllergyWarning>();
+  // Not by snack id, because after a swap two slots can hold one snack under different names.
+  const warningsByFoodKey = new Map<string, AllergyWarning>();
   for (const snack of slots) {
     const risk = snack && getChosenSnackRisk(snack, snacks, child);
-    if (risk) warningsBySnackId.set(snack.id, { snack, risk });
+    if (risk) warningsByFoodKey.set(getFoodKey(snack), { snack, risk });
   }
-  return [...warningsBySnackId.values()];
+  return [...warningsByFoodKey.values()];
 }

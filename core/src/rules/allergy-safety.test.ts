@@ -10,6 +10,7 @@ import type { Child } from '../records/child';
 import { listActiveRecords, type HouseholdState } from '../records/household-state';
 import { listAllergyWarnings } from './allergies';
 import { hasConfirmation } from './confirmation';
+import { getFoodKey } from './contents';
 import { isSnackOffered, resolveDraftSlots } from './offer';
 import { findSwap } from './swap';
 import { findUsualSlots } from './usual-box';
@@ -63,8 +64,10 @@ test('in any order of commands, a box warns of exactly its snacks that are ruled
   assertForEachView(({ state, child, boxes, oracle }) => {
     for (const { confirmation } of boxes.filter(hasConfirmation)) {
       const warnings = listAllergyWarnings(confirmation.slots, state.snacks, child);
-      const expectedIds = oracle.listRuledOut(child.id, confirmation.slots).map(({ id }) => id);
-      expect(new Set(warnings.map(({ snack }) => snack.id))).toEqual(new Set(expectedIds));
+      const expectedKeys = oracle.listRuledOut(child.id, confirmation.slots).map(getFoodKey);
+      expect(new Set(warnings.map(({ snack }) => getFoodKey(snack)))).toEqual(
+        new Set(expectedKeys),
+      );
     }
   });
 });

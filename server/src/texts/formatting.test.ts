@@ -101,6 +101,12 @@ describe('with allergy warnings', () => {
     expect(formatText(request, ENGLISH, warnings)).toBe(`${WARNING} The rest: Water ×2.`);
   });
 
+  test('a box text lists a safe food that shares its snack id with a warned one', () => {
+    const renamedRequest = buildRequest([APPLE, { ...APPLE, name: 'Pear' }, CHEESE]);
+
+    expect(formatText(renamedRequest, ENGLISH, warnings)).toBe(`${WARNING} The rest: Pear.`);
+  });
+
   test('a warning text holds nothing else', () => {
     expect(formatText({ ...request, kind: 'warning' }, ENGLISH, warnings)).toBe(WARNING);
   });

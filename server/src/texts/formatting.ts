@@ -2,7 +2,7 @@ import type { BoxTextRequest, TextRequest } from '@snackbox/core/commands/decisi
 import type { CalendarDate } from '@snackbox/core/records/calendar-date';
 import type { Language } from '@snackbox/core/records/language';
 import type { AllergenRisk, AllergyWarning } from '@snackbox/core/rules/allergies';
-import type { PackingItem } from '@snackbox/core/rules/contents';
+import { isSameFood, type PackingItem } from '@snackbox/core/rules/contents';
 import { escapeUserText, getI18n } from '../locales/i18n';
 import type { MailContent } from '../mail/mailer';
 
@@ -97,7 +97,7 @@ function listUnwarnedItems(
   { items }: BoxTextRequest,
   warnings: readonly AllergyWarning[],
 ): PackingItem[] {
-  return items.filter((item) => warnings.every(({ snack }) => snack.id !== item.snack.id));
+  return items.filter((item) => warnings.every(({ snack }) => !isSameFood(snack, item.snack)));
 }
 
 /** Exceeds `MAX_TEXT_LENGTH` only if the warnings leave no room for "+N more": neither is cut. */

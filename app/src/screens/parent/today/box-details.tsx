@@ -58,7 +58,7 @@ export function BoxDetails({ box, child }: BoxProps): ReactNode {
             unavailableIds={unpackableIds}
           />
           <FlexColumn minWidth={MIN_LIST_WIDTH}>
-            <PackingList facts={facts} tickableBox={isTickable ? box : undefined} />
+            <PackingList child={child} facts={facts} tickableBox={isTickable ? box : undefined} />
           </FlexColumn>
         </Row>
       )}

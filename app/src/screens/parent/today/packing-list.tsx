@@ -1,6 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
+import type { Child } from '@snackbox/core/records/child';
 import { getConfirmationKey, type ConfirmedBox } from '@snackbox/core/rules/confirmation';
-import { getFoodKey, listPackingItems, type PackingItem } from '@snackbox/core/rules/contents';
+import {
+  getFoodKey,
+  isSameFood,
+  listPackingItems,
+  type PackingItem,
+} from '@snackbox/core/rules/contents';
+import { isSnackPickable } from '@snackbox/core/rules/offer';
 import Ban from 'lucide-react-native/icons/ban';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -14,22 +21,25 @@ import type { BoxFacts } from './use-box-facts';
 
 interface ItemProps {
   readonly item: PackingItem;
+  readonly child: Child;
   readonly facts: BoxFacts;
 }
 
-function useItemTexts({ item: { snack, count }, facts }: ItemProps): {
+function useItemTexts({ item: { snack, count }, child, facts }: ItemProps): {
   title: string;
   note: string;
   problem: string;
 } {
   const { t } = useLingui();
   const currentSnack = useRecords('snacks').get(snack.id);
-  const risk = facts.allergyWarnings.find((warning) => warning.snack.id === snack.id)?.risk;
+  const risk = facts.allergyWarnings.find((warning) => isSameFood(warning.snack, snack))?.risk;
 
   function describeProblem(): string {
     if (risk) return risk === 'contains' ? t`Do not pack` : t`Not checked`;
     if (!facts.swap?.snackIds.includes(snack.id)) return '';
-    return currentSnack?.available === false ? t`Ran out` : t`No longer offered`;
+    if (currentSnack?.available === false) return t`Ran out`;
+    // A swap names snack ids, so it can cover a safe food that shares its id with a warned one.
+    return isSnackPickable(currentSnack, child) ? '' : t`No longer offered`;
   }
 
   return {
@@ -41,13 +51,14 @@ function useItemTexts({ item: { snack, count }, facts }: ItemProps): {
 
 function PackingRow({
   item,
+  child,
   facts,
   tickableBox,
 }: ItemProps & { readonly tickableBox: ConfirmedBox | undefined }): ReactNode {
   const submitCommand = useSubmitCommand();
-  const { title, note, problem } = useItemTexts({ item, facts });
+  const { title, note, problem } = useItemTexts({ item, child, facts });
   const snackId = item.snack.id;
-  const isRuledOut = facts.allergyWarnings.some(({ snack }) => snack.id === snackId);
+  const isRuledOut = facts.allergyWarnings.some(({ snack }) => isSameFood(snack, item.snack));
 
   const content = (
     <Row style={layoutStyles.fill}>
@@ -95,17 +106,18 @@ function PackingRow({
 }
 
 interface PackingListProps {
+  readonly child: Child;
   readonly facts: BoxFacts;
   /** The box, if its items can be ticked off. */
   readonly tickableBox: ConfirmedBox | undefined;
 }
 
-export function PackingList({ facts, tickableBox }: PackingListProps): ReactNode {
+export function PackingList({ child, facts, tickableBox }: PackingListProps): ReactNode {
   return (
     <View role="list">
       {listPackingItems(facts.slots).map((item) => (
         <View key={getFoodKey(item.snack)} role="listitem">
-          <PackingRow item={item} facts={facts} tickableBox={tickableBox} />
+          <PackingRow item={item} child={child} facts={facts} tickableBox={tickableBox} />
         </View>
       ))}
     </View>
