@@ -52,3 +52,11 @@ describe('a second confirmation', () => {
     expect(listTextedIds(household.confirmBox([APPLE]))).toEqual([MUM.id]);
   });
 });
+
+test('a repeated confirmation keeps both texted foods of a renamed snack', () => {
+  const pear = { ...APPLE, name: 'Pear' };
+  household.confirmBox([APPLE, pear, WATER]);
+  household.confirmBox([WATER, pear, pear]);
+  const names = household.confirmedBox.confirmation.slots.flatMap((snack) => snack?.name ?? []);
+  expect(names).toEqual(['Water', 'Apple', 'Pear']);
+});

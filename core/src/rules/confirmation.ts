@@ -5,6 +5,7 @@ import type {
   ConfirmationConflict,
   ConfirmationKey,
   PackingKey,
+  Slots,
 } from '../records/box';
 import type { Child } from '../records/child';
 import { createFailure, createSuccess, type Result } from '../result';
@@ -62,6 +63,14 @@ export function replaceContents(box: Box, confirmation: Confirmation): Confirmed
   return { ...storeConfirmation(box, confirmation), packing };
 }
 
+/** Uses each of `slots` once, since two with the same snack id can hold different foods. */
+function reorderSlots(slots: ChosenSlots, orderedIds: Slots): ChosenSlots {
+  return orderedIds.map((snackId, index) => {
+    const earlierCount = orderedIds.slice(0, index).filter((id) => id === snackId).length;
+    return slots.filter((snack) => snack?.id === snackId)[earlierCount] ?? null;
+  });
+}
+
 /** Applies a confirmation of unchanged contents, which does not count toward the daily limit. */
 function repeatConfirmation(box: ConfirmedBox, repeated: Confirmation): ConfirmedBox {
   const previous = box.confirmation;
@@ -73,9 +82,7 @@ function repeatConfirmation(box: ConfirmedBox, repeated: Confirmation): Confirme
   }
 
   // The slot order may be new, but the names stay those that the text listed.
-  const slots = repeated.slots.map(
-    (snack) => previous.slots.find((previousSnack) => previousSnack?.id === snack?.id) ?? null,
-  );
+  const slots = reorderSlots(previous.slots, getSlotIds(repeated.slots));
   // Keeping the id lets an Unlock or Resend that names the previous confirmation still apply.
   const id = box.unlocked ? repeated.id : previous.id;
   return storeConfirmation(box, { id, slots, confirmedAt });
