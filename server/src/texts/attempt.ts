@@ -12,13 +12,16 @@ import type { Services } from '../services';
 import { listTextWarnings, readBoxState } from './box-state';
 import { formatText } from './formatting';
 import type { ClaimedText } from './queue';
-import { createFailedResult, SEND_TIMEOUT_MS, type SendResult } from './sender';
+import { createFailedResult, SEND_TIMEOUT_MS, type OutgoingText, type SendResult } from './sender';
 
 const MAX_QUEUE_TIME_MS = HOUR_MS;
 
 export type TextResult = SendResult | { readonly status: 'cancelled' };
 
-type AttemptServices = Pick<Services, 'database' | 'sender' | 'rateLimiter' | 'clock' | 'config'>;
+type AttemptServices = Pick<
+  Services,
+  'database' | 'sender' | 'rateLimiter' | 'clock' | 'config' | 'logger'
+>;
 
 /** Counts from the narrowest limit to the widest, so a refused text uses up no one else's. */
 async function findExceededLimit(
@@ -65,11 +68,11 @@ async function readWarnings(
   return isSuperseded ? [] : listTextWarnings(state, request);
 }
 
-/** Makes the text's one attempt, unless a check on the current state forbids it. */
-export async function attemptText(
+/** Returns what to send, or the text's result if a check on the current state forbids sending. */
+async function prepareText(
   services: AttemptServices,
   text: ClaimedText,
-): Promise<TextResult> {
+): Promise<OutgoingText | TextResult> {
   const { recipient, request, language } = text;
   if (!recipient?.enabled || recipient.phoneRevision !== request.delivery.phoneRevision) {
     return { status: 'cancelled' };
@@ -82,10 +85,23 @@ export async function attemptText(
 
   // Past its deadline the text shows as failed, and a parent may resend it.
   if (services.clock.getTime() + SEND_TIMEOUT_MS > text.deadline) {
-    return createFailedResult('expired');
+    services.logger.error({ textId: text.id }, 'Checks left too little time before the deadline');
+    return createFailedResult('gateway-unreachable');
   }
 
   const { multiplicationSign } = services.config;
   const content = formatText(request, { language, multiplicationSign }, warnings);
-  return services.sender.sendText({ recipient: recipient.phone, content });
+  return { recipient: recipient.phone, content };
+}
+
+/** Makes the text's one attempt. Never rejects. */
+export async function attemptText(
+  services: AttemptServices,
+  text: ClaimedText,
+): Promise<TextResult> {
+  const prepared = await prepareText(services, text).catch((error: unknown) => {
+    services.logger.error({ error, textId: text.id }, 'Text failed before the gateway request');
+    return createFailedResult('gateway-unreachable');
+  });
+  return 'status' in prepared ? prepared : services.sender.sendText(prepared);
 }
