@@ -18,6 +18,20 @@ async function queueBehindPausedText(system: TestSystem, tablet: TestDevice): Pr
   return resumeTexts;
 }
 
+/** Has the gateway accept Mia's text while the constraint `reject_writes` fails each write of a box. */
+async function acceptTextWhileWritesFail(system: TestSystem, tablet: TestDevice): Promise<void> {
+  const resumeTexts = pauseTextsTo(system.gateway, MUM);
+  await tablet.confirmBox('Mia', ['Apple']);
+  await waitUntil('the gateway has a text', () => system.gateway.texts.length > 0);
+  await system.database.runQuery(
+    'alter table boxes add constraint reject_writes check (false) not valid',
+  );
+  resumeTexts();
+  await waitUntil('storing the result fails', () =>
+    system.logLines.join().includes('Text result was not stored'),
+  );
+}
+
 test('each enabled recipient gets the text and the box becomes sent', async ({ system }) => {
   const { tablet } = await system.createFamily({ recipients: [MUM, DAD] });
 
@@ -118,4 +132,55 @@ test('a text whose checks outlast its deadline is not sent', async ({ system }) 
   await system.server.close();
 
   expect(system.gateway.texts).toEqual([]);
+});
+
+test('a text whose checks leave no time for the gateway fails as not sent', async ({ system }) => {
+  const { tablet } = await system.createFamily();
+  const releaseLock = await lockTable(system.database, 'rate_limits');
+  await tablet.confirmBox('Mia', ['Apple']);
+  await expect
+    .poll(() => system.database.runQuery("select from texts where status = 'sending'"))
+    .toHaveLength(1);
+
+  system.clock.advanceTime(21_000);
+  await releaseLock();
+  await system.waitUntilSynced();
+
+  expect(tablet.getBox('Mia').deliveries).toMatchObject([
+    { failure: { code: 'gateway-unreachable' } },
+  ]);
+});
+
+test('a text whose checks throw fails as not sent', async ({ system }) => {
+  const { tablet } = await system.createFamily();
+  await system.database.runQuery('alter table rate_limits add check (false) not valid');
+
+  await tablet.confirmBox('Mia', ['Apple']);
+  await system.waitUntilSynced();
+
+  expect(tablet.getBox('Mia').deliveries).toMatchObject([
+    { failure: { code: 'gateway-unreachable' } },
+  ]);
+});
+
+test('an acceptance is stored once the database takes writes again', async ({ system }) => {
+  const { tablet } = await system.createFamily();
+  await acceptTextWhileWritesFail(system, tablet);
+
+  await system.database.runQuery('alter table boxes drop constraint reject_writes');
+  await system.waitUntilSynced();
+
+  expect(tablet.getBoxStatus('Mia')).toBe('sent');
+});
+
+test('a result that cannot be stored delays shutdown only until its deadline', async ({
+  system,
+}) => {
+  const { tablet } = await system.createFamily();
+  await acceptTextWhileWritesFail(system, tablet);
+
+  const shutdown = system.server.close();
+  system.clock.advanceTime(30_000);
+
+  await expect(shutdown).resolves.toBeUndefined();
 });

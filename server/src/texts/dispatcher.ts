@@ -1,9 +1,9 @@
 import { startJob } from '../scheduling/job';
 import type { Services } from '../services';
-import { attemptText, type TextResult } from './attempt';
+import { attemptText } from './attempt';
 import { completeText } from './completion';
 import { startFailureMailJob } from './failure-mails';
-import { claimAbandonedTexts, claimQueuedTexts, type QueuedText } from './queue';
+import { claimAbandonedTexts, claimQueuedTexts, type ClaimedText } from './queue';
 import { createFailedResult } from './sender';
 
 /** Polling only recovers from a crash or a lost event. Normally `texts-queued` starts a send. */
@@ -18,35 +18,36 @@ interface TextDispatcher {
 }
 
 export function startTextDispatcher(services: Services): TextDispatcher {
-  const { database, eventBus, clock, logger } = services;
+  const { database, eventBus, clock } = services;
   const activeTasks = new Set<Promise<void>>();
 
   /** Runs in the background, so that a slow gateway or a locked household delays no other text. */
-  function startCompletion(text: QueuedText, pendingResult: Promise<TextResult>): void {
-    const task = pendingResult
-      .then((result) => completeText(services, text, result))
-      .catch((error: unknown) => {
-        logger.error({ error, textId: text.id }, 'Text was not completed and will expire');
-      })
-      .finally(() => {
-        activeTasks.delete(task);
-        // The recipient's next text and the box's failure mail may have been waiting for this one.
-        sendJob.requestRun();
-        failureMailJob.requestRun();
-      });
+  function startTask(completion: Promise<void>): void {
+    const task = completion.finally(() => {
+      activeTasks.delete(task);
+      // The recipient's next text and the box's failure mail may have been waiting for this one.
+      sendJob.requestRun();
+      failureMailJob.requestRun();
+    });
     activeTasks.add(task);
+  }
+
+  async function sendText(text: ClaimedText): Promise<void> {
+    await completeText(services, text, await attemptText(services, text), text.deadline);
   }
 
   async function startQueuedSends(): Promise<void> {
     const maxCount = Math.max(0, MAX_CONCURRENT_SENDS - activeTasks.size);
     for (const text of await claimQueuedTexts(database, clock.getTime(), maxCount)) {
-      startCompletion(text, attemptText(services, text));
+      startTask(sendText(text));
     }
   }
 
   async function failAbandonedTexts(): Promise<void> {
-    for (const text of await claimAbandonedTexts(database, clock.getTime())) {
-      startCompletion(text, Promise.resolve(createFailedResult('may-have-arrived')));
+    const now = clock.getTime();
+    for (const text of await claimAbandonedTexts(database, now)) {
+      // Without retries, because a later run claims the text again.
+      startTask(completeText(services, text, createFailedResult('may-have-arrived'), now));
     }
   }
 
