@@ -76,7 +76,7 @@ test('a failed test text says why', async ({ system, openParentArea }) => {
   await app.pressButton('Send test text to Mum');
 
   await expect(
-    app.getText(`Test text: The SMS service refused the text. (No route to ${MUM.phone})`),
+    app.getText('Test text: The SMS service refused the text. (No route to ***)'),
   ).toBeVisible();
 });
 

@@ -64,6 +64,16 @@ describe.for(['http', 'brevo', 'twilio'])('the %s gateway', (gatewayName) => {
       expected: createFailedResult('no-credit', 'HTTP 402'),
     },
     {
+      name: "a proxy's bad gateway error",
+      response: { status: 502 },
+      expected: createFailedResult('may-have-arrived', 'HTTP 502'),
+    },
+    {
+      name: "a proxy's timeout",
+      response: { status: 504 },
+      expected: createFailedResult('may-have-arrived', 'HTTP 504'),
+    },
+    {
       name: 'a cut connection',
       response: 'disconnect' as const,
       expected: createFailedResult('may-have-arrived'),
@@ -141,5 +151,17 @@ test.for([
 
   expect(await createSender('twilio').sendText(TEXT)).toEqual(
     createFailedResult(expected, 'Refused'),
+  );
+});
+
+test.for([
+  { message: 'No route to +491713920012.', expected: 'No route to ***.' },
+  { message: '491713920012 or (0171) 392-0012', expected: '*** or ***' },
+  { message: 'Unknown IP address 203.0.113.25', expected: 'Unknown IP address 203.0.113.25' },
+])("the gateway's message $message is stored as $expected", async ({ message, expected }) => {
+  gateway.setResponder(() => ({ status: 400, body: JSON.stringify({ message }) }));
+
+  expect(await createSender('http').sendText(TEXT)).toEqual(
+    createFailedResult('gateway-rejected', expected),
   );
 });

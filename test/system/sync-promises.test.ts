@@ -215,7 +215,7 @@ test('S7: a rejected text is tried once and shows as failed', async ({ system })
   expect(tablet.getBox('Mia').deliveries).toMatchObject([
     {
       status: 'failed',
-      failure: { code: 'gateway-rejected', detail: `No route to ${recipient.phone}` },
+      failure: { code: 'gateway-rejected', detail: 'No route to ***' },
     },
   ]);
 });

@@ -13,9 +13,15 @@ import {
 
 const MAX_DETAIL_LENGTH = 200;
 
+const FORMATTED_NUMBER = /[+(]?\d(?:[\s().-]{0,2}\d)*/g;
+
+/** A number's last digits are the same in its national and international formats. */
+const PHONE_SUFFIX_LENGTH = 6;
+
 const FAILURE_CODES_BY_STATUS = new Map<number, TextFailureCode>([
   [402, 'no-credit'],
-  // A proxy stopped waiting, but the gateway behind it may have sent the text.
+  // A proxy got no valid response in time, but the gateway behind it may have sent the text.
+  [502, 'may-have-arrived'],
   [504, 'may-have-arrived'],
 ]);
 
@@ -45,10 +51,18 @@ export interface Gateway {
   readonly failureCodes?: ReadonlyMap<unknown, TextFailureCode>;
 }
 
-function parseRejection(gateway: Gateway, status: number, body: string): SendResult {
+/** A gateway's message is stored in the box, which outlives the recipient. */
+function maskPhoneNumber(message: string, phone: string): string {
+  const suffix = phone.slice(-PHONE_SUFFIX_LENGTH);
+  return message.replace(FORMATTED_NUMBER, (number) =>
+    number.replace(/\D/g, '').includes(suffix) ? '***' : number,
+  );
+}
+
+function parseRejection(gateway: Gateway, phone: string, status: number, body: string): SendResult {
   const { code, message = `HTTP ${status}` } = parseJson(ErrorBody, body) ?? {};
   const failureCode = gateway.failureCodes?.get(code) ?? FAILURE_CODES_BY_STATUS.get(status);
-  const detail = normalizeLine(message.slice(0, MAX_DETAIL_LENGTH));
+  const detail = normalizeLine(maskPhoneNumber(message, phone).slice(0, MAX_DETAIL_LENGTH));
   return createFailedResult(failureCode ?? 'gateway-rejected', detail);
 }
 
@@ -67,7 +81,8 @@ export function createGatewaySender(gateway: Gateway, clock: Clock): Sender {
       });
       // The status alone decides, so an unreadable body does not change the result.
       const body = await response.text().catch(() => '');
-      return response.ok ? { status: 'accepted' } : parseRejection(gateway, response.status, body);
+      if (response.ok) return { status: 'accepted' };
+      return parseRejection(gateway, text.recipient, response.status, body);
     } catch (error) {
       const isUnsent = v.is(ConnectionError, error);
       return createFailedResult(isUnsent ? 'gateway-unreachable' : 'may-have-arrived');
