@@ -41,6 +41,17 @@ test('a repeated resend texts only the recipient who lacks the text, once', asyn
   expect(tablet.getBoxStatus('Mia')).toBe('sent');
 });
 
+test('a resend reports how many texts it queued', async ({ system }) => {
+  const { parent, tablet } = await system.createFamily({ recipients: [MUM, DAD] });
+  rejectTextsTo(system.gateway, MUM, DAD);
+  await tablet.confirmBox('Mia', ['Apple']);
+  await system.waitUntilSynced();
+  const request = buildResend(tablet);
+
+  expect(await parent.callApi('resendBox', request)).toEqual({ queuedTextCount: 2 });
+  expect(await parent.callApi('resendBox', request)).toEqual({ queuedTextCount: 0 });
+});
+
 test('a resend of a box that has changed is refused', async ({ system }) => {
   const { parent, tablet } = await system.createFamily();
   await tablet.confirmBox('Mia', ['Apple']);
