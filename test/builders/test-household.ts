@@ -7,11 +7,7 @@ import type { Box } from '@snackbox/core/records/box';
 import { applyChanges, type Changes } from '@snackbox/core/records/changes';
 import type { Child } from '@snackbox/core/records/child';
 import type { Delivery, TextFailureCode } from '@snackbox/core/records/delivery';
-import {
-  getBox,
-  listByCreation,
-  type HouseholdState,
-} from '@snackbox/core/records/household-state';
+import { getBox, type HouseholdState } from '@snackbox/core/records/household-state';
 import type { Recipient, RecipientFields } from '@snackbox/core/records/recipient';
 import type { Snack } from '@snackbox/core/records/snack';
 import {
@@ -49,7 +45,7 @@ export class TestHousehold {
   }
 
   get boxStatus(): BoxStatus {
-    return getBoxStatus(this.box, listByCreation(this.state.recipients));
+    return getBoxStatus(this.box, this.state);
   }
 
   get mia(): Child {
@@ -119,7 +115,7 @@ export class TestHousehold {
   }
 
   createResendRequest(): ResendRequest {
-    return createResendRequest(this.confirmedBox, listByCreation(this.state.recipients));
+    return createResendRequest(this.confirmedBox, this.state);
   }
 
   resendBox(request = this.createResendRequest()): Decision {

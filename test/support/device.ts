@@ -92,8 +92,7 @@ export async function openDevice(
     getChild,
     getSnack,
     getBox: getTodaysBox,
-    getBoxStatus: (childName) =>
-      getBoxStatus(getTodaysBox(childName), [...getState().view.recipients.values()]),
+    getBoxStatus: (childName) => getBoxStatus(getTodaysBox(childName), getState().view),
     runCommand,
     confirmBox,
   };

@@ -135,14 +135,14 @@ test('a warning that fails is mailed to the parents', async ({ system }) => {
 });
 
 test('Resend after a failed warning texts the box with its warning', async ({ system }) => {
-  const { parent, tablet, recipient } = await createFamilyWithFailedWarning(system);
+  const { parent, tablet } = await createFamilyWithFailedWarning(system);
   acceptTexts(system.gateway);
   const box = tablet.getBox('Mia');
   assert(hasConfirmation(box));
 
   await parent.callApi('resendBox', {
     params: { id: box.id },
-    body: createResendRequest(box, [recipient]),
+    body: createResendRequest(box, tablet.getState().view),
   });
   await system.waitUntilSynced();
 

@@ -17,8 +17,7 @@ import { waitUntil } from '../support/wait-until';
 function buildResend(device: TestDevice): EndpointRequest<'resendBox'> {
   const box = device.getBox('Mia');
   assert(hasConfirmation(box));
-  const recipients = [...device.getState().view.recipients.values()];
-  return { params: { id: box.id }, body: createResendRequest(box, recipients) };
+  return { params: { id: box.id }, body: createResendRequest(box, device.getState().view) };
 }
 
 function listFailureMails(system: TestSystem, parent: Parent): ReceivedMail[] {

@@ -1,17 +1,12 @@
 import type { CalendarDate } from '../records/calendar-date';
 import { applyChanges, type Changes } from '../records/changes';
-import { listByCreation, type HouseholdState } from '../records/household-state';
-import { listAllergyWarnings, type AllergyWarning } from '../rules/allergies';
+import { listByCreation } from '../records/household-state';
+import { listBoxWarnings, type AllergyWarning } from '../rules/allergies';
 import { countDaysBetween, getPossibleDates } from '../rules/box-date';
-import { hasConfirmation, type ConfirmedBox } from '../rules/confirmation';
+import { hasConfirmation } from '../rules/confirmation';
 import { isSameFood } from '../rules/contents';
 import { queueBoxTexts } from './box-texts';
 import { acceptCommand, type CommandContext, type Decision } from './decision';
-
-function listBoxWarnings(state: HouseholdState, box: ConfirmedBox): AllergyWarning[] {
-  const child = state.children.get(box.childId);
-  return child ? listAllergyWarnings(box.confirmation.slots, state.snacks, child) : [];
-}
 
 /** A warning is new unless the parents already had it, or a stronger one, for that food. */
 function hasNewWarning(

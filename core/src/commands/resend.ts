@@ -3,9 +3,8 @@ import { MAX_RECIPIENTS } from '../limits';
 import type { BoxKey } from '../records/box';
 import { getBox, listByCreation, type HouseholdState } from '../records/household-state';
 import { Count, Id } from '../records/primitives';
-import type { Recipient } from '../records/recipient';
 import { hasConfirmation, type ConfirmedBox } from '../rules/confirmation';
-import { countAttempts, isTextMissing } from '../rules/deliveries';
+import { countAttempts, isTextMissing, listResendRecipients } from '../rules/deliveries';
 import { queueBoxTexts } from './box-texts';
 import { acceptCommand, ignoreCommand, rejectCommand, type Decision } from './decision';
 
@@ -19,15 +18,13 @@ export const ResendRequest = v.object({
 });
 export type ResendRequest = v.InferOutput<typeof ResendRequest>;
 
-export function createResendRequest(
-  box: ConfirmedBox,
-  recipients: readonly Recipient[],
-): ResendRequest {
+export function createResendRequest(box: ConfirmedBox, state: HouseholdState): ResendRequest {
   return {
     confirmationId: box.confirmation.id,
-    recipients: recipients
-      .filter((recipient) => isTextMissing(box, recipient))
-      .map(({ id }) => ({ recipientId: id, attemptCount: countAttempts(box, id) })),
+    recipients: listResendRecipients(box, state).map(({ id }) => ({
+      recipientId: id,
+      attemptCount: countAttempts(box, id),
+    })),
   };
 }
 

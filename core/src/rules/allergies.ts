@@ -1,7 +1,7 @@
 import type { Allergen } from '../records/allergen';
-import type { ChosenSlots, ChosenSnack } from '../records/box';
+import type { Box, ChosenSlots, ChosenSnack } from '../records/box';
 import type { Child } from '../records/child';
-import type { Table } from '../records/household-state';
+import type { HouseholdState, Table } from '../records/household-state';
 import type { Snack } from '../records/snack';
 import { getFoodKey, isSameFood } from './contents';
 import { getSearchKey } from './search';
@@ -82,4 +82,13 @@ export function listAllergyWarnings(
     if (risk) warningsByFoodKey.set(getFoodKey(snack), { snack, risk });
   }
   return [...warningsByFoodKey.values()];
+}
+
+/** Returns the warnings for the box's latest confirmation. */
+export function listBoxWarnings(
+  state: HouseholdState,
+  { childId, confirmation }: Box,
+): AllergyWarning[] {
+  const child = state.children.get(childId);
+  return child && confirmation ? listAllergyWarnings(confirmation.slots, state.snacks, child) : [];
 }

@@ -43,9 +43,36 @@ describe('with one of two texts accepted', () => {
     expect(household.boxStatus).toBe('sent');
   });
 
+  test('a text to a number that was since corrected does not make the box sent', () => {
+    household.completeText(DAD, 'accepted');
+    household.editRecipient(DAD, { phone: '+491713920099' });
+    expect(household.boxStatus).toBe('confirmed');
+  });
+
   test('a new confirmation replaces a failure', () => {
     household.completeText(DAD, 'failed');
     household.confirmBox([WATER]);
     expect(household.boxStatus).toBe('confirmed');
+  });
+});
+
+describe('a failed warning whose cause is gone', () => {
+  let household: TestHousehold;
+
+  beforeEach(() => {
+    household = new TestHousehold({ recipients: [MUM] });
+    household.confirmBox([APPLE]);
+    household.completeText(MUM, 'accepted');
+    household.addAllergy();
+    household.completeText(MUM, 'failed', 'gateway-rejected');
+    household.answerAllergen(APPLE, 'free');
+  });
+
+  test('leaves the box sent', () => {
+    expect(household.boxStatus).toBe('sent');
+  });
+
+  test('offers no Resend', () => {
+    expect(household.createResendRequest().recipients).toEqual([]);
   });
 });

@@ -1,6 +1,8 @@
 import type { Box } from '../records/box';
 import type { BoxDelivery, Delivery } from '../records/delivery';
+import { listByCreation, type HouseholdState } from '../records/household-state';
 import type { Recipient } from '../records/recipient';
+import { listBoxWarnings } from './allergies';
 import { hasConfirmation, isDraft } from './confirmation';
 import { getContentsKey } from './contents';
 
@@ -41,25 +43,34 @@ export function findWarningDelivery(box: Box, recipientId: string): BoxDelivery 
 
 function isBoxTextMissing(box: Box, recipient: Recipient): boolean {
   const status = findDeliveryToCurrentNumber(box, recipient)?.status;
-  return hasConfirmation(box) && status !== 'accepted' && status !== 'pending';
+  return recipient.enabled && hasConfirmation(box) && status !== 'accepted' && status !== 'pending';
 }
 
 function hasWarningFailed(box: Box, recipient: Recipient): boolean {
   return recipient.enabled && findWarningDelivery(box, recipient.id)?.status === 'failed';
 }
 
-/** Whether Resend would text `recipient`. */
+/** A failed warning text matters only while this is true. */
+export function hasCurrentWarning(box: Box, state: HouseholdState): boolean {
+  return listBoxWarnings(state, box).length > 0;
+}
+
+/** Whether a Resend that names `recipient` texts them. */
 export function isTextMissing(box: Box, recipient: Recipient): boolean {
-  return (
-    (recipient.enabled && isBoxTextMissing(box, recipient)) || hasWarningFailed(box, recipient)
-  );
+  return isBoxTextMissing(box, recipient) || hasWarningFailed(box, recipient);
+}
+
+/** Returns the recipients for whom Resend is offered. */
+export function listResendRecipients(box: Box, state: HouseholdState): Recipient[] {
+  const isMissing = hasCurrentWarning(box, state) ? isTextMissing : isBoxTextMissing;
+  return listByCreation(state.recipients).filter((recipient) => isMissing(box, recipient));
 }
 
 /** Whether a confirmation texts `recipient`. Only a parent repeats a text that may have arrived. */
 export function isTextDue(box: Box, recipient: Recipient): boolean {
   const mayHaveArrived =
     findDeliveryToCurrentNumber(box, recipient)?.failure?.code === 'may-have-arrived';
-  return recipient.enabled && isBoxTextMissing(box, recipient) && !mayHaveArrived;
+  return isBoxTextMissing(box, recipient) && !mayHaveArrived;
 }
 
 /** Returns the current delivery of each enabled recipient that has one. */
@@ -69,13 +80,19 @@ export function listCurrentDeliveries(box: Box, recipients: readonly Recipient[]
     .flatMap((recipient) => findCurrentDelivery(box, recipient.id) ?? []);
 }
 
-export function getBoxStatus(box: Box, recipients: readonly Recipient[]): BoxStatus {
+export function getBoxStatus(box: Box, state: HouseholdState): BoxStatus {
   if (isDraft(box)) return 'draft';
-  if (recipients.some((recipient) => hasWarningFailed(box, recipient))) return 'failed';
-  const statuses = listCurrentDeliveries(box, recipients).map((delivery) => delivery.status);
-  if (statuses.includes('failed')) return 'failed';
-  if (statuses.length > 0 && statuses.every((status) => status === 'accepted')) return 'sent';
-  return 'confirmed';
+  const recipients = [...state.recipients.values()];
+  const hasFailedWarning = recipients.some((recipient) => hasWarningFailed(box, recipient));
+  if (hasFailedWarning && hasCurrentWarning(box, state)) return 'failed';
+
+  const deliveries = listCurrentDeliveries(box, recipients);
+  if (deliveries.some(({ status }) => status === 'failed')) return 'failed';
+  const areAllAccepted = deliveries.every(
+    ({ status, recipientId, phoneRevision }) =>
+      status === 'accepted' && phoneRevision === state.recipients.get(recipientId)?.phoneRevision,
+  );
+  return deliveries.length > 0 && areAllAccepted ? 'sent' : 'confirmed';
 }
 
 export function createPendingDelivery(

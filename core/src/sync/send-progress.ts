@@ -29,7 +29,7 @@ export function getSendProgress(
   }
   const box = getBox(view.boxes, boxKey);
   const recipients = [...view.recipients.values()];
-  const status = getBoxStatus(box, recipients);
+  const status = getBoxStatus(box, view);
   if (status === 'sent') return 'sent';
   const isTextPending = listCurrentDeliveries(box, recipients).some(
     (delivery) => delivery.status === 'pending',

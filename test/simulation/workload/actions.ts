@@ -20,9 +20,9 @@ export async function submitGeneratedCommand(
 }
 
 async function resendBox(device: Device, random: Random): Promise<void> {
-  const { confirmedBoxes, recipients } = readScreen(device);
+  const { confirmedBoxes, view } = readScreen(device);
   const candidates = confirmedBoxes
-    .map((box) => ({ boxId: box.id, request: createResendRequest(box, recipients) }))
+    .map((box) => ({ boxId: box.id, request: createResendRequest(box, view) }))
     .filter(({ request }) => request.recipients.length > 0);
   if (candidates.length === 0) return;
   const { boxId, request } = random.pickItem(candidates);

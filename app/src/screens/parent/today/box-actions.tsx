@@ -13,7 +13,7 @@ import PackageCheck from 'lucide-react-native/icons/package-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useRecipients, useSubmitCommand } from '../../../state/use-household';
+import { useSubmitCommand, useSyncState } from '../../../state/use-household';
 import { useServerAction } from '../../../state/use-server-action';
 import { useAccount, useToday } from '../../../state/use-services';
 import { Button } from '../../../ui/button';
@@ -34,7 +34,8 @@ function ResendAction({ box }: { readonly box: ConfirmedBox }): ReactNode {
   const { t } = useLingui();
   const { callApi } = useAccount();
   const { isCoolingDown, startCooldown } = useCooldown();
-  const request = createResendRequest(box, useRecipients());
+  const view = useSyncState((state) => state.view);
+  const request = createResendRequest(box, view);
   const resend = useServerAction((body: ResendRequest) =>
     callApi('resendBox', { params: { id: box.id }, body }),
   );

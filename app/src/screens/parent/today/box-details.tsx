@@ -2,10 +2,14 @@ import { useLingui } from '@lingui/react/macro';
 import type { Box } from '@snackbox/core/records/box';
 import type { Recipient } from '@snackbox/core/records/recipient';
 import { hasConfirmation } from '@snackbox/core/rules/confirmation';
-import { findDeliveryToCurrentNumber, findWarningDelivery } from '@snackbox/core/rules/deliveries';
+import {
+  findDeliveryToCurrentNumber,
+  findWarningDelivery,
+  hasCurrentWarning,
+} from '@snackbox/core/rules/deliveries';
 import type { ReactNode } from 'react';
 import { FilledLunchbox } from '../../../pictures/lunchbox';
-import { useRecipients } from '../../../state/use-household';
+import { useRecipients, useSyncState } from '../../../state/use-household';
 import { FlexColumn, Row } from '../../../ui/layout';
 import { DeliveryStatus } from '../delivery-status';
 import { BoxActions } from './box-actions';
@@ -26,10 +30,14 @@ function RecipientStatus({
   const { t } = useLingui();
   const { label } = recipient;
   const warningDelivery = findWarningDelivery(box, recipient.id);
+  const hasWarning = useSyncState(({ view }) => hasCurrentWarning(box, view));
+  const isWarningObsolete =
+    warningDelivery?.status === 'cancelled' ||
+    (warningDelivery?.status === 'failed' && !hasWarning);
   return (
     <>
       <DeliveryStatus subject={label} delivery={findDeliveryToCurrentNumber(box, recipient)} />
-      {warningDelivery && warningDelivery.status !== 'cancelled' && (
+      {warningDelivery && !isWarningObsolete && (
         <DeliveryStatus subject={t`Warning to ${label}`} delivery={warningDelivery} />
       )}
     </>

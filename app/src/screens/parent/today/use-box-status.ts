@@ -18,8 +18,9 @@ export function useBoxStatus(box: Box): Status {
   const { formatTime } = useDateFormats();
   const recipients = useRecipients();
   const isQueued = useSyncState(({ queue }) => hasQueuedConfirmation(queue, box));
+  const boxStatus = useSyncState(({ view }) => getBoxStatus(box, view));
 
-  switch (getBoxStatus(box, recipients)) {
+  switch (boxStatus) {
     case 'draft':
       if (box.unlocked) return { tone: 'warning', icon: Pencil, text: t`Being changed` };
       if (isBoxEmpty(box.draftSlots)) {
