@@ -23,14 +23,15 @@ export function getSendProgress(
   { queue, view, connection }: SyncState,
   boxKey: BoxKey,
 ): SendProgress {
+  const box = getBox(view.boxes, boxKey);
+  const status = getBoxStatus(box, view);
+  // `view` includes the queue, so a queued confirmation keeps this status only if no text is due.
+  if (status === 'sent') return 'sent';
   if (hasQueuedConfirmation(queue, boxKey)) {
     const isUnreachable = connection === 'offline' || connection === 'update-needed';
     return isUnreachable ? 'waiting-for-network' : 'sending';
   }
-  const box = getBox(view.boxes, boxKey);
   const recipients = [...view.recipients.values()];
-  const status = getBoxStatus(box, view);
-  if (status === 'sent') return 'sent';
   const isTextPending = listCurrentDeliveries(box, recipients).some(
     (delivery) => delivery.status === 'pending',
   );
