@@ -1,3 +1,4 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { MemoryStore } from '../../../test/builders/memory-store';
@@ -194,4 +195,31 @@ test('a photo that the server rejects is reported and not retried', async () => 
 
   expect(requestedHashes).toEqual([CAKE_HASH]);
   expect(photoSync.store.getState().hasRejectedUpload).toBe(true);
+});
+
+describe('after an hour with a photo that the server lacks', () => {
+  beforeEach(async () => {
+    await receiveSnacks(CAKE);
+    await vi.advanceTimersByTimeAsync(millisecondsInHour);
+    requestedHashes = [];
+  });
+
+  test('that photo is requested once or twice in five minutes', async () => {
+    await vi.advanceTimersByTimeAsync(5 * millisecondsInMinute);
+    expect([1, 2]).toContain(requestedHashes.length);
+  });
+
+  test("another device's new photo arrives within a second of its upload", async () => {
+    await receiveSnacks(CAKE, SOUP);
+    serverPhotos[SOUP_HASH] = 'soup bytes';
+    await vi.advanceTimersByTimeAsync(1000);
+    expect(cache.hasPhoto(SOUP_HASH)).toBe(true);
+  });
+
+  test('an uploaded photo stops counting as unsent at once', async () => {
+    await photoSync.addPhoto(SOUP_HASH, 'soup bytes');
+    await receiveSnacks(CAKE, SOUP);
+    await vi.advanceTimersByTimeAsync(1000);
+    expect(photoSync.store.getState().pendingUploadCount).toBe(0);
+  });
 });

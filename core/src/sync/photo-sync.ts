@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CallApi } from '../api/client';
 import { getApiErrorCode, type ApiErrorCode } from '../api/errors';
@@ -12,6 +13,15 @@ const FINAL_UPLOAD_ERRORS: readonly ApiErrorCode[] = [
   'photo-limit-reached',
   'payload-too-large',
 ];
+
+/** High, because the server never gets a photo whose device was lost before the upload. */
+const MAX_DOWNLOAD_RETRY_DELAY_MS = 5 * millisecondsInMinute;
+
+/** Photo hashes by direction. */
+interface Transfers {
+  readonly uploads: readonly string[];
+  readonly downloads: readonly string[];
+}
 
 interface PhotoSyncOptions {
   readonly cache: PhotoCache;
@@ -55,18 +65,22 @@ export function startPhotoSync({
   const addedHashes = new Set<string>();
   // Retrying these cannot succeed, so they wait for the next launch.
   const rejectedHashes = new Set<string>();
+  const attemptCounts = new Map<string, number>();
   let cancelRetry: CancelTimer | undefined;
   let isTransferring = false;
   let isStopped = false;
   let hasPruned = false;
-  let failureCount = 0;
 
-  function listRemainingTransfers(): { uploads: string[]; downloads: string[] } {
+  /** Returns the transfers that are due, and publishes the state of the uploads in `store`. */
+  function refreshTransfers(): Transfers {
     const hashes = getReferencedHashes(syncStore.getState().view);
-    return {
-      uploads: cache.listPendingUploads().filter((hash) => hashes.has(hash)),
-      downloads: [...hashes].filter((hash) => !cache.hasPhoto(hash)),
-    };
+    const pendingUploads = cache.listPendingUploads().filter((hash) => hashes.has(hash));
+    const uploads = pendingUploads.filter((hash) => !rejectedHashes.has(hash));
+    store.setState({
+      pendingUploadCount: pendingUploads.length,
+      hasRejectedUpload: uploads.length < pendingUploads.length,
+    });
+    return { uploads, downloads: [...hashes].filter((hash) => !cache.hasPhoto(hash)) };
   }
 
   async function uploadPhoto(hash: string): Promise<void> {
@@ -105,35 +119,38 @@ export function startPhotoSync({
     transferPhoto: (hash: string) => Promise<unknown>,
   ): Promise<void> {
     for (const hash of hashes) {
-      // A failed transfer stays in `listRemainingTransfers`, and must not block the others.
-      if (canTransfer()) await Promise.allSettled([transferPhoto(hash)]);
+      if (!canTransfer()) return;
+      attemptCounts.set(hash, (attemptCounts.get(hash) ?? 0) + 1);
+      // A failed transfer stays due, and must not block the others.
+      await Promise.allSettled([transferPhoto(hash)]);
     }
   }
 
-  async function transferPhotos(): Promise<void> {
-    const { uploads: allUploads, downloads } = listRemainingTransfers();
-    const uploads = allUploads.filter((hash) => !rejectedHashes.has(hash));
-    store.setState({
-      pendingUploadCount: allUploads.length,
-      hasRejectedUpload: uploads.length < allUploads.length,
-    });
-    if (isTransferring || !canTransfer()) return;
-    cancelRetry?.();
-    if (uploads.length + downloads.length === 0) {
-      failureCount = 0;
+  /** The newest photo sets the delay, so that one that the server lacks delays no other. */
+  function scheduleNextPass({ uploads, downloads }: Transfers): void {
+    const counts = [...uploads, ...downloads].map((hash) => attemptCounts.get(hash) ?? 1);
+    if (counts.length === 0) {
+      attemptCounts.clear();
       return;
     }
+    const maxDelayMs = uploads.length === 0 ? MAX_DOWNLOAD_RETRY_DELAY_MS : undefined;
+    const delayMs = getRetryDelayMs(Math.min(...counts), runtime.getRandomFraction(), maxDelayMs);
+    cancelRetry = runtime.startTimer(delayMs, () => void transferPhotos());
+  }
+
+  async function transferPhotos(): Promise<void> {
+    const { uploads, downloads } = refreshTransfers();
+    if (isTransferring || !canTransfer() || uploads.length + downloads.length === 0) return;
+    cancelRetry?.();
 
     isTransferring = true;
     await transferEach(uploads, uploadPhoto);
     await transferEach(downloads, loadPhoto);
     isTransferring = false;
-    if (!canTransfer()) return;
 
-    // The next pass finds the failed transfers and those that became due during this one.
-    const delayMs = getRetryDelayMs(failureCount, runtime.getRandomFraction());
-    failureCount += 1;
-    cancelRetry = runtime.startTimer(delayMs, () => void transferPhotos());
+    // These are the failed transfers and those that became due during this pass.
+    const remainingTransfers = refreshTransfers();
+    if (canTransfer()) scheduleNextPass(remainingTransfers);
   }
 
   function addPhoto(hash: string, jpegBase64: string): Promise<void> {
