@@ -16,7 +16,8 @@ export interface RecordEditorProps {
   readonly onClose: () => void;
 }
 
-type EditorStep = 'editing' | 'confirm-discard' | 'confirm-delete' | 'saved' | 'abandoned';
+type EditorStep =
+  'editing' | 'confirm-discard' | 'confirm-delete' | 'saved' | 'discarded' | 'deleted';
 
 interface Deletion {
   /** The saved name, whatever the form holds now. */
@@ -50,7 +51,7 @@ export function EditorScreen<Values extends FieldValues>({
   const { t } = useLingui();
   const { form, getChangedFields } = editor;
   const [step, setStep] = useState<EditorStep>('editing');
-  const isClosing = step === 'saved' || step === 'abandoned';
+  const isClosing = step === 'saved' || step === 'discarded' || step === 'deleted';
   const hasChanges = useWatch({
     control: form.control,
     compute: (values: Values) => Object.keys(getChangedFields(values)).length > 0,
@@ -78,7 +79,7 @@ export function EditorScreen<Values extends FieldValues>({
         title={t`Delete ${name}?`}
         message={message}
         confirmLabel={t`Delete`}
-        onConfirm={() => closeOnSuccess(deleteRecord(), 'abandoned')}
+        onConfirm={() => closeOnSuccess(deleteRecord(), 'deleted')}
         onCancel={() => setStep('editing')}
       />
     );
@@ -115,7 +116,7 @@ export function EditorScreen<Values extends FieldValues>({
           message={t`What you entered here has not been saved.`}
           confirmLabel={t`Discard`}
           cancelLabel={t`Keep editing`}
-          onConfirm={() => setStep('abandoned')}
+          onConfirm={() => setStep('discarded')}
           onCancel={() => setStep('editing')}
         />
       )}

@@ -1,7 +1,7 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import * as v from 'valibot';
 import type { SecretStore } from '../device/device';
-import { checkPin, encodePin, Pin, type PinCheck } from './pin';
+import { checkPin, encodePin, Pin, type PinCheckResult } from './pin';
 
 const PIN = '2468';
 const WRONG_PIN = '1357';
@@ -27,8 +27,8 @@ async function enterWrongPins(
   secrets: SecretStore,
   attemptCount: number,
   intervalMs = 0,
-): Promise<PinCheck[]> {
-  const results: PinCheck[] = [];
+): Promise<PinCheckResult[]> {
+  const results: PinCheckResult[] = [];
   for (let index = 0; index < attemptCount; index += 1) {
     results.push(await checkPin(secrets, WRONG_PIN, START_TIME + index * intervalMs));
   }

@@ -32,7 +32,7 @@ const SavedPin = v.object({
 });
 type SavedPin = v.InferOutput<typeof SavedPin>;
 
-export interface PinCheck {
+export interface PinCheckResult {
   readonly isCorrect: boolean;
   /** How long until the next attempt is allowed. */
   readonly lockoutMs: number;
@@ -64,7 +64,11 @@ export async function encodePin(pin: string, salt: string): Promise<string> {
 }
 
 /** An unreadable record matches no PIN, which leaves the emailed code as the fallback. */
-export async function checkPin(secrets: SecretStore, pin: string, now: number): Promise<PinCheck> {
+export async function checkPin(
+  secrets: SecretStore,
+  pin: string,
+  now: number,
+): Promise<PinCheckResult> {
   const savedPin = decodeEntry(SavedPin, (await secrets.readSecret('pin')) ?? '');
   if (!savedPin) return { isCorrect: false, lockoutMs: 0 };
 

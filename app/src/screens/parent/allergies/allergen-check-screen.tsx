@@ -59,7 +59,7 @@ export function AllergenCheckScreen({
     return new Set(hiddenQuestions.map(({ id }) => id));
   });
   const questions = allQuestions.filter(({ id }) => !hiddenIds.has(id));
-  const openCount = questions.filter(isUnanswered).length;
+  const unansweredCount = questions.filter(isUnanswered).length;
 
   return (
     <Screen>
@@ -78,11 +78,11 @@ export function AllergenCheckScreen({
       />
       <PageFooter>
         <Button
-          variant={openCount === 0 ? 'primary' : 'secondary'}
+          variant={unansweredCount === 0 ? 'primary' : 'secondary'}
           label={
-            openCount === 0
+            unansweredCount === 0
               ? t`Done`
-              : t`Later (${plural(openCount, { one: '# left', other: '# left' })})`
+              : t`Later (${plural(unansweredCount, { one: '# left', other: '# left' })})`
           }
           onPress={onClose}
         />

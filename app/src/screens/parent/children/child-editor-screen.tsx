@@ -17,7 +17,7 @@ import { useChildren, useSubmitCommand } from '../../../state/use-household';
 import { useDevice } from '../../../state/use-services';
 import { PageBody } from '../../../ui/page';
 import { RadioGroup } from '../../../ui/radio-group';
-import { AVATAR_NAMES, COLOR_NAMES } from './child-look-names';
+import { AVATAR_NAMES, COLOR_NAMES } from './appearance-names';
 import { ChildOptions } from './child-options';
 
 /** Starts with a color and an avatar that no sibling has, since a non-reader finds their tile by them. */

@@ -12,7 +12,7 @@ import { SyncBanners } from '../sync-banners';
 import { AccountSection } from './account-section';
 import { DeviceSection } from './device-section';
 import { DisplaySection } from './display-section';
-import { InviteCode } from './invite-code';
+import { InviteCodeSection } from './invite-code-section';
 
 export function SettingsTab(): ReactNode {
   const { t } = useLingui();
@@ -34,7 +34,7 @@ export function SettingsTab(): ReactNode {
       </Section>
       <DeviceSection />
       <Section title={t`Household: ${householdName}`}>
-        <InviteCode />
+        <InviteCodeSection />
         <ListRow
           title={t`Members and devices`}
           picture={<ListIcon glyph={TabletSmartphone} />}

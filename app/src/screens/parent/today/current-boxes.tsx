@@ -11,9 +11,9 @@ import { StatusLine } from '../../../ui/status';
 import { Heading } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme';
 import { BoxCard } from './box-card';
-import { groupBoxesByDay, type BoxDay } from './box-days';
+import { groupBoxesByDay, type BoxDateGroup } from './box-days';
 
-function CurrentDay({ day }: { readonly day: BoxDay }): ReactNode {
+function CurrentDay({ day }: { readonly day: BoxDateGroup }): ReactNode {
   const { t } = useLingui();
   const date = useDateFormats().formatDate(day.id, useToday());
   const childNames = day.entries

@@ -14,7 +14,7 @@ import { StatusPill } from '../../../ui/status';
 import { Heading, Text } from '../../../ui/text';
 import { SPACING, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
-import type { BoxDay } from './box-days';
+import type { BoxDateGroup } from './box-days';
 import { BoxDetails } from './box-details';
 import { useBoxFacts, type BoxProps } from './use-box-facts';
 import { useBoxStatus } from './use-box-status';
@@ -56,7 +56,7 @@ const HistoryEntry = memo(function HistoryEntry({ box, child }: BoxProps): React
   );
 });
 
-export function HistoryDay({ day }: { readonly day: BoxDay }): ReactNode {
+export function HistoryDay({ day }: { readonly day: BoxDateGroup }): ReactNode {
   const title = useDateFormats().formatDate(day.id, useToday());
   return (
     <>

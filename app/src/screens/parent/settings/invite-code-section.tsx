@@ -39,7 +39,7 @@ function LiveInvite({ inviteCode, expiresAt }: EndpointResponse<'getInvite'>): R
   );
 }
 
-export function InviteCode(): ReactNode {
+export function InviteCodeSection(): ReactNode {
   const { t } = useLingui();
   const { callApi } = useAccount();
   const isOnline = useSyncState(({ connection }) => connection === 'online');
