@@ -1,46 +1,13 @@
 import { useLingui } from '@lingui/react/macro';
 import type { ReactNode } from 'react';
-import { Modal, View } from 'react-native';
 import { Button } from './button';
-import type { ColorName } from './colors';
-import { Card, layoutStyles, Stack } from './layout';
-import { CenteredScrollView, SafeArea } from './screen';
+import { Card, Stack } from './layout';
+import { Overlay } from './overlay';
+import { CenteredScrollView } from './screen';
 import { TapGuard } from './tap-guard';
 import { Heading, Text } from './text';
-import { createStyleHook, RADIUS, useTheme } from './theme';
+import { createStyleHook, RADIUS } from './theme';
 import type { Action } from './use-single-action';
-
-interface OverlayProps {
-  readonly label: string;
-  readonly background?: ColorName;
-  /** Called for Android's back button and the Escape key. */
-  readonly onClose: () => void;
-  readonly children: ReactNode;
-}
-
-/** Covers the screen and holds the focus while it is mounted. */
-export function Overlay({
-  label,
-  background = 'background',
-  onClose,
-  children,
-}: OverlayProps): ReactNode {
-  const { colors } = useTheme();
-  return (
-    <Modal
-      aria-label={label}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <View style={[layoutStyles.fill, { backgroundColor: colors[background] }]}>
-        <SafeArea>{children}</SafeArea>
-      </View>
-    </Modal>
-  );
-}
 
 interface ConfirmDialogProps {
   readonly title: string;

@@ -13,7 +13,8 @@ import { Stack } from '../../../ui/layout';
 import { Section } from '../../../ui/page';
 import { ErrorMessage } from '../../../ui/status';
 import { Text } from '../../../ui/text';
-import { DepartureDialog, UnsentWorkWarning } from './departure-dialog';
+import { DepartureDialog } from './departure-dialog';
+import { UnsentWorkWarning } from './unsent-work-warning';
 
 /** An export includes every photo. */
 const EXPORT_TIMEOUT_MS = 120_000;

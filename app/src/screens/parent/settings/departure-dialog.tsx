@@ -1,23 +1,15 @@
-import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Departure } from '../../../state/use-account-actions';
-import { useRecipients, useRecords, useUnsentCount } from '../../../state/use-household';
+import { useRecipients, useRecords } from '../../../state/use-household';
 import { useServerAction } from '../../../state/use-server-action';
 import { ConfirmDialog } from '../../../ui/dialog';
 import { Banner, ErrorMessage } from '../../../ui/status';
 import { Text } from '../../../ui/text';
 import { Checkbox } from '../../../ui/toggles';
-
-export function UnsentWorkWarning(): ReactNode {
-  const { t } = useLingui();
-  const unsentCount = useUnsentCount();
-  if (unsentCount === 0) return null;
-  const text = t`${plural(unsentCount, { one: '# change has', other: '# changes have' })} not been sent yet and will be lost.`;
-  return <Banner tone="danger" icon={TriangleAlert} text={text} />;
-}
+import { UnsentWorkWarning } from './unsent-work-warning';
 
 interface DepartureDialogProps {
   readonly title: string;

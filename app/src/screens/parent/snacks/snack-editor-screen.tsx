@@ -22,8 +22,9 @@ import { Button } from '../../../ui/button';
 import { PageBody } from '../../../ui/page';
 import { RadioGroup } from '../../../ui/radio-group';
 import { useParentLinks } from '../parent-links';
+import { DuplicatePictureWarning } from './duplicate-picture-warning';
 import { PictureField } from './picture-field';
-import { DuplicatePictureWarning, PictureSuggestions } from './picture-hints';
+import { PictureSuggestions } from './picture-suggestions';
 
 const SnackForm = v.object({
   ...v.omit(SnackFields, ['available']).entries,

@@ -1,15 +1,10 @@
 import { useLingui } from '@lingui/react/macro';
 import { suggestFoods } from '@snackbox/core/foods/food-lookup';
 import type { Food } from '@snackbox/core/foods/foods';
-import { listActiveRecords } from '@snackbox/core/records/household-state';
-import { getPictureKey, type Picture } from '@snackbox/core/records/snack';
-import Copy from 'lucide-react-native/icons/copy';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useRecords } from '../../../state/use-household';
 import { useSetting } from '../../../state/use-services';
 import { Row, Stack } from '../../../ui/layout';
-import { Banner } from '../../../ui/status';
 import { Text } from '../../../ui/text';
 import { useTheme } from '../../../ui/theme';
 import { FoodTile, MIN_FOOD_TILE_WIDTH } from './food-tile';
@@ -43,28 +38,5 @@ export function PictureSuggestions({ name, onPick }: PictureSuggestionsProps): R
     </Stack>
   );
 }
-
-interface DuplicatePictureWarningProps {
-  readonly snackId: string;
-  readonly picture: Picture;
-}
-
-export const DuplicatePictureWarning = memo(function DuplicatePictureWarning({
-  snackId,
-  picture,
-}: DuplicatePictureWarningProps): ReactNode {
-  const { t } = useLingui();
-  const otherName = listActiveRecords(useRecords('snacks')).find(
-    (snack) => snack.id !== snackId && getPictureKey(snack.picture) === getPictureKey(picture),
-  )?.name;
-  if (otherName === undefined) return null;
-  return (
-    <Banner
-      tone="warning"
-      icon={Copy}
-      text={t`“${otherName}” has this picture too. A child who can't read won't tell them apart.`}
-    />
-  );
-});
 
 const styles = StyleSheet.create({ tiles: { alignItems: 'stretch' } });
