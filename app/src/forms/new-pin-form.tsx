@@ -4,9 +4,8 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
-import { REJECTION_MESSAGES } from '../locales/rejection-messages';
 import { encodePin, Pin } from '../state/pin';
-import { useServices, useShowToast } from '../state/use-services';
+import { useServices, useShowRejection } from '../state/use-services';
 import { Button } from '../ui/button';
 import { Intro } from '../ui/intro';
 import { useSingleAction } from '../ui/use-single-action';
@@ -23,7 +22,7 @@ const NewPinFields = v.pipe(
 export function NewPinForm({ onSaved }: { readonly onSaved?: () => void }): ReactNode {
   const { t } = useLingui();
   const { device, gate } = useServices();
-  const showToast = useShowToast();
+  const showRejection = useShowRejection();
   const form = useForm({
     resolver: valibotResolver(NewPinFields),
     defaultValues: { pin: '', repeatedPin: '' },
@@ -34,7 +33,7 @@ export function NewPinForm({ onSaved }: { readonly onSaved?: () => void }): Reac
       await gate.storePin(await encodePin(pin, device.runtime.createId()));
       onSaved?.();
     } catch {
-      showToast('error', t(REJECTION_MESSAGES['storage-failed']));
+      showRejection('storage-failed');
     }
   }
   const submission = useSingleAction(form.handleSubmit(savePin));

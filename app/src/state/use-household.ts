@@ -1,4 +1,3 @@
-import { useLingui } from '@lingui/react/macro';
 import type { Command } from '@snackbox/core/commands/command';
 import { createEmptyBox, getBoxId, type Box, type BoxKey } from '@snackbox/core/records/box';
 import type { CalendarDate } from '@snackbox/core/records/calendar-date';
@@ -16,9 +15,8 @@ import { getBoxDate } from '@snackbox/core/rules/box-date';
 import type { SyncState } from '@snackbox/core/sync/local-state';
 import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { REJECTION_MESSAGES } from '../locales/rejection-messages';
 import type { HouseholdConnection } from './household-connection';
-import { useAccount, useServices, useShowToast } from './use-services';
+import { useAccount, useServices, useShowRejection } from './use-services';
 
 export function useConnection(): HouseholdConnection {
   const { connection } = useAccount();
@@ -71,6 +69,10 @@ export function useRecipients(): Recipient[] {
   return useMemo(() => listByCreation(recipients), [recipients]);
 }
 
+export function useHasEnabledRecipient(): boolean {
+  return useSyncState(({ view }) => [...view.recipients.values()].some(({ enabled }) => enabled));
+}
+
 export function useBox({ childId, date }: BoxKey): Box {
   const storedBox = useSyncState(({ view }) => view.boxes.get(getBoxId({ childId, date })));
   return useMemo(() => storedBox ?? createEmptyBox({ childId, date }), [storedBox, childId, date]);
@@ -85,18 +87,17 @@ export function useUnsentCount(): number {
 
 /** The returned function resolves to whether the command was saved, and shows a toast if not. */
 export function useSubmitCommand(): (command: Command) => Promise<boolean> {
-  const { t } = useLingui();
   const { gate } = useServices();
   const { syncClient } = useConnection();
-  const showToast = useShowToast();
+  const showRejection = useShowRejection();
   return useCallback(
     async (command) => {
       // A screen reader activates controls without touches.
       gate.recordActivity();
       const result = await syncClient.submitCommand(command);
-      if (!result.ok) showToast('error', t(REJECTION_MESSAGES[result.code]));
+      if (!result.ok) showRejection(result.code);
       return result.ok;
     },
-    [gate, syncClient, showToast, t],
+    [gate, syncClient, showRejection],
   );
 }

@@ -1,6 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { CalendarDate } from '@snackbox/core/records/calendar-date';
 import { getLocalDate } from '@snackbox/core/rules/box-date';
+import type { SubmitError } from '@snackbox/core/sync/local-state';
 import { createContext, useCallback, useContext } from 'react';
 import { useStore } from 'zustand';
 import type { Device } from '../device/device';
@@ -51,14 +52,17 @@ export function useShowToast(): (kind: Toast['kind'], message: string) => void {
   );
 }
 
+export function useShowRejection(): (code: SubmitError) => void {
+  const { t } = useLingui();
+  const showToast = useShowToast();
+  return useCallback((code) => showToast('error', t(REJECTION_MESSAGES[code])), [showToast, t]);
+}
+
 /** The returned function shows a toast if the settings cannot be saved. */
 export function useUpdateSettings(): (changes: Partial<DeviceSettings>) => void {
-  const { t } = useLingui();
   const { settings } = useServices();
-  const showToast = useShowToast();
+  const showRejection = useShowRejection();
   return (changes) => {
-    settings
-      .updateSettings(changes)
-      .catch(() => showToast('error', t(REJECTION_MESSAGES['storage-failed'])));
+    settings.updateSettings(changes).catch(() => showRejection('storage-failed'));
   };
 }

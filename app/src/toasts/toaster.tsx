@@ -1,13 +1,11 @@
-import { useLingui } from '@lingui/react/macro';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useContext, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Toaster as SonnerToaster, toast } from 'sonner-native';
 import { useStore } from 'zustand';
-import { REJECTION_MESSAGES } from '../locales/rejection-messages';
 import { useConnection, useSyncState } from '../state/use-household';
-import { AccountContext, useServices, useShowToast } from '../state/use-services';
+import { AccountContext, useServices, useShowRejection } from '../state/use-services';
 import { Icon } from '../ui/icon';
 import { useTextMetrics } from '../ui/text';
 import { READABLE_WIDTH, useTheme } from '../ui/theme';
@@ -16,17 +14,16 @@ const TOAST_DURATIONS_MS = { error: 8000, success: 3000 };
 
 /** Rejections stay on disk until this has shown them, so a restart does not lose one. */
 function RejectionReporter(): ReactNode {
-  const { t } = useLingui();
   const { syncClient } = useConnection();
   const rejections = useSyncState((state) => state.rejections);
-  const showToast = useShowToast();
+  const showRejection = useShowRejection();
 
   useEffect(() => {
     if (rejections.length === 0) return;
     const codes = new Set(rejections.map(({ code }) => code));
-    for (const code of codes) showToast('error', t(REJECTION_MESSAGES[code]));
+    for (const code of codes) showRejection(code);
     void syncClient.dismissRejections(rejections);
-  }, [rejections, showToast, syncClient, t]);
+  }, [rejections, showRejection, syncClient]);
 
   return null;
 }

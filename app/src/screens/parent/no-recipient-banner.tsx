@@ -1,12 +1,12 @@
 import { useLingui } from '@lingui/react/macro';
 import MessageSquareOff from 'lucide-react-native/icons/message-square-off';
 import type { ReactNode } from 'react';
-import { useRecipients } from '../../state/use-household';
+import { useHasEnabledRecipient } from '../../state/use-household';
 import { Banner } from '../../ui/status';
 
 export function NoRecipientBanner(): ReactNode {
   const { t } = useLingui();
-  if (useRecipients().some((recipient) => recipient.enabled)) return null;
+  if (useHasEnabledRecipient()) return null;
   return (
     <Banner
       tone="warning"

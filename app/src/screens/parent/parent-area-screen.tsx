@@ -8,7 +8,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useRecipients } from '../../state/use-household';
+import { useHasEnabledRecipient } from '../../state/use-household';
 import { Button } from '../../ui/button';
 import { layoutStyles, Row, Stack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
@@ -43,7 +43,7 @@ function useIsRefocused(): boolean {
 
 function useTabs(): Tab<ParentTabKey>[] {
   const { t } = useLingui();
-  const hasEnabledRecipient = useRecipients().some((recipient) => recipient.enabled);
+  const hasEnabledRecipient = useHasEnabledRecipient();
   const alert = hasEnabledRecipient ? undefined : t`nobody gets texts`;
   return [
     { key: 'today', label: t`Today`, icon: Calendar },

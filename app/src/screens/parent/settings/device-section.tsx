@@ -2,12 +2,11 @@ import { useLingui } from '@lingui/react/macro';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { ChildSelectionField } from '../../../forms/child-selection-field';
-import { REJECTION_MESSAGES } from '../../../locales/rejection-messages';
 import {
   useHasPin,
   useServices,
   useSetting,
-  useShowToast,
+  useShowRejection,
   useUpdateSettings,
 } from '../../../state/use-services';
 import { Button } from '../../../ui/button';
@@ -21,13 +20,11 @@ function PinControls(): ReactNode {
   const { t } = useLingui();
   const { device, gate } = useServices();
   const { openPage } = useParentLinks();
-  const showToast = useShowToast();
+  const showRejection = useShowRejection();
   const hasPin = useHasPin();
 
   function removePin(): Promise<void> {
-    return gate
-      .storePin(null)
-      .catch(() => showToast('error', t(REJECTION_MESSAGES['storage-failed'])));
+    return gate.storePin(null).catch(() => showRejection('storage-failed'));
   }
 
   return (
