@@ -9,13 +9,12 @@ import { useState, type ReactNode } from 'react';
 import { useChildren, useRecords } from '../../../state/use-household';
 import { useSetting } from '../../../state/use-services';
 import { Button } from '../../../ui/button';
-import { ListCell } from '../../../ui/list-row';
 import { PageFooter, PageHeader } from '../../../ui/page';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { NoSnacksIntro } from '../no-snacks-intro';
 import type { PageProps } from '../parent-links';
-import { TabList } from '../tab-list';
+import { ParentList } from '../parent-list';
 import { AllergenQuestion } from './allergen-question';
 
 interface Question {
@@ -64,16 +63,15 @@ export function AllergenCheckScreen({
   return (
     <Screen>
       <PageHeader title={t`Check for allergens`} onBack={onClose} />
-      <TabList
+      <ParentList
         header={
           <Text color="quietText">{t`Read each packet. “May contain” counts as contains. A snack stays hidden until you have answered.`}</Text>
         }
         items={questions}
+        initialItemCount={6}
         emptyState={<NoSnacksIntro />}
-        renderItem={({ item: question, index }) => (
-          <ListCell index={index} count={questions.length}>
-            <AllergenQuestion snack={question.snack} allergen={question.allergen} />
-          </ListCell>
+        renderItem={(question) => (
+          <AllergenQuestion snack={question.snack} allergen={question.allergen} />
         )}
       />
       <PageFooter>

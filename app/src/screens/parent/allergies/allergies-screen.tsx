@@ -8,12 +8,12 @@ import type { ReactNode } from 'react';
 import { SnackPicture } from '../../../pictures/snack-picture';
 import { useChildOrClose, useRecords } from '../../../state/use-household';
 import { useSetting } from '../../../state/use-services';
-import { ListCell, ListRow } from '../../../ui/list-row';
+import { ListRow } from '../../../ui/list-row';
 import { PageHeader } from '../../../ui/page';
 import { Screen } from '../../../ui/screen';
 import { Heading, Text } from '../../../ui/text';
 import { useParentLinks, type PageProps } from '../parent-links';
-import { TabList } from '../tab-list';
+import { ParentList } from '../parent-list';
 import { AllergyChecklist } from './allergy-checklist';
 import { UncheckedBanner } from './unchecked-banner';
 import { useRiskDescription } from './use-risk-description';
@@ -54,7 +54,7 @@ export function AllergiesScreen({ childId, onClose }: PageProps<'Allergies'>): R
   return (
     <Screen>
       <PageHeader title={t`Allergies: ${childName}`} onBack={onClose} />
-      <TabList
+      <ParentList
         header={
           <>
             <Text color="quietText">{t`${childName} sees only snacks that you have checked as free of these. Always read the packet too: recipes change.`}</Text>
@@ -64,11 +64,7 @@ export function AllergiesScreen({ childId, onClose }: PageProps<'Allergies'>): R
           </>
         }
         items={hiddenSnacks}
-        renderItem={({ item: snack, index }) => (
-          <ListCell index={index} count={hiddenSnacks.length}>
-            <HiddenSnackRow snack={snack} child={child} />
-          </ListCell>
-        )}
+        renderItem={(snack) => <HiddenSnackRow snack={snack} child={child} />}
       />
     </Screen>
   );

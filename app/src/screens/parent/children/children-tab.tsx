@@ -13,12 +13,12 @@ import { useChildren } from '../../../state/use-household';
 import { Button } from '../../../ui/button';
 import { Intro } from '../../../ui/intro';
 import { Row, Stack } from '../../../ui/layout';
-import { ListCell, ListRow } from '../../../ui/list-row';
+import { ListRow } from '../../../ui/list-row';
 import { StatusLine } from '../../../ui/status';
 import { Text } from '../../../ui/text';
 import { useAllergenNames } from '../allergies/allergen-names';
 import { useParentLinks } from '../parent-links';
-import { TabList } from '../tab-list';
+import { ParentList } from '../parent-list';
 
 function ChildRow({ child }: { readonly child: Child }): ReactNode {
   const { t } = useLingui();
@@ -63,7 +63,7 @@ export function ChildrenTab(): ReactNode {
   const { openPage } = useParentLinks();
   const children = useChildren();
   return (
-    <TabList
+    <ParentList
       header={
         <Button
           variant="primary"
@@ -73,11 +73,8 @@ export function ChildrenTab(): ReactNode {
         />
       }
       items={children}
-      renderItem={({ item: child, index }) => (
-        <ListCell index={index} count={children.length}>
-          <ChildRow child={child} />
-        </ListCell>
-      )}
+      initialItemCount={5}
+      renderItem={(child) => <ChildRow child={child} />}
       emptyState={
         <Intro
           level={2}

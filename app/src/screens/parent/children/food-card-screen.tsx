@@ -17,7 +17,6 @@ import { useChildOrClose, useRecords } from '../../../state/use-household';
 import { useDevice, useSetting } from '../../../state/use-services';
 import { Button } from '../../../ui/button';
 import { FlexColumn, layoutStyles, Row, Stack } from '../../../ui/layout';
-import { ListCell } from '../../../ui/list-row';
 import { PageHeader } from '../../../ui/page';
 import { Screen } from '../../../ui/screen';
 import { Banner } from '../../../ui/status';
@@ -26,7 +25,7 @@ import { useAllergenNames } from '../allergies/allergen-names';
 import { UncheckedBanner } from '../allergies/unchecked-banner';
 import { NoSnacksIntro } from '../no-snacks-intro';
 import type { PageProps } from '../parent-links';
-import { TabList } from '../tab-list';
+import { ParentList } from '../parent-list';
 import { useSharing } from '../use-sharing';
 import { renderFoodCard, type CardFood } from './food-card-html';
 
@@ -98,7 +97,7 @@ function FoodCardPreview({ child }: { readonly child: Child }): ReactNode {
   }
 
   return (
-    <TabList
+    <ParentList
       header={
         <>
           <Text color="quietText">{t`A page for school, grandparents or a therapist. It also works as a choice board on paper.`}</Text>
@@ -124,11 +123,7 @@ function FoodCardPreview({ child }: { readonly child: Child }): ReactNode {
       }
       items={snacks}
       emptyState={<NoSnacksIntro />}
-      renderItem={({ item: snack, index }) => (
-        <ListCell index={index} count={snacks.length}>
-          <FoodRow snack={snack} />
-        </ListCell>
-      )}
+      renderItem={(snack) => <FoodRow snack={snack} />}
     />
   );
 }

@@ -10,14 +10,14 @@ import { useRecipients, useSubmitCommand } from '../../../state/use-household';
 import { Button } from '../../../ui/button';
 import { Intro } from '../../../ui/intro';
 import { Row, Stack } from '../../../ui/layout';
-import { ListCell, ListIcon, ListRow } from '../../../ui/list-row';
+import { ListIcon, ListRow } from '../../../ui/list-row';
 import { Text } from '../../../ui/text';
 import { useCooldown } from '../../../ui/timing';
 import { Switch } from '../../../ui/toggles';
 import { DeliveryStatus } from '../delivery-status';
 import { NoRecipientBanner } from '../no-recipient-banner';
 import { useParentLinks } from '../parent-links';
-import { TabList } from '../tab-list';
+import { ParentList } from '../parent-list';
 
 interface RecipientProps {
   readonly recipient: Recipient;
@@ -93,7 +93,7 @@ export function RecipientsTab(): ReactNode {
   const { openPage } = useParentLinks();
   const recipients = useRecipients();
   return (
-    <TabList
+    <ParentList
       header={
         <>
           {recipients.length > 0 && <NoRecipientBanner />}
@@ -106,11 +106,8 @@ export function RecipientsTab(): ReactNode {
         </>
       }
       items={recipients}
-      renderItem={({ item: recipient, index }) => (
-        <ListCell index={index} count={recipients.length}>
-          <RecipientRow recipient={recipient} />
-        </ListCell>
-      )}
+      initialItemCount={5}
+      renderItem={(recipient) => <RecipientRow recipient={recipient} />}
       emptyState={
         <Intro
           level={2}

@@ -11,10 +11,9 @@ import { useRecords, useSubmitCommand } from '../../../state/use-household';
 import { useSetting } from '../../../state/use-services';
 import { Button } from '../../../ui/button';
 import { FlexColumn, layoutStyles, Row } from '../../../ui/layout';
-import { ListCell } from '../../../ui/list-row';
 import { Heading, Text } from '../../../ui/text';
 import { Checkbox } from '../../../ui/toggles';
-import { TabList } from '../tab-list';
+import { ParentList } from '../parent-list';
 import { useSharing } from '../use-sharing';
 
 const MIN_TEXT_WIDTH = 120;
@@ -88,7 +87,7 @@ export function ShoppingList(): ReactNode {
   }
 
   return (
-    <TabList
+    <ParentList
       header={
         <>
           <Heading level={2}>{t`Shopping list`}</Heading>
@@ -101,14 +100,12 @@ export function ShoppingList(): ReactNode {
         </>
       }
       items={snacks}
-      renderItem={({ item: snack, index }) => (
-        <ListCell index={index} count={snacks.length}>
-          <ShoppingItem
-            snack={snack}
-            isFavorite={favoriteIds.has(snack.id)}
-            onToggle={() => toggleSnack(snack)}
-          />
-        </ListCell>
+      renderItem={(snack) => (
+        <ShoppingItem
+          snack={snack}
+          isFavorite={favoriteIds.has(snack.id)}
+          onToggle={() => toggleSnack(snack)}
+        />
       )}
       emptyState={
         <Text

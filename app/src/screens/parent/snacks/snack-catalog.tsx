@@ -12,11 +12,10 @@ import { useSetting } from '../../../state/use-services';
 import { Button } from '../../../ui/button';
 import { Intro } from '../../../ui/intro';
 import { FlexColumn, Row } from '../../../ui/layout';
-import { ListCell } from '../../../ui/list-row';
 import { SearchField } from '../../../ui/text-field';
 import { UncheckedBanner } from '../allergies/unchecked-banner';
 import { useParentLinks } from '../parent-links';
-import { TabList } from '../tab-list';
+import { ParentList } from '../parent-list';
 import { SnackRow } from './snack-row';
 
 const MIN_SEARCH_WIDTH = 140;
@@ -35,7 +34,7 @@ export function SnackCatalog(): ReactNode {
   const matchingSnacks = query === '' ? snacks : snacks.filter((snack) => matchesQuery(snack.name));
 
   return (
-    <TabList
+    <ParentList
       header={
         <>
           <UncheckedBanner />
@@ -58,11 +57,7 @@ export function SnackCatalog(): ReactNode {
         </>
       }
       items={matchingSnacks}
-      renderItem={({ item: snack, index }) => (
-        <ListCell index={index} count={matchingSnacks.length}>
-          <SnackRow snack={snack} />
-        </ListCell>
-      )}
+      renderItem={(snack) => <SnackRow snack={snack} />}
       emptyState={
         snacks.length === 0 ? (
           <Intro

@@ -15,7 +15,7 @@ import { Heading, Text } from '../../../ui/text';
 import { SPACING } from '../../../ui/theme';
 import { UncheckedBanner } from '../allergies/unchecked-banner';
 import { NoRecipientBanner } from '../no-recipient-banner';
-import { TabList } from '../tab-list';
+import { ParentList } from '../parent-list';
 import { groupBoxesByDay } from './box-days';
 import { CurrentBoxes } from './current-boxes';
 import { HistoryDay } from './history-day';
@@ -59,7 +59,7 @@ export function TodayTab(): ReactNode {
   const showsHistory = hasEverConfirmed || pastDays.length > 0;
 
   return (
-    <TabList
+    <ParentList
       header={
         <>
           {isLoaded && (hasEverConfirmed ? <NoRecipientBanner /> : <SetupGuide />)}
@@ -69,7 +69,8 @@ export function TodayTab(): ReactNode {
         </>
       }
       items={pastDays}
-      renderItem={({ item: day }) => <HistoryDay day={day} />}
+      renderItem={(day) => <HistoryDay day={day} />}
+      isCard={false}
       initialItemCount={2}
       footer={showsHistory ? <HistoryFooter olderBoxes={olderBoxes} /> : undefined}
     />

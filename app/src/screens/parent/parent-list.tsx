@@ -1,32 +1,47 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
+import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 import { layoutStyles, Stack } from '../../ui/layout';
+import { ListCell } from '../../ui/list-row';
 import { SPACING } from '../../ui/theme';
 import { SyncBanners } from './sync-banners';
 
-interface TabListProps<Item> {
+interface ParentListProps<Item> {
   readonly header: ReactNode;
   readonly items: readonly Item[];
-  readonly renderItem: ListRenderItem<Item>;
+  readonly renderItem: (item: Item) => ReactElement;
+  /** Whether the items are drawn as the cells of one card. */
+  readonly isCard?: boolean;
+  /** About as many items as fill a phone's screen. */
   readonly initialItemCount?: number;
   readonly emptyState?: ReactElement;
   readonly footer?: ReactElement;
 }
 
-/** The scrolling body of a tab. */
-export function TabList<Item extends { id: string }>({
+/** The scrolling body of a tab or a page. */
+export function ParentList<Item extends { id: string }>({
   header,
   items,
   renderItem,
-  initialItemCount = 12,
+  isCard = true,
+  initialItemCount = 8,
   emptyState,
   footer,
-}: TabListProps<Item>): ReactNode {
+}: ParentListProps<Item>): ReactNode {
+  function renderCell({ item, index }: ListRenderItemInfo<Item>): ReactElement {
+    if (!isCard) return renderItem(item);
+    return (
+      <ListCell index={index} count={items.length}>
+        {renderItem(item)}
+      </ListCell>
+    );
+  }
+
   return (
     <FlatList
       data={items}
-      renderItem={renderItem}
+      renderItem={renderCell}
       initialNumToRender={initialItemCount}
+      maxToRenderPerBatch={initialItemCount}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={layoutStyles.page}
