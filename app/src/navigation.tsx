@@ -1,28 +1,25 @@
 import {
   CommonActions,
-  DefaultTheme,
-  NavigationContainer,
   useNavigationContainerRef,
   type NavigationContainerProps,
-  type NavigationContainerRef,
   type NavigationState,
 } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import { useContext, useMemo, useState, type ComponentType, type ReactNode, type Ref } from 'react';
+import { useContext, useMemo, useRef, useState, type ComponentType, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 import type * as AdultScreens from './screens/adult-screens';
 import { BuilderScreen } from './screens/child/builder-screen';
 import { PickerScreen } from './screens/child/picker-screen';
-import type { ParentTabKey } from './screens/parent/parent-area-screen';
 import {
   ParentLinksContext,
   type PageProps,
   type ParentLinks,
   type ParentPages,
+  type ParentRoutes,
 } from './screens/parent/parent-links';
 import { ActivityObserver } from './state/activity-observer';
 import { useLazyModule } from './state/use-lazy-module';
@@ -34,15 +31,14 @@ import {
   useUpdateSettings,
 } from './state/use-services';
 import { FormScreen } from './ui/screen';
+import { ScreenStack } from './ui/screen-stack';
 import { Spinner } from './ui/spinner';
 import { TapGuard } from './ui/tap-guard';
-import { useTheme } from './ui/theme';
 
-type Routes = { [Name in keyof ParentPages]: ParentPages[Name] } & {
+type Routes = ParentRoutes & {
   Picker: undefined;
   Builder: { readonly childId: string };
   Gate: undefined;
-  ParentArea: { readonly tabKey: ParentTabKey };
 };
 
 type StackProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
@@ -61,30 +57,9 @@ function LoadingScreen(): ReactNode {
   );
 }
 
-interface ScreenStackProps extends NavigationContainerProps {
-  readonly ref?: Ref<NavigationContainerRef<Routes>>;
-}
-
-function ScreenStack({ children, ...containerProps }: ScreenStackProps): ReactNode {
-  const { colors, isMotionReduced } = useTheme();
-  const theme = {
-    ...DefaultTheme,
-    colors: { ...DefaultTheme.colors, background: colors.background },
-  };
-  return (
-    <NavigationContainer {...containerProps} theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
-      >
-        {children}
-      </Stack.Navigator>
-    </NavigationContainer>
-  );
-}
-
 function ChildFlow({ screens }: Partial<FlowProps>): ReactNode {
   return (
-    <ScreenStack>
+    <ScreenStack Navigator={Stack.Navigator}>
       <Stack.Screen name="Picker">
         {({ navigation }: StackProps<'Picker'>) => (
           <PickerScreen
@@ -131,12 +106,18 @@ function renderPage<Name extends keyof ParentPages>(
   );
 }
 
-interface ParentFlowProps
-  extends FlowProps, Pick<NavigationContainerProps, 'initialState' | 'onStateChange'> {
+interface ParentFlowProps extends FlowProps, Pick<NavigationContainerProps, 'onStateChange'> {
+  readonly getInitialState: () => NavigationState | undefined;
   readonly onLeave: () => void;
 }
 
-function ParentFlow({ screens, onLeave, ...containerProps }: ParentFlowProps): ReactNode {
+function ParentFlow({
+  screens,
+  getInitialState,
+  onStateChange,
+  onLeave,
+}: ParentFlowProps): ReactNode {
+  const [initialState] = useState(getInitialState);
   const navigationRef = useNavigationContainerRef<Routes>();
   const leaveParentArea = useLatestCallback(onLeave);
   const links = useMemo(
@@ -150,7 +131,12 @@ function ParentFlow({ screens, onLeave, ...containerProps }: ParentFlowProps): R
   return (
     <ActivityObserver>
       <ParentLinksContext value={links}>
-        <ScreenStack {...containerProps} ref={navigationRef}>
+        <ScreenStack
+          Navigator={Stack.Navigator}
+          ref={navigationRef}
+          initialState={initialState}
+          onStateChange={onStateChange}
+        >
           <Stack.Screen name="ParentArea" initialParams={{ tabKey: 'today' }}>
             {({ navigation, route }: StackProps<'ParentArea'>) => (
               <screens.ParentAreaScreen
@@ -182,10 +168,10 @@ function HouseholdFlow({ screens }: Partial<FlowProps>): ReactNode {
   const { gate, formDrafts } = useServices();
   const { isUnlocked } = useStore(gate.store);
   // Kept when the gate locks itself, so that a parent who looked up a number can carry on.
-  const [parentState, setParentState] = useState<NavigationState>();
+  const parentStateRef = useRef<NavigationState>(undefined);
 
   function handleStateChange(state: NavigationState | undefined): void {
-    setParentState(state);
+    parentStateRef.current = state;
     // A screen reader activates controls without the touches that `ActivityObserver` reports.
     gate.recordActivity();
   }
@@ -193,14 +179,14 @@ function HouseholdFlow({ screens }: Partial<FlowProps>): ReactNode {
   function leaveParentArea(): void {
     gate.lockGate();
     formDrafts.clear();
-    setParentState(undefined);
+    parentStateRef.current = undefined;
   }
 
   if (!isUnlocked || !screens) return <ChildFlow screens={screens} />;
   return (
     <ParentFlow
       screens={screens}
-      initialState={parentState}
+      getInitialState={() => parentStateRef.current}
       onStateChange={handleStateChange}
       onLeave={leaveParentArea}
     />

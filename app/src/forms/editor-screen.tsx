@@ -10,12 +10,6 @@ import { PageFooter, PageHeader } from '../ui/page';
 import { Screen } from '../ui/screen';
 import type { Editor } from './use-editor';
 
-export interface RecordEditorProps {
-  /** Omitted to add a record. */
-  readonly recordId?: string;
-  readonly onClose: () => void;
-}
-
 type EditorStep =
   'editing' | 'confirm-discard' | 'confirm-delete' | 'saved' | 'discarded' | 'deleted';
 

@@ -6,7 +6,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHasEnabledRecipient } from '../../state/use-household';
 import { Button } from '../../ui/button';
@@ -17,13 +17,13 @@ import { TapGuard } from '../../ui/tap-guard';
 import { Heading } from '../../ui/text';
 import { SPACING, useTheme } from '../../ui/theme';
 import { ChildrenTab } from './children/children-tab';
-import { useParentLinks } from './parent-links';
+import { useParentLinks, type ParentTabKey } from './parent-links';
 import { RecipientsTab } from './recipients/recipients-tab';
 import { SettingsTab } from './settings/settings-tab';
 import { SnacksTab } from './snacks/snacks-tab';
 import { TodayTab } from './today/today-tab';
 
-const TAB_COMPONENTS = {
+const TAB_COMPONENTS: Record<ParentTabKey, ComponentType> = {
   today: TodayTab,
   snacks: SnacksTab,
   children: ChildrenTab,
@@ -31,14 +31,12 @@ const TAB_COMPONENTS = {
   settings: SettingsTab,
 };
 
-export type ParentTabKey = keyof typeof TAB_COMPONENTS;
-
-/** Whether this screen is in front again after another one covered it. */
-function useIsRefocused(): boolean {
+/** Guards the screen when it is in front again. A leaf, so that focus changes render no tab. */
+function RefocusTapGuard(): ReactNode {
   const isFocused = useIsFocused();
   const [wasCovered, setWasCovered] = useState(false);
   if (!isFocused && !wasCovered) setWasCovered(true);
-  return isFocused && wasCovered;
+  return isFocused && wasCovered && <TapGuard />;
 }
 
 function useTabs(): Tab<ParentTabKey>[] {
@@ -65,7 +63,6 @@ export function ParentAreaScreen({ tabKey, onSelectTab }: ParentAreaScreenProps)
   const { leaveParentArea } = useParentLinks();
   const hasRoomForLabels = useHasRoomForLabels();
   const tabs = useTabs();
-  const isRefocused = useIsRefocused();
   const title = tabs.find(({ key }) => key === tabKey)?.label;
   const TabComponent = TAB_COMPONENTS[tabKey];
 
@@ -88,7 +85,7 @@ export function ParentAreaScreen({ tabKey, onSelectTab }: ParentAreaScreenProps)
       <View role="tabpanel" aria-label={title} style={layoutStyles.fill}>
         <TabComponent />
       </View>
-      {isRefocused && <TapGuard />}
+      <RefocusTapGuard />
     </Screen>
   );
 }

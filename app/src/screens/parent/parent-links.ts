@@ -23,6 +23,16 @@ export interface ParentPages {
   readonly Welcome: object;
 }
 
+export type ParentTabKey = 'today' | 'snacks' | 'children' | 'recipients' | 'settings';
+
+interface ParentAreaParams {
+  readonly tabKey: ParentTabKey;
+  /** A param outlasts the gate locking each time the phone is put away in a shop. */
+  readonly showsShoppingList?: boolean;
+}
+
+export type ParentRoutes = Readonly<ParentPages> & { readonly ParentArea: ParentAreaParams };
+
 export type PageProps<Name extends keyof ParentPages> = ParentPages[Name] & {
   readonly onClose: () => void;
 };

@@ -9,7 +9,7 @@ import {
   type Child,
 } from '@snackbox/core/records/child';
 import { useState, type ReactNode } from 'react';
-import { EditorScreen, type RecordEditorProps } from '../../../forms/editor-screen';
+import { EditorScreen } from '../../../forms/editor-screen';
 import { NameField } from '../../../forms/name-field';
 import { useEditor, useField } from '../../../forms/use-editor';
 import { Avatar, ColorSwatch } from '../../../pictures/avatar';
@@ -17,6 +17,7 @@ import { useChildren, useSubmitCommand } from '../../../state/use-household';
 import { useDevice } from '../../../state/use-services';
 import { PageBody } from '../../../ui/page';
 import { RadioGroup } from '../../../ui/radio-group';
+import type { PageProps } from '../parent-links';
 import { AVATAR_NAMES, COLOR_NAMES } from './appearance-names';
 import { ChildOptions } from './child-options';
 
@@ -32,7 +33,7 @@ function createNewChildFields(siblings: readonly Child[]): ChildFields {
   };
 }
 
-export function ChildEditorScreen({ recordId, onClose }: RecordEditorProps): ReactNode {
+export function ChildEditorScreen({ recordId, onClose }: PageProps<'ChildEditor'>): ReactNode {
   const { t } = useLingui();
   const { createId } = useDevice().runtime;
   const submitCommand = useSubmitCommand();

@@ -9,7 +9,7 @@ import {
 import { createFailure, type Result } from '@snackbox/core/result';
 import { useState, type ReactNode } from 'react';
 import * as v from 'valibot';
-import { EditorScreen, type RecordEditorProps } from '../../../forms/editor-screen';
+import { EditorScreen } from '../../../forms/editor-screen';
 import { FormTextField } from '../../../forms/form-text-field';
 import { NameField } from '../../../forms/name-field';
 import { useEditor, useField } from '../../../forms/use-editor';
@@ -18,6 +18,7 @@ import { useRecipients, useSubmitCommand } from '../../../state/use-household';
 import { useDevice, useSetting } from '../../../state/use-services';
 import { PageBody } from '../../../ui/page';
 import { SwitchField } from '../../../ui/toggles';
+import type { PageProps } from '../parent-links';
 import { getCountryName } from './country-names';
 
 type PhoneIssue = PhoneNumberError | 'phone-duplicate';
@@ -51,7 +52,10 @@ function createFormSchema(
   return v.object({ ...RecipientFields.entries, phone });
 }
 
-export function RecipientEditorScreen({ recordId, onClose }: RecordEditorProps): ReactNode {
+export function RecipientEditorScreen({
+  recordId,
+  onClose,
+}: PageProps<'RecipientEditor'>): ReactNode {
   const { t } = useLingui();
   const { region, runtime } = useDevice();
   const language = useSetting('language');

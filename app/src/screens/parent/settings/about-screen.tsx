@@ -5,8 +5,9 @@ import { Button } from '../../../ui/button';
 import { PageBody, PageHeader, Section } from '../../../ui/page';
 import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
+import type { PageProps } from '../parent-links';
 
-export function AboutScreen({ onClose }: { readonly onClose: () => void }): ReactNode {
+export function AboutScreen({ onClose }: PageProps<'About'>): ReactNode {
   const { t } = useLingui();
   const { serverUrl } = useAccount().session;
   return (

@@ -17,6 +17,7 @@ import { Screen } from '../../../ui/screen';
 import { Spinner } from '../../../ui/spinner';
 import { ErrorMessage } from '../../../ui/status';
 import { Text } from '../../../ui/text';
+import type { PageProps } from '../parent-links';
 
 const DEVICES_QUERY_KEY = ['devices'];
 
@@ -115,7 +116,7 @@ function MemberSection({
   );
 }
 
-export function MembersScreen({ onClose }: { readonly onClose: () => void }): ReactNode {
+export function MembersScreen({ onClose }: PageProps<'Members'>): ReactNode {
   const { t } = useLingui();
   const { callApi } = useAccount();
   const members = [...useRecords('members').values()].sort(

@@ -11,12 +11,13 @@ import { EditorScreen } from '../../../forms/editor-screen';
 import { useEditor } from '../../../forms/use-editor';
 import { useRecords, useSubmitCommand } from '../../../state/use-household';
 import { useDevice, useSetting } from '../../../state/use-services';
+import type { PageProps } from '../parent-links';
 import { FoodGrid } from './food-grid';
 import type { FoodTileState } from './food-tile';
 
 const FoodSelection = v.object({ foodKeys: v.array(v.string()) });
 
-export function CommonFoodsScreen({ onClose }: { readonly onClose: () => void }): ReactNode {
+export function CommonFoodsScreen({ onClose }: PageProps<'CommonFoods'>): ReactNode {
   const { t } = useLingui();
   const { createId } = useDevice().runtime;
   const language = useSetting('language');

@@ -11,7 +11,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { ChildSelectionField } from '../../../forms/child-selection-field';
-import { EditorScreen, type RecordEditorProps } from '../../../forms/editor-screen';
+import { EditorScreen } from '../../../forms/editor-screen';
 import { NameField } from '../../../forms/name-field';
 import { useEditor, useField } from '../../../forms/use-editor';
 import { CATEGORY_NAMES } from '../../../locales/category-names';
@@ -21,7 +21,7 @@ import { useDevice, useSetting, useToday } from '../../../state/use-services';
 import { Button } from '../../../ui/button';
 import { PageBody } from '../../../ui/page';
 import { RadioGroup } from '../../../ui/radio-group';
-import { useParentLinks } from '../parent-links';
+import { useParentLinks, type PageProps } from '../parent-links';
 import { DuplicatePictureWarning } from './duplicate-picture-warning';
 import { PictureField } from './picture-field';
 import { PictureSuggestions } from './picture-suggestions';
@@ -43,7 +43,7 @@ const NEW_SNACK: SnackForm = {
   note: '',
 };
 
-export function SnackEditorScreen({ recordId, onClose }: RecordEditorProps): ReactNode {
+export function SnackEditorScreen({ recordId, onClose }: PageProps<'SnackEditor'>): ReactNode {
   const { t } = useLingui();
   const { createId } = useDevice().runtime;
   const language = useSetting('language');

@@ -12,16 +12,14 @@ import type { ReactNode } from 'react';
 import { useRecords } from '../../../state/use-household';
 import { Button } from '../../../ui/button';
 import { PageFooter } from '../../../ui/page';
+import type { ParentRoutes } from '../parent-links';
 import { ShoppingList } from './shopping-list';
 import { SnackCatalog } from './snack-catalog';
 
-// A route param, which outlasts the gate locking each time the phone is put away in a shop.
-type SnacksRoutes = Record<'ParentArea', { readonly showsShoppingList?: boolean }>;
-
 export function SnacksTab(): ReactNode {
   const { t } = useLingui();
-  const navigation = useNavigation<NavigationProp<SnacksRoutes>>();
-  const { showsShoppingList } = useRoute<RouteProp<SnacksRoutes>>().params;
+  const navigation = useNavigation<NavigationProp<ParentRoutes, 'ParentArea'>>();
+  const { showsShoppingList } = useRoute<RouteProp<ParentRoutes, 'ParentArea'>>().params;
   const neededCount = [...useRecords('snacks').values()].filter(
     (snack) => !snack.deleted && isOnShoppingList(snack),
   ).length;
