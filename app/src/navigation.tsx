@@ -86,7 +86,7 @@ function ChildFlow({ screens }: Partial<FlowProps>): ReactNode {
   );
 }
 
-/** Registers a screen that takes its route's params as props, and closes by going back. */
+/** Registers a screen that takes its route's params as props, and closes by removing that route. */
 function renderPage<Name extends keyof ParentPages>(
   name: Name,
   Page: ComponentType<PageProps<Name>>,
@@ -97,7 +97,14 @@ function renderPage<Name extends keyof ParentPages>(
         <>
           <Page
             {...(route.params as ParentPages[Name] & object)}
-            onClose={() => navigation.goBack()}
+            onClose={() =>
+              // Without `target`, going back removes the top route, even if that covers this one.
+              navigation.dispatch(({ key }) => ({
+                ...CommonActions.goBack(),
+                source: route.key,
+                target: key,
+              }))
+            }
           />
           <TapGuard />
         </>

@@ -154,3 +154,19 @@ test.describe('a box with a snack that is ruled out later', () => {
       .toBe(`Mia's lunchbox for ${TODAY}: Apple, Water.`);
   });
 });
+
+test('deleting a child elsewhere closes their allergies below the open check', async ({
+  otherDevice,
+  openParentArea,
+}) => {
+  const app = await openParentArea('Children');
+  await app.pressButton('Allergies');
+  await app.getByRole('checkbox', 'Milk').click();
+  await expect(app.getButton('Later (3 left)')).toBeVisible();
+
+  await otherDevice.runCommand({ type: 'deleteChild', childId: otherDevice.getChild('Mia').id });
+  await expect(app.page.getByText('No children yet')).toBeAttached();
+  await app.pressButton('Later (3 left)');
+
+  await expect(app.getText('No children yet')).toBeVisible();
+});

@@ -5,6 +5,7 @@ import { leaveAppAndReturn } from './support/parent-actions';
 
 const PIN = '2468';
 const WRONG_PIN = '1357';
+const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function expectUnlocked(app: AppDriver): Promise<void> {
   await expect(app.getButton('Lock')).toBeVisible();
@@ -196,4 +197,18 @@ test('a setup screen that was left open does not lead past the gate', async ({
   await app.pressButton('Create household');
 
   await expect(app.getPickerHeading()).toBeVisible();
+});
+
+test("a parent's builder is not restored on the next day", async ({ system, openPicker }) => {
+  const app = await openPicker();
+  await app.openParentArea();
+  await app.pressButton('Choose for Mia');
+  await app.pickSnacks(['Apple']);
+
+  system.clock.advanceTime(DAY_MS);
+  await app.page.clock.fastForward(DAY_MS);
+  await leaveAppAndReturn(app);
+
+  await expect(app.getButton('Choose for Mia')).toBeVisible();
+  await expect(app.getButton('Confirm')).toBeHidden();
 });

@@ -13,8 +13,9 @@ import type { Recipient } from '@snackbox/core/records/recipient';
 import { DEFAULT_SCHEDULE, type Schedule } from '@snackbox/core/records/schedule';
 import { getBoxDate } from '@snackbox/core/rules/box-date';
 import type { SyncState } from '@snackbox/core/sync/local-state';
-import { useCallback, useEffect, useEffectEvent, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useCloseWhen } from '../ui/use-close-when';
 import type { HouseholdConnection } from './household-connection';
 import { useAccount, useServices, useShowRejection } from './use-services';
 
@@ -42,11 +43,7 @@ export function useChildren(): Child[] {
 /** Returns undefined, and calls `onClose`, once the child has been deleted on any device. */
 export function useChildOrClose(childId: string, onClose: () => void): Child | undefined {
   const child = findActiveRecord(useRecords('children'), childId);
-  const isDeleted = child === undefined;
-  const closeScreen = useEffectEvent(onClose);
-  useEffect(() => {
-    if (isDeleted) closeScreen();
-  }, [isDeleted]);
+  useCloseWhen(child === undefined, onClose);
   return child;
 }
 
