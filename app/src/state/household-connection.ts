@@ -34,9 +34,16 @@ export async function openHouseholdConnection(
   const photoSync = startPhotoSync({ cache, syncStore: syncClient.store, callApi, runtime });
   syncClient.start();
 
+  // iOS is also briefly 'inactive' behind a Face ID prompt, during which the socket stays open.
+  let wasInBackground = AppState.currentState === 'background';
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') void syncClient.requestSnapshot();
-    else device.setBackgroundSyncEnabled(syncClient.store.getState().queue.length > 0);
+    if (appState === 'active') {
+      if (wasInBackground) void syncClient.requestSnapshot();
+      wasInBackground = false;
+    } else {
+      if (appState === 'background') wasInBackground = true;
+      device.setBackgroundSyncEnabled(syncClient.store.getState().queue.length > 0);
+    }
   });
 
   async function close(): Promise<void> {
