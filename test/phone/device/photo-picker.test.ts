@@ -158,3 +158,11 @@ describe('recoverPhoto', () => {
     expect(await photoPicker.recoverPhoto()).toEqual({ status: 'unreadable' });
   });
 });
+
+test('the library is asked for a compatible format instead of HEIC', async () => {
+  await photoPicker.pickPhoto('library');
+
+  expect(launchImageLibraryAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ preferredAssetRepresentationMode: 'compatible' }),
+  );
+});

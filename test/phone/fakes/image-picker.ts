@@ -5,9 +5,10 @@ import type { ImagePickerErrorResult, ImagePickerResult } from 'expo-image-picke
 const CANCELLED_RESULT: ImagePickerResult = { canceled: true, assets: null };
 
 export const imagePickerModule = {
+  UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
   requestCameraPermissionsAsync: jest.fn<() => Promise<{ granted: boolean }>>(),
   launchCameraAsync: jest.fn<() => Promise<ImagePickerResult>>(),
-  launchImageLibraryAsync: jest.fn<() => Promise<ImagePickerResult>>(),
+  launchImageLibraryAsync: jest.fn<(options: object) => Promise<ImagePickerResult>>(),
   getPendingResultAsync:
     jest.fn<() => Promise<ImagePickerResult | ImagePickerErrorResult | null>>(),
 };

@@ -3,13 +3,18 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
   type ImagePickerOptions,
   type ImagePickerResult,
 } from 'expo-image-picker';
 import * as v from 'valibot';
 import type { PhotoPicker, PhotoResult, PhotoSource } from '../device';
 
-const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'] };
+const PICKER_OPTIONS: ImagePickerOptions = {
+  mediaTypes: ['images'],
+  // iOS then converts HEIC to JPEG, which skips the slow removal of transparency in JavaScript.
+  preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+};
 
 // Up to Android 9 the camera also asks for storage access, and rejects with this code on refusal.
 const PermissionError = v.object({ code: v.literal('ERR_USER_REJECTED_PERMISSIONS') });
