@@ -34,14 +34,10 @@ export function PictureField({
 }: PictureFieldProps): ReactNode {
   const { t } = useLingui();
   const [isGridOpen, setIsGridOpen] = useState(false);
-  const { pickPhoto, deniedSources, error } = usePhotoPicker(onPickPhoto, picture !== null);
+  const { pickPhoto, isCameraDenied, error } = usePhotoPicker(onPickPhoto, picture !== null);
   const errorMessages = {
     unreadable: t`That file isn't a picture that this device can open. Try another photo.`,
     'storage-failed': t(REJECTION_MESSAGES['storage-failed']),
-  };
-  const deniedMessages = {
-    camera: t`Snackbox may not use the camera. To allow it, open the device's settings, choose Snackbox and switch on Camera.`,
-    library: t`Snackbox may not open your photos. To allow it, open the device's settings, choose Snackbox and switch on Photos.`,
   };
 
   function closeGrid(): void {
@@ -65,17 +61,19 @@ export function PictureField({
         </Card>
         <Stack gap="sm" style={styles.buttons}>
           <Button label={t`Choose picture`} icon={LayoutGrid} onPress={() => setIsGridOpen(true)} />
-          {!deniedSources.includes('library') && (
-            <Button label={t`Choose photo`} icon={Images} onPress={() => pickPhoto('library')} />
-          )}
-          {!deniedSources.includes('camera') && (
+          <Button label={t`Choose photo`} icon={Images} onPress={() => pickPhoto('library')} />
+          {!isCameraDenied && (
             <Button label={t`Take photo`} icon={Camera} onPress={() => pickPhoto('camera')} />
           )}
         </Stack>
       </Row>
-      {deniedSources.map((source) => (
-        <Banner key={source} tone="warning" icon={CameraOff} text={deniedMessages[source]} />
-      ))}
+      {isCameraDenied && (
+        <Banner
+          tone="warning"
+          icon={CameraOff}
+          text={t`Snackbox may not use the camera. To allow it, open the device's settings, choose Snackbox and switch on Camera.`}
+        />
+      )}
       {error && <ErrorMessage message={errorMessages[error]} />}
       {isMissing && (
         <ErrorMessage message={t`Choose a picture, so that your child can recognise the snack.`} />

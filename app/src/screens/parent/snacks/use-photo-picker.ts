@@ -8,7 +8,7 @@ import { useServices } from '../../../state/use-services';
 
 interface PhotoPickerState {
   readonly pickPhoto: (source: PhotoSource) => Promise<void>;
-  readonly deniedSources: readonly PhotoSource[];
+  readonly isCameraDenied: boolean;
   readonly error: 'unreadable' | 'storage-failed' | undefined;
 }
 
@@ -23,7 +23,7 @@ export function usePhotoPicker(
 ): PhotoPickerState {
   const { device, gate } = useServices();
   const { photoSync } = useConnection();
-  const [deniedSources, setDeniedSources] = useState<readonly PhotoSource[]>([]);
+  const [isCameraDenied, setIsCameraDenied] = useState(false);
   const [error, setError] = useState<PhotoPickerState['error']>();
 
   async function storePhoto(result: PhotoResult): Promise<void> {
@@ -40,7 +40,7 @@ export function usePhotoPicker(
 
   async function pickPhoto(source: PhotoSource): Promise<void> {
     const result = await gate.runSystemUi(() => device.photoPicker.pickPhoto(source));
-    if (result.status === 'permission-denied') setDeniedSources([...deniedSources, source]);
+    if (result.status === 'permission-denied') setIsCameraDenied(true);
     await storePhoto(result);
   }
 
@@ -51,5 +51,5 @@ export function usePhotoPicker(
     void device.photoPicker.recoverPhoto().then((result) => storeRecoveredPhoto(result));
   }, [device, hasPicture]);
 
-  return { pickPhoto, deniedSources, error };
+  return { pickPhoto, isCameraDenied, error };
 }
