@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
 import {
+  useIsFocused,
   useNavigation,
   useRoute,
   type NavigationProp,
@@ -12,9 +13,20 @@ import type { ReactNode } from 'react';
 import { useRecords } from '../../../state/use-household';
 import { Button } from '../../../ui/button';
 import { PageFooter } from '../../../ui/page';
+import { useAndroidBack } from '../../../ui/use-android-back';
 import type { ParentRoutes } from '../parent-links';
 import { ShoppingList } from './shopping-list';
 import { SnackCatalog } from './snack-catalog';
+
+function ShoppingListFooter({ onClose }: { readonly onClose: () => void }): ReactNode {
+  const { t } = useLingui();
+  useAndroidBack(useIsFocused(), onClose);
+  return (
+    <PageFooter>
+      <Button label={t`All snacks`} icon={ArrowLeft} onPress={onClose} />
+    </PageFooter>
+  );
+}
 
 export function SnacksTab(): ReactNode {
   const { t } = useLingui();
@@ -28,13 +40,7 @@ export function SnacksTab(): ReactNode {
     return (
       <>
         <ShoppingList />
-        <PageFooter>
-          <Button
-            label={t`All snacks`}
-            icon={ArrowLeft}
-            onPress={() => navigation.setParams({ showsShoppingList: false })}
-          />
-        </PageFooter>
+        <ShoppingListFooter onClose={() => navigation.setParams({ showsShoppingList: false })} />
       </>
     );
   }
