@@ -53,3 +53,37 @@ test('a revoked session erases the device', async ({ otherDevice: { parent }, op
   await expect(app.getField('Email')).toHaveValue('');
   await expect.poll(() => listStoredKeys(app.page)).toEqual(['device/settings']);
 });
+
+test.describe('a sign-out that cannot delete the data', () => {
+  const EXPECTED_MESSAGE =
+    "Your family's data couldn't be deleted from this device. Sign in and out to try again.";
+
+  function failDeletion(app: AppDriver): Promise<void> {
+    return app.page.evaluate(() => {
+      IDBObjectStore.prototype.clear = () => {
+        throw new DOMException('Simulated I/O error', 'UnknownError');
+      };
+    });
+  }
+
+  test('closes the household and says so', async ({ openPicker }) => {
+    const app = await openPicker();
+    await app.openParentArea('Settings');
+    await failDeletion(app);
+
+    await app.pressButton('Sign out');
+    await app.pressDialogButton('Sign out');
+
+    await expect(app.getText(EXPECTED_MESSAGE)).toBeVisible();
+    await expect(app.getField('Email')).toBeVisible();
+  });
+
+  test('is reported before a household exists', async ({ openApp }) => {
+    const app = await openApp({ email: 'parent@example.com' });
+    await failDeletion(app);
+
+    await app.pressButton('Sign out');
+
+    await expect(app.getText(EXPECTED_MESSAGE)).toBeVisible();
+  });
+});

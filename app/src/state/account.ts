@@ -22,7 +22,7 @@ export interface AccountService {
   readonly store: StoreApi<AccountState>;
   /** Saves and opens `session`, which replaces the current one. */
   readonly startSession: (session: SavedSession) => Promise<void>;
-  /** Signs out locally and deletes everything that the device holds about the family. */
+  /** Signs out locally and deletes the family's data. If deleting fails, signs out and rejects. */
   readonly eraseDevice: () => Promise<void>;
   readonly close: () => Promise<void>;
 }
@@ -43,13 +43,13 @@ export async function openAccount(
   }
 
   /** Keeps the household's data, so that unsent commands survive signing in again. */
-  async function expireSession(session: SavedSession): Promise<void> {
+  async function expireSession(session: SavedSession | null): Promise<void> {
     await close();
     store.setState({ account: null, expiredSession: session });
     onSessionEnd();
   }
 
-  async function eraseDevice(): Promise<void> {
+  async function deleteFamilyData(): Promise<void> {
     await close();
     device.setBackgroundSyncEnabled(false);
     await device.storage.deleteAllEntries();
@@ -61,10 +61,21 @@ export async function openAccount(
     await resetFamilySettings();
   }
 
+  async function eraseDevice(): Promise<void> {
+    const session = store.getState().account?.session ?? null;
+    try {
+      await deleteFamilyData();
+    } catch (error) {
+      // Sync has stopped by now, so the household must not stay open.
+      await expireSession(session);
+      throw error;
+    }
+  }
+
   function handleServerError(session: SavedSession, { code }: ApiError): void {
     if (store.getState().account?.session.token !== session.token) return;
-    // If erasing fails, the household still closes, and the next launch erases again.
-    if (code === 'session-revoked') void eraseDevice().catch(() => expireSession(session));
+    // If erasing fails, the revoked token makes the next launch erase again.
+    if (code === 'session-revoked') void Promise.allSettled([eraseDevice()]);
     if (code === 'session-expired' || code === 'not-a-member') void expireSession(session);
   }
 

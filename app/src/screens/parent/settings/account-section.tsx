@@ -44,7 +44,6 @@ export function AccountSection(): ReactNode {
   const { t } = useLingui();
   const { email } = useAccount().session;
   const { signOut, leaveHousehold, deleteAccount } = useAccountActions();
-  const signingOut = useServerAction(signOut);
   const [openDialog, setOpenDialog] = useState<'sign-out' | 'leave' | 'delete'>();
 
   function closeDialog(): void {
@@ -75,11 +74,10 @@ export function AccountSection(): ReactNode {
           title={t`Sign out?`}
           message={t`Your household is removed from this device. It is all there when you sign in again.`}
           confirmLabel={t`Sign out`}
-          onConfirm={signingOut.runAction}
+          onConfirm={signOut}
           onCancel={closeDialog}
         >
           <UnsentWorkWarning />
-          <ErrorMessage message={signingOut.errorMessage} />
         </ConfirmDialog>
       )}
       {openDialog === 'leave' && (
