@@ -84,3 +84,9 @@ test.describe('in a full household', () => {
     await expect(app.getField('Name')).toHaveValue('Zoë');
   });
 });
+
+test("a child's daily limit is available to screen readers", async ({ openParentArea }) => {
+  const app = await openParentArea('Children');
+
+  await expect(app.getButton('Mia')).toHaveAccessibleDescription(/^Can send a box .+ a day$/);
+});

@@ -26,4 +26,12 @@ test.describe('the setup guide', () => {
 
     await expect(app.getByRole('heading', 'Ready in two minutes')).toBeHidden();
   });
+
+  test("gives screen readers a step's hint", async ({ openParentArea }) => {
+    const app = await openParentArea('Today');
+
+    await expect(app.getButton('Add a recipient')).toHaveAccessibleDescription(
+      'The number of whoever packs the box.',
+    );
+  });
 });

@@ -79,3 +79,12 @@ test.describe('on a Thursday evening', () => {
     ).toBeVisible();
   });
 });
+
+test('a new switch hour is announced to screen readers', async ({ openParentArea }) => {
+  const app = await openParentArea('Settings');
+  await app.getByRole('radio', 'The evening before').click();
+
+  await app.pressButton('An hour later');
+
+  await expect(app.getAnnouncement()).toHaveText('14:00');
+});

@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { layoutStyles, Row } from './layout';
@@ -20,7 +20,9 @@ interface ListRowProps {
   readonly title: string;
   readonly spokenLabel?: string;
   readonly picture: ReactNode;
-  /** Shown below `title`. */
+  /** Shown below `title`, and spoken after the label. */
+  readonly hint?: string;
+  /** Shown below `title` but not spoken, so `spokenLabel` must cover it. */
   readonly details?: ReactNode;
   /** A control of its own at the end of the row, in place of the chevron. */
   readonly accessory?: ReactNode;
@@ -31,22 +33,32 @@ export function ListRow({
   title,
   spokenLabel = title,
   picture,
+  hint,
   details,
   accessory,
   onPress,
 }: ListRowProps): ReactNode {
   const styles = useStyles();
   const { isNarrow } = useTheme();
+  const hintId = useId();
   return (
     <Row>
       <Touchable
         label={spokenLabel}
+        // Phones support only the first, and browsers only the second.
+        accessibilityHint={hint}
+        aria-describedby={hint === undefined ? undefined : hintId}
         onPress={onPress}
         style={[layoutStyles.fill, styles.content, !isNarrow && layoutStyles.row]}
       >
         {picture}
         <View style={!isNarrow && layoutStyles.fill}>
           <Text>{title}</Text>
+          {hint !== undefined && (
+            <Text id={hintId} variant="caption" color="quietText">
+              {hint}
+            </Text>
+          )}
           {details}
         </View>
         {!accessory && !isNarrow && <Icon glyph={ChevronRight} color="quietText" />}

@@ -13,7 +13,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDateFormats } from '../../state/use-date-formats';
 import { useSchedule, useSubmitCommand } from '../../state/use-household';
-import { useShowToast } from '../../state/use-services';
+import { useDevice, useShowToast } from '../../state/use-services';
 import { Button } from '../../ui/button';
 import { Columns, Row, Stack } from '../../ui/layout';
 import { RadioGroup } from '../../ui/radio-group';
@@ -53,8 +53,19 @@ export function SwitchHourField(): ReactNode {
   const { t } = useLingui();
   const { switchHour } = useSchedule();
   const editSchedule = useEditSchedule();
-  const time = useDateFormats().formatTime(getStartOfDate(REFERENCE_SUNDAY).setHours(switchHour));
+  const device = useDevice();
+  const { formatTime } = useDateFormats();
   const label = t`The next box opens at`;
+
+  function formatHour(hour: number): string {
+    return formatTime(getStartOfDate(REFERENCE_SUNDAY).setHours(hour));
+  }
+
+  function setSwitchHour(hour: number): void {
+    editSchedule({ switchHour: hour });
+    device.announceToScreenReader(formatHour(hour));
+  }
+
   return (
     <Stack role="group" aria-label={label} gap="sm">
       <Text variant="label">{label}</Text>
@@ -64,17 +75,15 @@ export function SwitchHourField(): ReactNode {
           icon={Minus}
           isLabelHidden
           isDisabled={switchHour === EARLIEST_SWITCH_HOUR}
-          onPress={() => editSchedule({ switchHour: switchHour - 1 })}
+          onPress={() => setSwitchHour(switchHour - 1)}
         />
-        <Text variant="subtitle" aria-live="polite">
-          {time}
-        </Text>
+        <Text variant="subtitle">{formatHour(switchHour)}</Text>
         <Button
           label={t`An hour later`}
           icon={Plus}
           isLabelHidden
           isDisabled={switchHour === LATEST_SWITCH_HOUR}
-          onPress={() => editSchedule({ switchHour: switchHour + 1 })}
+          onPress={() => setSwitchHour(switchHour + 1)}
         />
       </Row>
       <Text

@@ -15,7 +15,6 @@ import { Intro } from '../../../ui/intro';
 import { Row, Stack } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { StatusLine } from '../../../ui/status';
-import { Text } from '../../../ui/text';
 import { useAllergenNames } from '../allergies/allergen-names';
 import { useParentLinks } from '../parent-links';
 import { ParentList } from '../parent-list';
@@ -31,12 +30,7 @@ function ChildRow({ child }: { readonly child: Child }): ReactNode {
       <ListRow
         title={child.name}
         picture={<Avatar child={child} size={56} />}
-        details={
-          <Text
-            variant="caption"
-            color="quietText"
-          >{t`Can send a box ${plural(limit, { one: 'once', other: '# times' })} a day`}</Text>
-        }
+        hint={t`Can send a box ${plural(limit, { one: 'once', other: '# times' })} a day`}
         onPress={() => openPage('ChildEditor', { recordId: childId })}
       />
       {allergenNames !== '' && (

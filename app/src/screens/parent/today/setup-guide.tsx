@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useChildren, useRecords, useSchedule } from '../../../state/use-household';
 import { Card } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
-import { Heading, Text } from '../../../ui/text';
+import { Heading } from '../../../ui/text';
 import { CheckMark } from '../../../ui/toggles';
 import { useParentLinks } from '../parent-links';
 import { ChoosingTimeField } from '../schedule-fields';
@@ -23,13 +23,7 @@ function Step({ title, hint, isDone, onPress }: StepProps): ReactNode {
       title={title}
       spokenLabel={isDone ? t`${title}, done` : title}
       picture={<CheckMark isChecked={isDone} />}
-      details={
-        !isDone && (
-          <Text variant="caption" color="quietText">
-            {hint}
-          </Text>
-        )
-      }
+      hint={isDone ? undefined : hint}
       onPress={onPress}
     />
   );
