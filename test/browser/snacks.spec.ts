@@ -57,3 +57,15 @@ test('a queued edit to a snack deleted elsewhere is refused with a toast', async
   ).toBeVisible();
   await expect(app.getButton('Pink Lady')).toBeHidden();
 });
+
+test('a snack renamed on another device moves to its new position', async ({
+  otherDevice,
+  openParentArea,
+}) => {
+  const app = await openParentArea('Snacks');
+  await expect(app.page.getByRole('switch').first()).toHaveAccessibleName('Apple available');
+
+  await editSnack(otherDevice, 'Apple', { name: 'Red apple' });
+
+  await expect(app.page.getByRole('switch').nth(1)).toHaveAccessibleName('Red apple available');
+});

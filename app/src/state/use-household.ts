@@ -11,6 +11,7 @@ import {
 } from '@snackbox/core/records/household-state';
 import type { Recipient } from '@snackbox/core/records/recipient';
 import { DEFAULT_SCHEDULE, type Schedule } from '@snackbox/core/records/schedule';
+import type { Snack } from '@snackbox/core/records/snack';
 import { getBoxDate } from '@snackbox/core/rules/box-date';
 import type { SyncState } from '@snackbox/core/sync/local-state';
 import { useCallback, useMemo } from 'react';
@@ -38,6 +39,12 @@ export function useRecords<Name extends keyof HouseholdState>(name: Name): House
 export function useChildren(): Child[] {
   const children = useRecords('children');
   return useMemo(() => listActiveRecords(children), [children]);
+}
+
+/** Returns the snacks that are not deleted, in no particular order. */
+export function useActiveSnacks(): readonly Snack[] {
+  const snacks = useRecords('snacks');
+  return useMemo(() => [...snacks.values()].filter((snack) => !snack.deleted), [snacks]);
 }
 
 /** Returns undefined, and calls `onClose`, once the child has been deleted on any device. */

@@ -1,13 +1,10 @@
 import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import type { Allergen } from '@snackbox/core/records/allergen';
-import { listActiveRecords } from '@snackbox/core/records/household-state';
 import type { Snack } from '@snackbox/core/records/snack';
 import { getAllergenKey, getAllergenRisk, listAllergens } from '@snackbox/core/rules/allergies';
-import { sortSnacks } from '@snackbox/core/rules/snack-order';
 import { useState, type ReactNode } from 'react';
-import { useChildren, useRecords } from '../../../state/use-household';
-import { useSetting } from '../../../state/use-services';
+import { useActiveSnacks, useChildren } from '../../../state/use-household';
 import { Button } from '../../../ui/button';
 import { PageFooter, PageHeader } from '../../../ui/page';
 import { Screen } from '../../../ui/screen';
@@ -15,6 +12,7 @@ import { Text } from '../../../ui/text';
 import { NoSnacksIntro } from '../no-snacks-intro';
 import type { PageProps } from '../parent-links';
 import { ParentList } from '../parent-list';
+import { useSortedSnacks } from '../use-sorted-snacks';
 import { AllergenQuestion } from './allergen-question';
 
 interface Question {
@@ -45,8 +43,9 @@ export function AllergenCheckScreen({
 }: PageProps<'AllergenCheck'>): ReactNode {
   const { t } = useLingui();
   const householdAllergens = listAllergens(useChildren());
-  const allSnacks = sortSnacks(listActiveRecords(useRecords('snacks')), useSetting('language'));
-  const snacks = allSnacks.filter(({ id }) => snackId === undefined || id === snackId);
+  const snacks = useSortedSnacks(
+    useActiveSnacks().filter(({ id }) => snackId === undefined || id === snackId),
+  );
   const allQuestions = listQuestions(snacks, allergen ? [allergen] : householdAllergens);
 
   // Fixed at mount: if answered rows disappeared, a double tap would answer the next snack.

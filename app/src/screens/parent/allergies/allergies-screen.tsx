@@ -1,19 +1,17 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Child } from '@snackbox/core/records/child';
-import { listActiveRecords } from '@snackbox/core/records/household-state';
 import type { Snack } from '@snackbox/core/records/snack';
 import { getWorstRiskForChild } from '@snackbox/core/rules/allergies';
-import { sortSnacks } from '@snackbox/core/rules/snack-order';
 import type { ReactNode } from 'react';
 import { SnackPicture } from '../../../pictures/snack-picture';
-import { useChildOrClose, useRecords } from '../../../state/use-household';
-import { useSetting } from '../../../state/use-services';
+import { useActiveSnacks, useChildOrClose } from '../../../state/use-household';
 import { ListRow } from '../../../ui/list-row';
 import { PageHeader } from '../../../ui/page';
 import { Screen } from '../../../ui/screen';
 import { Heading, Text } from '../../../ui/text';
 import { useParentLinks, type PageProps } from '../parent-links';
 import { ParentList } from '../parent-list';
+import { useSortedSnacks } from '../use-sorted-snacks';
 import { AllergyChecklist } from './allergy-checklist';
 import { UncheckedBanner } from './unchecked-banner';
 import { useRiskDescription } from './use-risk-description';
@@ -46,11 +44,12 @@ function HiddenSnackRow({
 export function AllergiesScreen({ childId, onClose }: PageProps<'Allergies'>): ReactNode {
   const { t } = useLingui();
   const child = useChildOrClose(childId, onClose);
-  const snacks = sortSnacks(listActiveRecords(useRecords('snacks')), useSetting('language'));
+  const hiddenSnacks = useSortedSnacks(
+    useActiveSnacks().filter((snack) => child && getWorstRiskForChild(snack, child) !== null),
+  );
   if (!child) return <Screen />;
 
   const childName = child.name;
-  const hiddenSnacks = snacks.filter((snack) => getWorstRiskForChild(snack, child) !== null);
   return (
     <Screen>
       <PageHeader title={t`Allergies: ${childName}`} onBack={onClose} />

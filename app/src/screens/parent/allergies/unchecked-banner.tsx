@@ -3,7 +3,7 @@ import { useLingui } from '@lingui/react/macro';
 import { isUnchecked, listAllergens } from '@snackbox/core/rules/allergies';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { memo, type ReactNode } from 'react';
-import { useChildren, useRecords } from '../../../state/use-household';
+import { useActiveSnacks, useChildren } from '../../../state/use-household';
 import { Button } from '../../../ui/button';
 import { Banner } from '../../../ui/status';
 import { useParentLinks } from '../parent-links';
@@ -12,9 +12,7 @@ export const UncheckedBanner = memo(function UncheckedBanner(): ReactNode {
   const { t } = useLingui();
   const { openPage } = useParentLinks();
   const allergens = listAllergens(useChildren());
-  const snackCount = [...useRecords('snacks').values()].filter(
-    (snack) => !snack.deleted && isUnchecked(snack, allergens),
-  ).length;
+  const snackCount = useActiveSnacks().filter((snack) => isUnchecked(snack, allergens)).length;
   if (snackCount === 0) return null;
 
   const text = t`${plural(snackCount, {

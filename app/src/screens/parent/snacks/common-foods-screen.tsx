@@ -2,14 +2,13 @@ import { plural } from '@lingui/core/macro';
 import { useLingui } from '@lingui/react/macro';
 import { createSnackFields } from '@snackbox/core/foods/food-lookup';
 import { FOODS, type Food } from '@snackbox/core/foods/foods';
-import { listActiveRecords } from '@snackbox/core/records/household-state';
 import { getPictureKey } from '@snackbox/core/records/snack';
 import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
 import { EditorScreen } from '../../../forms/editor-screen';
 import { useEditor } from '../../../forms/use-editor';
-import { useRecords, useSubmitCommand } from '../../../state/use-household';
+import { useActiveSnacks, useSubmitCommand } from '../../../state/use-household';
 import { useDevice, useSetting } from '../../../state/use-services';
 import type { PageProps } from '../parent-links';
 import { FoodGrid } from './food-grid';
@@ -22,9 +21,9 @@ export function CommonFoodsScreen({ onClose }: PageProps<'CommonFoods'>): ReactN
   const { createId } = useDevice().runtime;
   const language = useSetting('language');
   const submitCommand = useSubmitCommand();
-  const snacks = useRecords('snacks');
+  const snacks = useActiveSnacks();
   const addedKeys = useMemo(
-    () => new Set(listActiveRecords(snacks).map((snack) => getPictureKey(snack.picture))),
+    () => new Set(snacks.map((snack) => getPictureKey(snack.picture))),
     [snacks],
   );
   const editor = useEditor(FoodSelection, { foodKeys: [] });

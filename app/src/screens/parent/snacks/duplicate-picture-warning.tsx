@@ -1,9 +1,8 @@
 import { useLingui } from '@lingui/react/macro';
-import { listActiveRecords } from '@snackbox/core/records/household-state';
 import { getPictureKey, type Picture } from '@snackbox/core/records/snack';
 import Copy from 'lucide-react-native/icons/copy';
 import { memo, type ReactNode } from 'react';
-import { useRecords } from '../../../state/use-household';
+import { useActiveSnacks } from '../../../state/use-household';
 import { Banner } from '../../../ui/status';
 
 interface DuplicatePictureWarningProps {
@@ -16,7 +15,7 @@ export const DuplicatePictureWarning = memo(function DuplicatePictureWarning({
   picture,
 }: DuplicatePictureWarningProps): ReactNode {
   const { t } = useLingui();
-  const otherName = listActiveRecords(useRecords('snacks')).find(
+  const otherName = useActiveSnacks().find(
     (snack) => snack.id !== snackId && getPictureKey(snack.picture) === getPictureKey(picture),
   )?.name;
   if (otherName === undefined) return null;

@@ -1,5 +1,4 @@
 import { useLingui } from '@lingui/react/macro';
-import { listActiveRecords } from '@snackbox/core/records/household-state';
 import type { Snack } from '@snackbox/core/records/snack';
 import { getFavoriteIds } from '@snackbox/core/rules/favorites';
 import { isOnShoppingList } from '@snackbox/core/rules/shopping';
@@ -7,7 +6,7 @@ import { sortSnacks } from '@snackbox/core/rules/snack-order';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactNode } from 'react';
 import { SnackPicture } from '../../../pictures/snack-picture';
-import { useRecords, useSubmitCommand } from '../../../state/use-household';
+import { useActiveSnacks, useRecords, useSubmitCommand } from '../../../state/use-household';
 import { useSetting } from '../../../state/use-services';
 import { Button } from '../../../ui/button';
 import { FlexColumn, layoutStyles, Row } from '../../../ui/layout';
@@ -59,7 +58,7 @@ export function ShoppingList(): ReactNode {
   );
   // A ticked snack stays listed while this view is open, so that a wrong tick can be undone.
   const [tickedShortages, setTickedShortages] = useState<ReadonlyMap<string, Shortage>>(new Map());
-  const listedSnacks = listActiveRecords(useRecords('snacks')).filter(
+  const listedSnacks = useActiveSnacks().filter(
     (snack) => isOnShoppingList(snack) || tickedShortages.has(snack.id),
   );
   const snacks = sortSnacks(listedSnacks, useSetting('language'), favoriteIds);

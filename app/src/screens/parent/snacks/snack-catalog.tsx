@@ -1,14 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import { listActiveRecords } from '@snackbox/core/records/household-state';
 import { createNameMatcher } from '@snackbox/core/rules/search';
-import { sortSnacks } from '@snackbox/core/rules/snack-order';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import { useMemo, useState, type ReactNode } from 'react';
-import { useRecords } from '../../../state/use-household';
-import { useSetting } from '../../../state/use-services';
+import { useState, type ReactNode } from 'react';
+import { useActiveSnacks } from '../../../state/use-household';
 import { Button } from '../../../ui/button';
 import { Intro } from '../../../ui/intro';
 import { FlexColumn, Row } from '../../../ui/layout';
@@ -16,6 +13,7 @@ import { SearchField } from '../../../ui/text-field';
 import { UncheckedBanner } from '../allergies/unchecked-banner';
 import { useParentLinks } from '../parent-links';
 import { ParentList } from '../parent-list';
+import { useSortedSnacks } from '../use-sorted-snacks';
 import { SnackRow } from './snack-row';
 
 const MIN_SEARCH_WIDTH = 140;
@@ -23,13 +21,8 @@ const MIN_SEARCH_WIDTH = 140;
 export function SnackCatalog(): ReactNode {
   const { t } = useLingui();
   const { openPage } = useParentLinks();
-  const language = useSetting('language');
-  const snackTable = useRecords('snacks');
+  const snacks = useSortedSnacks(useActiveSnacks());
   const [query, setQuery] = useState('');
-  const snacks = useMemo(
-    () => sortSnacks(listActiveRecords(snackTable), language),
-    [snackTable, language],
-  );
   const matchesQuery = createNameMatcher(query);
   const matchingSnacks = query === '' ? snacks : snacks.filter((snack) => matchesQuery(snack.name));
 

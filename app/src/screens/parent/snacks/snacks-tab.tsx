@@ -10,7 +10,7 @@ import { isOnShoppingList } from '@snackbox/core/rules/shopping';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import type { ReactNode } from 'react';
-import { useRecords } from '../../../state/use-household';
+import { useActiveSnacks } from '../../../state/use-household';
 import { Button } from '../../../ui/button';
 import { PageFooter } from '../../../ui/page';
 import { useAndroidBack } from '../../../ui/use-android-back';
@@ -32,9 +32,7 @@ export function SnacksTab(): ReactNode {
   const { t } = useLingui();
   const navigation = useNavigation<NavigationProp<ParentRoutes, 'ParentArea'>>();
   const { showsShoppingList } = useRoute<RouteProp<ParentRoutes, 'ParentArea'>>().params;
-  const neededCount = [...useRecords('snacks').values()].filter(
-    (snack) => !snack.deleted && isOnShoppingList(snack),
-  ).length;
+  const neededCount = useActiveSnacks().filter(isOnShoppingList).length;
 
   if (showsShoppingList) {
     return (

@@ -1,7 +1,11 @@
 import { useLingui } from '@lingui/react/macro';
-import { countActiveRecords } from '@snackbox/core/records/household-state';
 import type { ReactNode } from 'react';
-import { useChildren, useRecords, useSchedule } from '../../../state/use-household';
+import {
+  useActiveSnacks,
+  useChildren,
+  useRecords,
+  useSchedule,
+} from '../../../state/use-household';
 import { Card } from '../../../ui/layout';
 import { ListRow } from '../../../ui/list-row';
 import { Heading } from '../../../ui/text';
@@ -34,7 +38,7 @@ export function SetupGuide(): ReactNode {
   const links = useParentLinks();
   const { choosingTime } = useSchedule();
   const hasChild = useChildren().length > 0;
-  const hasSnack = countActiveRecords(useRecords('snacks')) > 0;
+  const hasSnack = useActiveSnacks().length > 0;
   const hasRecipient = useRecords('recipients').size > 0;
   return (
     <Card>
