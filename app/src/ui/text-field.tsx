@@ -1,5 +1,5 @@
 import Search from 'lucide-react-native/icons/search';
-import type { ReactNode, Ref } from 'react';
+import { startTransition, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { Icon } from './icon';
 import { Stack } from './layout';
@@ -59,19 +59,18 @@ export function TextField({ label, hint, error, ...props }: TextFieldProps): Rea
 
 interface SearchFieldProps {
   readonly label: string;
-  readonly value: string;
-  readonly onChangeText: (value: string) => void;
+  /** Called in a transition, so that typing never waits for the results to render. */
+  readonly onSearch: (query: string) => void;
 }
 
-export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactNode {
+export function SearchField({ label, onSearch }: SearchFieldProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.search}>
       <Input
         label={label}
         placeholder={label}
-        value={value}
-        onChangeText={onChangeText}
+        onChangeText={(query) => startTransition(() => onSearch(query))}
         autoCorrect={false}
         enterKeyHint="search"
         style={styles.searchInput}

@@ -3,7 +3,7 @@ import { searchFoods } from '@snackbox/core/foods/food-lookup';
 import type { Food } from '@snackbox/core/foods/foods';
 import { CATEGORIES, type Category } from '@snackbox/core/records/snack';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { CATEGORY_NAMES } from '../../../locales/category-names';
@@ -50,6 +50,10 @@ export function FoodGrid({ getTileState, onPress }: FoodGridProps): ReactNode {
   const pressFood = useLatestCallback(onPress);
   const gridWidth = Math.min(useScreenSize().width, READABLE_WIDTH) - 2 * SPACING.md;
   const { columnCount, tileWidth } = getGridLayout(gridWidth, MIN_FOOD_TILE_WIDTH * textScale);
+  const rows = useMemo(
+    () => createRows(searchFoods(query, language), columnCount),
+    [query, language, columnCount],
+  );
 
   function renderRow({ item: row }: { item: FoodRow }): ReactElement {
     return (
@@ -79,13 +83,14 @@ export function FoodGrid({ getTileState, onPress }: FoodGridProps): ReactNode {
   return (
     <>
       <View style={[layoutStyles.page, styles.search]}>
-        <SearchField label={t`Search`} value={query} onChangeText={setQuery} />
+        <SearchField label={t`Search`} onSearch={setQuery} />
       </View>
       <FlatList
-        data={createRows(searchFoods(query, language), columnCount)}
+        data={rows}
         renderItem={renderRow}
         initialNumToRender={6}
         maxToRenderPerBatch={3}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={layoutStyles.page}
         ListEmptyComponent={

@@ -23,7 +23,8 @@ export function SnackCatalog(): ReactNode {
   const { openPage } = useParentLinks();
   const snacks = useSortedSnacks(useActiveSnacks());
   const [query, setQuery] = useState('');
-  const matchesQuery = createNameMatcher(query);
+  const [keyCache] = useState(() => new Map<string, string>());
+  const matchesQuery = createNameMatcher(query, keyCache);
   const matchingSnacks = query === '' ? snacks : snacks.filter((snack) => matchesQuery(snack.name));
 
   return (
@@ -33,7 +34,7 @@ export function SnackCatalog(): ReactNode {
           <UncheckedBanner />
           <Row wraps>
             <FlexColumn minWidth={MIN_SEARCH_WIDTH}>
-              <SearchField label={t`Search`} value={query} onChangeText={setQuery} />
+              <SearchField label={t`Search`} onSearch={setQuery} />
             </FlexColumn>
             <Button
               variant="primary"
