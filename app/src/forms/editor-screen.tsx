@@ -43,7 +43,7 @@ export function EditorScreen<Values extends FieldValues>({
   children,
 }: EditorScreenProps<Values>): ReactNode {
   const { t } = useLingui();
-  const { form, getChangedFields } = editor;
+  const { form, getChangedFields, deleteDraft } = editor;
   const [step, setStep] = useState<EditorStep>('editing');
   const isClosing = step === 'saved' || step === 'discarded' || step === 'deleted';
   const hasChanges = useWatch({
@@ -56,6 +56,7 @@ export function EditorScreen<Values extends FieldValues>({
 
   // In an effect, because `usePreventRemove` must see the new step before the screen is removed.
   const closeScreen = useEffectEvent(() => {
+    deleteDraft();
     onClose();
     if (step === 'saved') onSavedAndClosed?.();
   });

@@ -14,6 +14,8 @@ import {
 import type * as v from 'valibot';
 import { useServices } from '../state/use-services';
 
+export type FormSchema<Values> = v.GenericSchema<Values> & { readonly entries: v.ObjectEntries };
+
 interface FormDraft<Values> {
   readonly initialValues: Values;
   readonly values: Values;
@@ -23,21 +25,30 @@ export interface Editor<Values extends FieldValues> {
   readonly form: UseFormReturn<Values>;
   /** Returns only the edited fields, so that saving keeps another parent's edits to the others. */
   readonly getChangedFields: <Fields extends Values>(values: Fields) => Partial<Fields>;
+  readonly deleteDraft: () => void;
+}
+
+/** Takes only the schema's fields from `record`, since every key press compares all values. */
+function createDraft<Values extends FieldValues>(
+  schema: FormSchema<Values>,
+  record: Values,
+): FormDraft<Values> {
+  const entries = Object.entries(record).filter(([name]) => name in schema.entries);
+  const values = Object.fromEntries(entries) as Values;
+  return { initialValues: values, values };
 }
 
 /** The form of an editor screen. Its values survive the gate locking itself. */
 export function useEditor<Values extends FieldValues>(
-  schema: v.GenericSchema<Values>,
+  schema: FormSchema<Values>,
   recordValues: Values,
 ): Editor<Values> {
   const { formDrafts } = useServices();
   const routeKey = useRoute().key;
   const [{ initialValues, values: restoredValues }] = useState(
     () =>
-      (formDrafts.get(routeKey) as FormDraft<Values> | undefined) ?? {
-        initialValues: recordValues,
-        values: recordValues,
-      },
+      (formDrafts.get(routeKey) as FormDraft<Values> | undefined) ??
+      createDraft(schema, recordValues),
   );
   const form = useForm({
     resolver: valibotResolver(schema),
@@ -60,7 +71,11 @@ export function useEditor<Values extends FieldValues>(
     return Object.fromEntries(changedEntries) as Partial<Fields>;
   }
 
-  return { form, getChangedFields };
+  function deleteDraft(): void {
+    formDrafts.delete(routeKey);
+  }
+
+  return { form, getChangedFields, deleteDraft };
 }
 
 interface Field<Value> {

@@ -12,7 +12,7 @@ import * as v from 'valibot';
 import { EditorScreen } from '../../../forms/editor-screen';
 import { FormTextField } from '../../../forms/form-text-field';
 import { NameField } from '../../../forms/name-field';
-import { useEditor, useField } from '../../../forms/use-editor';
+import { useEditor, useField, type FormSchema } from '../../../forms/use-editor';
 import { REJECTION_MESSAGES } from '../../../locales/rejection-messages';
 import { useRecipients, useSubmitCommand } from '../../../state/use-household';
 import { useDevice, useSetting } from '../../../state/use-services';
@@ -39,7 +39,7 @@ function checkPhone(
 function createFormSchema(
   region: string | undefined,
   others: readonly Recipient[],
-): v.GenericSchema<RecipientFields> {
+): FormSchema<RecipientFields> {
   const phone = v.pipe(
     v.string(),
     v.rawTransform(({ dataset, addIssue }) => {

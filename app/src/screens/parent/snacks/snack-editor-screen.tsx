@@ -8,7 +8,7 @@ import { isUnchecked, listAllergens } from '@snackbox/core/rules/allergies';
 import { getSearchKey } from '@snackbox/core/rules/search';
 import WheatOff from 'lucide-react-native/icons/wheat-off';
 import { useState, type ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import * as v from 'valibot';
 import { ChildSelectionField } from '../../../forms/child-selection-field';
 import { EditorScreen } from '../../../forms/editor-screen';
@@ -55,8 +55,7 @@ export function SnackEditorScreen({ recordId, onClose }: PageProps<'SnackEditor'
   const snacks = useRecords('snacks');
   const snack = recordId === undefined ? undefined : snacks.get(recordId);
   const editor = useEditor(SnackForm, snack ?? NEW_SNACK);
-  const { control, setValue } = editor.form;
-  const name = useWatch({ control, name: 'name' });
+  const { control, getValues, setValue } = editor.form;
   const { field: picture, fieldState: pictureState } = useController({ control, name: 'picture' });
   const category = useField(control, 'category');
   const offeredTo = useField(control, 'offeredTo');
@@ -69,6 +68,7 @@ export function SnackEditorScreen({ recordId, onClose }: PageProps<'SnackEditor'
   /** Keeps a name or category that the parent set, but not one from the previous picture. */
   function pickFood(food: Food): void {
     const fields = createSnackFields(food, language);
+    const name = getValues('name');
     picture.onChange(fields.picture);
     if (category.value === prefilled.category) category.onChange(fields.category);
     if (name.trim() === '' || name === prefilled.name) setName(fields.name);
@@ -78,8 +78,9 @@ export function SnackEditorScreen({ recordId, onClose }: PageProps<'SnackEditor'
   /** Also completes a half-typed name, such as "Ban". */
   function pickSuggestion(food: Food): void {
     const foodName = food.names[language];
+    const typedName = getValues('name');
     pickFood(food);
-    if (getSearchKey(foodName).startsWith(getSearchKey(name))) setName(foodName);
+    if (getSearchKey(foodName).startsWith(getSearchKey(typedName))) setName(foodName);
   }
 
   async function saveSnack(values: SnackForm): Promise<boolean> {
@@ -128,7 +129,9 @@ export function SnackEditorScreen({ recordId, onClose }: PageProps<'SnackEditor'
           label={t`Name`}
           lengthLimit={MAX_SNACK_NAME_LENGTH}
         />
-        {!picture.value && <PictureSuggestions name={name} onPick={pickSuggestion} />}
+        {!picture.value && (
+          <PictureSuggestions control={control} name="name" onPick={pickSuggestion} />
+        )}
         <PictureField
           picture={picture.value}
           isMissing={pictureState.invalid}
