@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
 import type { CalendarDate } from '@snackbox/core/records/calendar-date';
-import { getLocalDate } from '@snackbox/core/rules/box-date';
 import type { SubmitError } from '@snackbox/core/sync/local-state';
 import { createContext, useCallback, useContext } from 'react';
 import { useStore } from 'zustand';
@@ -32,7 +31,7 @@ export function useDevice(): Device {
 }
 
 export function useToday(): CalendarDate {
-  return useStore(useServices().clock.store, ({ now }) => getLocalDate(now));
+  return useStore(useServices().clock.store, ({ today }) => today);
 }
 
 export function useHasPin(): boolean {

@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { Avatar } from '../../../pictures/avatar';
 import { SnackPicture } from '../../../pictures/snack-picture';
 import { useDateFormats } from '../../../state/use-date-formats';
@@ -16,12 +17,12 @@ import { SPACING, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import type { BoxDateGroup } from './box-days';
 import { BoxDetails } from './box-details';
-import { useBoxFacts, type BoxProps } from './use-box-facts';
+import { useBoxContents, type BoxProps } from './use-box-facts';
 import { useBoxStatus } from './use-box-status';
 
 const HistoryEntry = memo(function HistoryEntry({ box, child }: BoxProps): ReactNode {
   const { isNarrow } = useTheme();
-  const { slots, allergyWarnings } = useBoxFacts({ box, child });
+  const { slots, allergyWarnings } = useBoxContents({ box, child });
   const [isOpened, setIsOpened] = useState(false);
   const isExpanded = isOpened || allergyWarnings.length > 0;
   const status = useBoxStatus(box);
@@ -56,7 +57,22 @@ const HistoryEntry = memo(function HistoryEntry({ box, child }: BoxProps): React
   );
 });
 
-export function HistoryDay({ day }: { readonly day: BoxDateGroup }): ReactNode {
+interface HistoryDayProps {
+  readonly day: BoxDateGroup;
+}
+
+/** Loading a page creates new groups, but from the same records. */
+function hasSameEntries(
+  { day: first }: HistoryDayProps,
+  { day: second }: HistoryDayProps,
+): boolean {
+  return (
+    first.entries.length === second.entries.length &&
+    first.entries.every((entry, index) => shallow(entry, second.entries[index]))
+  );
+}
+
+export const HistoryDay = memo(function HistoryDay({ day }: HistoryDayProps): ReactNode {
   const title = useDateFormats().formatDate(day.id, useToday());
   return (
     <>
@@ -70,7 +86,7 @@ export function HistoryDay({ day }: { readonly day: BoxDateGroup }): ReactNode {
       ))}
     </>
   );
-}
+}, hasSameEntries);
 
 const styles = StyleSheet.create({
   titleRow: { justifyContent: 'space-between' },

@@ -6,8 +6,9 @@ import { hasConfirmation } from '@snackbox/core/rules/confirmation';
 import { isBoxEmpty } from '@snackbox/core/rules/slots';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/shallow';
 import { getApiErrorMessage } from '../../../locales/api-error-messages';
-import { useBoxDate, useRecords } from '../../../state/use-household';
+import { useBoxDate, useRecords, useSyncState } from '../../../state/use-household';
 import { Button } from '../../../ui/button';
 import { Stack } from '../../../ui/layout';
 import { ErrorMessage } from '../../../ui/status';
@@ -46,10 +47,13 @@ function HistoryFooter({ olderBoxes }: { readonly olderBoxes: OlderBoxes }): Rea
 export function TodayTab(): ReactNode {
   const { t } = useLingui();
   const boxDate = useBoxDate();
-  const isLoaded = useRecords('household') !== null;
+  const isLoaded = useSyncState(({ view }) => view.household !== null);
   // A favorites record exists from a child's first confirmation on.
-  const hasEverConfirmed = useRecords('favorites').size > 0;
-  const recentBoxes = listPastBoxes(useRecords('boxes').values(), boxDate);
+  const hasEverConfirmed = useSyncState(({ view }) => view.favorites.size > 0);
+  // Compared box by box, so that packing a current box does not render History.
+  const recentBoxes = useSyncState(
+    useShallow(({ view }) => listPastBoxes(view.boxes.values(), boxDate)),
+  );
   // An empty History would leave a parent guessing whether there are older boxes.
   const olderBoxes = useOlderBoxes({
     loadsFirstPage: hasEverConfirmed && recentBoxes.length === 0,

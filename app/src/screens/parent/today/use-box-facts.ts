@@ -11,26 +11,34 @@ export interface BoxProps {
   readonly child: Child;
 }
 
-export interface BoxFacts {
+interface BoxContents {
   /** The latest confirmation if there is one, else the draft. */
   readonly slots: ChosenSlots;
-  /** Whether the box is yet to be packed and eaten. */
-  readonly isCurrent: boolean;
-  readonly swap: Swap | undefined;
   /** Kept for the whole of the box's day, since it may not have been eaten yet. */
   readonly allergyWarnings: readonly AllergyWarning[];
 }
 
-export function useBoxFacts({ box, child }: BoxProps): BoxFacts {
+export interface BoxFacts extends BoxContents {
+  /** Whether the box is yet to be packed and eaten. */
+  readonly isCurrent: boolean;
+  readonly swap: Swap | undefined;
+}
+
+export function useBoxContents({ box, child }: BoxProps): BoxContents {
   const snacks = useRecords('snacks');
   const isPast = box.date < useToday();
-  const isCurrent = box.date >= useBoxDate();
   const slots = box.confirmation?.slots ?? resolveDraftSlots(box.draftSlots, snacks, child);
+  return { slots, allergyWarnings: isPast ? [] : listAllergyWarnings(slots, snacks, child) };
+}
+
+export function useBoxFacts({ box, child }: BoxProps): BoxFacts {
+  const contents = useBoxContents({ box, child });
+  const snacks = useRecords('snacks');
+  const isCurrent = box.date >= useBoxDate();
   return {
-    slots,
+    ...contents,
     isCurrent,
     // An unlocked box still lists its confirmation, so what ran out stays marked.
     swap: isCurrent ? findSwap({ ...box, unlocked: false }, snacks, child) : undefined,
-    allergyWarnings: isPast ? [] : listAllergyWarnings(slots, snacks, child),
   };
 }
