@@ -11,7 +11,7 @@ interface NameFieldProps<Values extends FieldValues>
   readonly lengthLimit: number;
 }
 
-/** A field that is validated by `createNameSchema`. */
+/** A field for a name or a note, whose schema reports a `NameIssue`. */
 export function NameField<Values extends FieldValues>({
   lengthLimit,
   ...props

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { layoutStyles } from '../ui/layout';
 import { useServices } from './use-services';
 
-/** Reports every touch, click and key press in its children to the gate's idle timeout. */
+/** Restarts the gate's idle timeout on touches, and in a browser on clicks, keys and the wheel. */
 export function ActivityObserver({ children }: { readonly children: ReactNode }): ReactNode {
   const { recordActivity } = useServices().gate;
   // Spread, because React Native's types lack the keyboard and wheel events that browsers send.

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { layoutStyles, Stack } from './layout';
@@ -11,19 +11,18 @@ interface ToggleProps {
   readonly label: string;
   readonly value: boolean;
   readonly onChange: (value: boolean) => void;
-  readonly children?: ReactNode;
 }
 
 function Toggle({
   value,
   onChange,
   ...props
-}: ToggleProps & Pick<TouchableProps, 'role' | 'style'>): ReactNode {
+}: ToggleProps & Pick<TouchableProps, 'role' | 'style' | 'children'>): ReactNode {
   return <Touchable {...props} aria-checked={value} onPress={() => onChange(!value)} />;
 }
 
-/** `children` are shown before the switch and toggle it too. */
-export function Switch({ children, ...props }: ToggleProps): ReactNode {
+/** Not React Native's `Switch`, because the whole row, `children` included, is one control. */
+export function Switch({ children, ...props }: PropsWithChildren<ToggleProps>): ReactNode {
   const styles = useStyles();
   return (
     <Toggle role="switch" {...props} style={styles.row}>
@@ -63,7 +62,7 @@ export function CheckMark({ isChecked }: { readonly isChecked: boolean }): React
 }
 
 /** Shows `children`, or else `label`, beside the check mark. */
-export function Checkbox({ children, ...props }: ToggleProps): ReactNode {
+export function Checkbox({ children, ...props }: PropsWithChildren<ToggleProps>): ReactNode {
   const styles = useStyles();
   return (
     <Toggle role="checkbox" {...props} style={styles.row}>
