@@ -1,5 +1,6 @@
-import { FOODS, type FoodKey } from '@snackbox/core/foods/foods';
+import { FOODS, type Food, type FoodKey } from '@snackbox/core/foods/foods';
 import type { Language } from '@snackbox/core/records/language';
+import { CATEGORIES } from '@snackbox/core/records/snack';
 
 /** Twelve foods of a typical household. */
 export const STOCKED_FOODS: FoodKey[] = [
@@ -16,6 +17,17 @@ export const STOCKED_FOODS: FoodKey[] = [
   'cookie',
   'water',
 ];
+
+/** Sorts by category and then by `compareFoods`, or else as the food grid does. */
+export function sortFoodKeys(
+  foodKeys: readonly FoodKey[],
+  compareFoods: (first: Food, second: Food) => number = () => 0,
+): FoodKey[] {
+  const foods = FOODS.filter(({ key }) => foodKeys.includes(key)).sort(compareFoods);
+  return CATEGORIES.flatMap((category) =>
+    foods.filter((food) => food.category === category).map(({ key }) => key),
+  );
+}
 
 export function getFoodName(foodKey: FoodKey, language: Language): string {
   return FOODS.find(({ key }) => key === foodKey)?.names[language] ?? foodKey;

@@ -2,7 +2,8 @@ import { expect } from '@playwright/test';
 import type { FoodKey } from '@snackbox/core/foods/foods';
 import { MUM } from '../../support/family';
 import type { AppDriver } from './app-driver';
-import { getFoodName, STOCKED_FOODS } from './foods';
+import { getFoodName, sortFoodKeys, STOCKED_FOODS } from './foods';
+import { scrollUntilRendered } from './parent-actions';
 
 export const MAX_TAP_COUNT = 35;
 
@@ -39,8 +40,10 @@ async function followSetupGuide(app: AppDriver): Promise<void> {
   await app.pressButton('Save');
 
   await app.pressButton('Choose snacks');
-  for (const foodKey of STOCKED_FOODS) {
-    await app.getByRole('checkbox', getFoodName(foodKey, app.language)).click();
+  for (const foodKey of sortFoodKeys(STOCKED_FOODS)) {
+    const tile = app.getByRole('checkbox', getFoodName(foodKey, app.language));
+    await scrollUntilRendered(app.page.getByRole('checkbox'), tile);
+    await tile.click();
   }
   await app.pressButton('Save');
 

@@ -39,6 +39,16 @@ export async function tapPosition(target: Locator): Promise<void> {
   await target.click({ force: true });
 }
 
+/** Scrolls a virtualized list of `items` down until it has rendered `target`. */
+export async function scrollUntilRendered(items: Locator, target: Locator): Promise<void> {
+  for (;;) {
+    // Taken before the check, so that rows rendered in between are not scrolled past.
+    const lastItem = await items.last().elementHandle();
+    if (await target.isVisible()) return;
+    await lastItem?.evaluate((element) => element.scrollIntoView({ block: 'end' }));
+  }
+}
+
 /** Needs `CLIPBOARD_ACCESS`. */
 export async function readCopiedText(app: AppDriver): Promise<string> {
   await expect(app.getAnnouncement()).toHaveText('Copied');

@@ -7,7 +7,8 @@ import { DAD, MUM } from '../../support/family';
 import { rejectTextsTo } from '../../support/gateway-faults';
 import type { AppDriver } from './app-driver';
 import { TODAY, type BrowserSystem } from './fixtures';
-import { getFoodName, STOCKED_FOODS } from './foods';
+import { getFoodName, sortFoodKeys, STOCKED_FOODS } from './foods';
+import { scrollUntilRendered } from './parent-actions';
 
 export const TOUR_TIMEOUT_MS = 400_000;
 
@@ -154,10 +155,14 @@ async function tourAllergies(tour: Tour): Promise<void> {
   await app.selectTab('Children');
   await app.pressButton('Allergies', app.getByRole('group', 'Leo'));
   await app.getByRole('checkbox', 'Milk').click();
-  for (const foodKey of STOCKED_FOODS.filter((key) => key !== 'cookie')) {
+  const foodKeys = sortFoodKeys(STOCKED_FOODS, (first, second) =>
+    first.names[app.language].localeCompare(second.names[app.language], app.language),
+  );
+  for (const foodKey of foodKeys.filter((key) => key !== 'cookie')) {
     const question = app.page.getByRole('radiogroup', {
       name: new RegExp(`^${getFoodName(foodKey, app.language)}\\s?:`),
     });
+    await scrollUntilRendered(app.page.getByRole('radiogroup'), question);
     await app
       .getByRole('radio', DAIRY_FOODS.includes(foodKey) ? 'Contains it' : 'Free of it', question)
       .click();
