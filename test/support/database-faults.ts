@@ -25,9 +25,14 @@ export function lockTable(database: TestDatabase, tableName: string): Promise<Re
   return holdLock(database, `begin; lock table ${tableName}`);
 }
 
+/** Reads go on, so a write that changes `tableName` stops between its load and its save. */
+export function blockWritesTo(database: TestDatabase, tableName: string): Promise<ReleaseLock> {
+  return holdLock(database, `begin; lock table ${tableName} in share mode`);
+}
+
 /**
- * Blocks each transaction that stores a command, after its writes: `immediate` before it sends
- * COMMIT, and `deferred` while COMMIT runs.
+ * Blocks each transaction that stores a command, after its writes: `immediate` before its commit
+ * starts, and `deferred` while its commit runs.
  */
 export function blockCommits(
   database: TestDatabase,

@@ -4,7 +4,7 @@ import { anyQueue, PROPERTY_OPTIONS } from '../../../test/builders/arbitraries';
 import { APPLE, buildState } from '../../../test/builders/records';
 import { getBoxId } from '../records/box';
 import { applyChanges } from '../records/changes';
-import type { HouseholdState } from '../records/household-state';
+import { TABLE_NAMES, type HouseholdState } from '../records/household-state';
 import { replayCommands } from '../sync/replica';
 import { decideCommand, type Command } from './command';
 import { getReadSet, type ReadSet } from './read-set';
@@ -20,7 +20,9 @@ function restrictState(state: HouseholdState, readSet: ReadSet): HouseholdState 
   const snacks = [...state.snacks].filter(
     ([id, snack]) => snackIds.includes(id) || (readSet.readsAllActiveSnacks && !snack.deleted),
   );
-  return { ...state, boxes: new Map(boxes), snacks: new Map(snacks) };
+  const unreadTables = TABLE_NAMES.filter((name) => !readSet.tableNames.includes(name));
+  const emptyTables = Object.fromEntries(unreadTables.map((name) => [name, new Map()]));
+  return { ...state, boxes: new Map(boxes), snacks: new Map(snacks), ...emptyTables };
 }
 
 test('the read set gives the same decision as the full state', () => {

@@ -1,22 +1,35 @@
 import type { BoxKey } from '../records/box';
 import type { CalendarDate } from '../records/calendar-date';
+import { TABLE_NAMES, type TableName } from '../records/household-state';
 import { getPossibleDates } from '../rules/box-date';
 import { getSlotIds } from '../rules/contents';
 import { listSnackIds } from '../rules/slots';
 import type { Command } from './command';
 
 /**
- * The snacks and boxes that `decideCommand` reads for some commands, so that the server need not
- * load those tables whole. The snacks in a box's confirmation are loaded with the box. The other
- * tables are small and always loaded.
+ * The records that `decideCommand` reads for some commands, so that the server need not load the
+ * whole household. The snacks in a box's confirmation are loaded with the box.
  */
 export interface ReadSet {
+  /** Of snacks and boxes, only those below are read. The other tables are small and read whole. */
+  readonly tableNames: readonly TableName[];
   /** Includes soft-deleted snacks. */
   readonly snackIds: readonly string[];
   readonly readsAllActiveSnacks: boolean;
   readonly boxKeys: readonly BoxKey[];
   /** All boxes from this date on are read too. */
   readonly boxesFrom: CalendarDate | undefined;
+}
+
+/** The commands that single taps send. Any other command may read every table. */
+const TABLE_NAMES_BY_COMMAND: Partial<Record<Command['type'], readonly TableName[]>> = {
+  editDraft: ['children', 'boxes'],
+  markStock: ['snacks'],
+  tickSnack: ['boxes'],
+};
+
+function readsTable({ type }: Command, tableName: TableName): boolean {
+  return (TABLE_NAMES_BY_COMMAND[type] ?? TABLE_NAMES).includes(tableName);
 }
 
 function listReferencedSnackIds(command: Command): string[] {
@@ -35,6 +48,7 @@ export function getReadSet(commands: readonly Command[], earliestTimestamp: numb
     'today' in command ? [command.today, getPossibleDates(earliestTimestamp).earliest] : [],
   );
   return {
+    tableNames: TABLE_NAMES.filter((name) => commands.some((command) => readsTable(command, name))),
     snackIds: commands.flatMap(listReferencedSnackIds),
     readsAllActiveSnacks: commands.some((command) => command.type === 'addSnack'),
     boxKeys: commands.flatMap(listReferencedBoxKeys),

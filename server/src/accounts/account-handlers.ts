@@ -21,7 +21,7 @@ export function createAccountHandlers({
   ): Promise<void> {
     const committedEvents = await database.transaction().execute(async (transaction) => {
       const events = await revoke(transaction);
-      await eventBus.buildNotifyStatement(events).execute(transaction);
+      await eventBus.notifyOtherProcesses(transaction, events);
       return events;
     });
     eventBus.emitLocally(committedEvents);
@@ -53,7 +53,7 @@ export function createAccountHandlers({
         await commitRevocation((transaction) => deleteNonMember(transaction, caller));
         return ACKNOWLEDGEMENT;
       }
-      await writer.commitAlone({ householdId, sessionId }, async (household, transaction) => {
+      await writer.commitLocked({ householdId, sessionId }, async (household, transaction) => {
         await lockUser(transaction, caller);
         const mutation = await leaveHousehold(transaction, household, userId, body);
         await deleteUser(transaction, caller);
@@ -67,12 +67,12 @@ export function createAccountHandlers({
     }),
 
     revokeSession: async ({ caller, params }): Promise<Acknowledgement> => {
-      await writer.commitAlone(caller, async (_household, transaction) => {
+      await writer.commitLocked(caller, async (_household, transaction) => {
         const devices = await listDevices(transaction, caller);
         if (!devices.some((device) => device.sessionId === params.id)) {
           throw new ApiError('not-found', `No member has the session ${params.id}`);
         }
-        return { events: await revokeSessions(transaction, { id: params.id }) };
+        return { revocations: await revokeSessions(transaction, { id: params.id }) };
       });
       return ACKNOWLEDGEMENT;
     },

@@ -22,12 +22,21 @@ export interface MemberCaller extends Caller {
   readonly householdVersion: number;
 }
 
-/** Reads the database on every call, so that a revocation applies at once on every process. */
+export function isMemberOf(
+  caller: Caller | undefined,
+  householdId: string,
+): caller is MemberCaller {
+  return caller?.householdId === householdId;
+}
+
+/** Caches no session, so that a revocation applies at once on every process. */
 export interface Authenticator {
   /** Returns undefined if the session has ended. Otherwise the call counts as a use of it. */
   readonly findCaller: (sessionId: string) => Promise<Caller | undefined>;
-  /** Rejects with `session-expired` or `session-revoked`. */
-  readonly authenticateRequest: (authorizationHeader: string | undefined) => Promise<Caller>;
+  /** Like `findCaller`, but rejects with `session-expired` or `session-revoked`. */
+  readonly getCaller: (sessionId: string) => Promise<Caller>;
+  /** Returns the id of a session that may have ended. Rejects with `session-expired`. */
+  readonly verifyBearerToken: (authorizationHeader: string | undefined) => Promise<string>;
 }
 
 export function createAuthenticator(
@@ -43,7 +52,7 @@ export function createAuthenticator(
     `.execute(database);
   }
 
-  async function loadCallers(sessionIds: string[]): Promise<Map<string, Caller>> {
+  async function loadCallers(sessionIds: string[]): Promise<(Caller | undefined)[]> {
     const now = clock.getTime();
     const { rows } = await sql<Caller & { lastSeenAt: number }>`
       select
@@ -60,20 +69,24 @@ export function createAuthenticator(
       .filter((row) => now - row.lastSeenAt >= LAST_SEEN_RESOLUTION_MS)
       .map((row) => row.sessionId);
     if (staleIds.length > 0) await updateLastSeen(staleIds, now);
-    return new Map(rows.map((row) => [row.sessionId, row]));
+    const callersBySessionId = new Map(rows.map((row) => [row.sessionId, row]));
+    return sessionIds.map((sessionId) => callersBySessionId.get(sessionId));
   }
 
   const findCaller = createBatcher(loadCallers);
 
-  async function authenticateRequest(authorizationHeader = ''): Promise<Caller> {
-    const token = /^Bearer (.+)$/i.exec(authorizationHeader)?.[1];
-    const sessionId = token && (await tokens.verifyToken(token));
-    if (!sessionId) throw new ApiError('session-expired', 'The bearer token is missing or invalid');
-
+  async function getCaller(sessionId: string): Promise<Caller> {
     const caller = await findCaller(sessionId);
     if (!caller) throw await createEndedSessionError(database, sessionId);
     return caller;
   }
 
-  return { findCaller, authenticateRequest };
+  async function verifyBearerToken(authorizationHeader = ''): Promise<string> {
+    const token = /^Bearer (.+)$/i.exec(authorizationHeader)?.[1];
+    const sessionId = token && (await tokens.verifyToken(token));
+    if (!sessionId) throw new ApiError('session-expired', 'The bearer token is missing or invalid');
+    return sessionId;
+  }
+
+  return { findCaller, getCaller, verifyBearerToken };
 }

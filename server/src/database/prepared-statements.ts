@@ -19,7 +19,13 @@ export function enablePreparedStatements(pool: Pool): PostgresPool {
 
     function runQuery(text: string, values: unknown[]): Promise<QueryResult> {
       const name = values.length > 0 ? getStatementName(text) : undefined;
-      return client.query({ name, text, values });
+      // pg's own promise is reachable from V8's old space, so every result would outlive its use.
+      return new Promise((resolve, reject) => {
+        client.query({ name, text, values }, (error: Error | null, result) => {
+          if (error) reject(error);
+          else resolve(result);
+        });
+      });
     }
 
     // The assertion omits the cursor overload, which Kysely calls only for `stream()`.

@@ -10,17 +10,8 @@ import { Member } from '@snackbox/core/records/member';
 import { Recipient } from '@snackbox/core/records/recipient';
 import { Snack } from '@snackbox/core/records/snack';
 import { sql, type RawBuilder } from 'kysely';
+import type { Database } from './database';
 import { toSnakeCase } from './snake-case';
-
-const RECORD_SCHEMAS = {
-  households: Household,
-  members: Member,
-  children: Child,
-  snacks: Snack,
-  recipients: Recipient,
-  favorites: Favorites,
-  boxes: Box,
-};
 
 /** Five times a full working set. Without it, a clock reset to 1970 would load all history. */
 const MAX_BOXES_PER_READ = 2000;
@@ -28,11 +19,34 @@ const MAX_BOXES_PER_READ = 2000;
 /** An SQL condition per table. A table without one is read whole. */
 export type RecordConditions = Partial<Record<TableName, RawBuilder<unknown>>>;
 
-function buildRecordObject(tableName: keyof typeof RECORD_SCHEMAS): RawBuilder<unknown> {
-  const fieldNames = Object.keys(RECORD_SCHEMAS[tableName].entries);
-  const pairs = fieldNames.map((name) => `'${name}', ${tableName}.${toSnakeCase(name)}`);
-  return sql.raw(`json_build_object(${pairs.join()})`);
+interface RecordTable<FieldName> {
+  /** All fields but `id`. */
+  readonly valueFields: readonly FieldName[];
+  /** The record of the enclosing query's row. */
+  readonly jsonObject: RawBuilder<unknown>;
 }
+
+function defineRecordTable<FieldName extends string>(
+  tableName: TableName | 'households',
+  schema: { readonly entries: Record<FieldName, unknown> },
+): RecordTable<FieldName> {
+  const fieldNames = Object.keys(schema.entries) as FieldName[];
+  const pairs = fieldNames.map((name) => `'${name}', ${tableName}.${toSnakeCase(name)}`);
+  return {
+    valueFields: fieldNames.filter((name) => name !== 'id'),
+    jsonObject: sql.raw(`json_build_object(${pairs.join()})`),
+  };
+}
+
+export const RECORD_TABLES = {
+  households: defineRecordTable('households', Household),
+  members: defineRecordTable('members', Member),
+  children: defineRecordTable('children', Child),
+  snacks: defineRecordTable('snacks', Snack),
+  recipients: defineRecordTable('recipients', Recipient),
+  favorites: defineRecordTable('favorites', Favorites),
+  boxes: defineRecordTable('boxes', Box),
+};
 
 /** Selects a table's records that belong to the `households` row of the enclosing query. */
 export function selectTableRecords<Name extends TableName>(
@@ -40,18 +54,37 @@ export function selectTableRecords<Name extends TableName>(
   condition: RawBuilder<unknown> = sql`true`,
 ): RawBuilder<NonNullable<Changes[Name]>> {
   return sql`(
-    select coalesce(json_agg(${buildRecordObject(tableName)}), '[]')
+    select coalesce(json_agg(${RECORD_TABLES[tableName].jsonObject}), '[]')
     from ${sql.raw(tableName)}
     where household_id = households.id and (${condition})
   )`;
 }
 
 /** Selects the `households` row of the enclosing query with its records. */
-export function selectHouseholdRecords(conditions: RecordConditions = {}): RawBuilder<Changes> {
-  const tables = TABLE_NAMES.map(
+export function selectHouseholdRecords(
+  conditions: RecordConditions,
+  tableNames: readonly TableName[] = TABLE_NAMES,
+): RawBuilder<Changes> {
+  const tables = tableNames.map(
     (name) => sql`${sql.lit(name)}, ${selectTableRecords(name, conditions[name])}`,
   );
-  return sql`json_build_object('household', ${buildRecordObject('households')}, ${sql.join(tables)})`;
+  const household = sql`'household', ${RECORD_TABLES.households.jsonObject}`;
+  return sql`json_build_object(${sql.join([household, ...tables])})`;
+}
+
+/** Returns undefined if the household does not exist. */
+export async function findHouseholdRecords(
+  database: Database,
+  householdId: string,
+  conditions: RecordConditions,
+  tableNames?: readonly TableName[],
+): Promise<Changes | undefined> {
+  const row = await database
+    .selectFrom('households')
+    .select(selectHouseholdRecords(conditions, tableNames).as('records'))
+    .where('id', '=', householdId)
+    .executeTakeFirst();
+  return row?.records;
 }
 
 /** Selects the ids of the snacks in the confirmations of the enclosing query's household. */

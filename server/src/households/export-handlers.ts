@@ -1,8 +1,8 @@
 import { Readable } from 'node:stream';
-import { sql } from 'kysely';
-import type { MemberCaller } from '../accounts/authenticator';
+import { TABLE_NAMES } from '@snackbox/core/records/household-state';
+import { isMemberOf, type MemberCaller } from '../accounts/authenticator';
 import { listDevices } from '../accounts/devices';
-import { selectHouseholdRecords } from '../database/records';
+import { findHouseholdRecords } from '../database/records';
 import type { Handlers } from '../http/endpoint-routes';
 import { findPhoto, listPhotoHashes } from '../photos/photo-store';
 import type { Services } from '../services';
@@ -41,7 +41,7 @@ export function createExportHandlers({
     for await (const page of pages) {
       // The client sets the pace, so the download can outlast the caller's membership.
       const currentCaller = await authenticator.findCaller(caller.sessionId);
-      if (currentCaller?.householdId !== caller.householdId) throw new NotAMemberError();
+      if (!isMemberOf(currentCaller, caller.householdId)) throw new NotAMemberError();
       for (const item of page) {
         yield separator + JSON.stringify(item);
         separator = ',';
@@ -62,12 +62,9 @@ export function createExportHandlers({
 
   return {
     exportHousehold: async ({ caller }): Promise<Readable> => {
-      const { records } = await database
-        .selectFrom('households')
-        .select(selectHouseholdRecords({ boxes: sql`false` }).as('records'))
-        .where('id', '=', caller.householdId)
-        .executeTakeFirstOrThrow(NotAMemberError);
-      delete records.boxes;
+      const tableNames = TABLE_NAMES.filter((name) => name !== 'boxes');
+      const records = await findHouseholdRecords(database, caller.householdId, {}, tableNames);
+      if (!records) throw new NotAMemberError();
       const fields = {
         formatVersion: EXPORT_FORMAT_VERSION,
         exportedAt: clock.getTime(),

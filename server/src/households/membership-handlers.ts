@@ -37,11 +37,11 @@ export function createMembershipHandlers({
 
       const householdId = await findInvitingHouseholdId(database, inviteCode, clock.getTime());
       if (householdId) {
-        const { mutation } = await writer.commitAlone(
+        const { mutation } = await writer.commitLocked(
           { householdId, sessionId: null },
           (household, transaction) => joinHousehold(transaction, household, caller, inviteCode),
         );
-        return { householdId, isNewMember: mutation.changes !== undefined };
+        return { householdId, isNewMember: mutation.isNewMember };
       }
 
       // A repeated request finds its code used up, possibly only since it was authenticated.
@@ -51,7 +51,7 @@ export function createMembershipHandlers({
     },
 
     getInvite: async ({ caller }): Promise<EndpointResponse<'getInvite'>> => {
-      const { mutation } = await writer.commitAlone(caller, async (household, transaction) => {
+      const { mutation } = await writer.commitLocked(caller, async (household, transaction) => {
         const invite = await getOrCreateInvite(transaction, household.id, clock.getTime());
         return { changes: {}, invite };
       });
@@ -59,7 +59,7 @@ export function createMembershipHandlers({
     },
 
     leaveHousehold: async ({ caller, body }): Promise<Acknowledgement> => {
-      await writer.commitAlone(caller, (household, transaction) =>
+      await writer.commitLocked(caller, (household, transaction) =>
         leaveHousehold(transaction, household, caller.userId, body),
       );
       return ACKNOWLEDGEMENT;
@@ -69,7 +69,7 @@ export function createMembershipHandlers({
       if (params.id === caller.userId) {
         throw new ApiError('invalid-request', 'params.id is the caller; use POST /household/leave');
       }
-      await writer.commitAlone(caller, (household, transaction) =>
+      await writer.commitLocked(caller, (household, transaction) =>
         removeMember(transaction, household, params.id),
       );
       return ACKNOWLEDGEMENT;

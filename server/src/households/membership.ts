@@ -8,10 +8,9 @@ import type * as v from 'valibot';
 import type { Caller } from '../accounts/authenticator';
 import { revokeSessions } from '../accounts/sessions';
 import { lockUser } from '../accounts/users';
-import { buildBulkInsert } from '../database/bulk-statements';
 import type { Database } from '../database/database';
 import type { Mutation } from '../sync/writer/commit';
-import type { LockedHousehold } from '../sync/writer/load';
+import type { LoadedHousehold } from '../sync/writer/load';
 import { deleteInvite, InviteInvalidError } from './invites';
 
 /** Above the version 0 of a device that has never synced. */
@@ -39,22 +38,19 @@ export async function createHousehold(
   const member = { id: caller.userId, email: caller.email, joinedAt: now };
   const householdRow = { ...household, version: INITIAL_VERSION, latestTimestamp: now };
   const memberRow = { ...member, version: INITIAL_VERSION, householdId: household.id };
-  const statements = [
-    ...buildBulkInsert('households', [householdRow]),
-    ...buildBulkInsert('members', [memberRow]),
-  ];
-  for (const statement of statements) await statement.execute(transaction);
+  await transaction.insertInto('households').values(householdRow).execute();
+  await transaction.insertInto('members').values(memberRow).execute();
   return { householdId: household.id, isNewMember: true };
 }
 
 export async function joinHousehold(
   transaction: Database,
-  household: LockedHousehold,
+  household: LoadedHousehold,
   caller: Caller,
   inviteCode: string,
-): Promise<Mutation> {
+): Promise<Mutation & { readonly isNewMember: boolean }> {
   const currentHouseholdId = await lockUser(transaction, caller);
-  if (currentHouseholdId === household.id) return {};
+  if (currentHouseholdId === household.id) return { isNewMember: false };
   if (currentHouseholdId) {
     throw new ApiError('already-in-household', 'The caller is a member of another household');
   }
@@ -65,39 +61,39 @@ export async function joinHousehold(
     throw new ApiError('member-limit-reached', `A household has at most ${MAX_MEMBERS} members`);
   }
   const member = { id: caller.userId, email: caller.email, joinedAt: household.serverTime };
-  return { changes: { members: [member] } };
+  return { changes: { members: [member] }, isNewMember: true };
 }
 
 /** Also invalidates the invite code, with which the member could otherwise join again. */
 export async function removeMember(
   transaction: Database,
-  household: LockedHousehold,
+  household: LoadedHousehold,
   userId: string,
 ): Promise<Mutation> {
   if (!household.state.members.has(userId)) {
     throw new ApiError('not-found', `The household has no member ${userId}`);
   }
   await deleteInvite(transaction, household.id);
-  const events = await revokeSessions(transaction, { userId });
-  return { changes: { removedMemberIds: [userId] }, events };
+  const revocations = await revokeSessions(transaction, { userId });
+  return { changes: { removedMemberIds: [userId] }, revocations };
 }
 
 export async function leaveHousehold(
   transaction: Database,
-  household: LockedHousehold,
+  household: LoadedHousehold,
   userId: string,
   { recipientIds, allowHouseholdDeletion }: Departure,
 ): Promise<Mutation> {
   const { members, recipients } = household.state;
   if (members.size > 1) {
-    const { changes, events } = await removeMember(transaction, household, userId);
+    const { changes, revocations } = await removeMember(transaction, household, userId);
     const removedRecipientIds = [...recipients.keys()].filter((id) => recipientIds.includes(id));
-    return { changes: { ...changes, removedRecipientIds }, events };
+    return { changes: { ...changes, removedRecipientIds }, revocations };
   }
 
   if (!allowHouseholdDeletion) {
     throw new ApiError('last-member', 'The last member must set allowHouseholdDeletion to true');
   }
   await transaction.deleteFrom('households').where('id', '=', household.id).execute();
-  return { events: await revokeSessions(transaction, { userId }) };
+  return { revocations: await revokeSessions(transaction, { userId }) };
 }

@@ -9,7 +9,7 @@ import {
 import { ApiError } from '@snackbox/core/api/errors';
 import { PHOTO_BYTE_LIMIT } from '@snackbox/core/limits';
 import { PROTOCOL_VERSION } from '@snackbox/core/sync/protocol';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import type { Authenticator, Caller, MemberCaller } from '../accounts/authenticator';
 import { NotAMemberError } from '../households/not-a-member-error';
@@ -25,6 +25,9 @@ const UnsupportedProtocol = v.object({
   protocol: v.pipe(v.number(), v.notValue(PROTOCOL_VERSION)),
 });
 
+/** `sync` checks the session itself, within a statement that it runs anyway. */
+type TokenHolder = Pick<Caller, 'sessionId'>;
+
 interface CallerByAccess {
   public: undefined;
   user: Caller;
@@ -34,7 +37,9 @@ interface CallerByAccess {
 type HandlerInput<Name extends EndpointName> = {
   readonly [Part in keyof RequestSchemas<Name>]: v.InferOutput<RequestSchemas<Name>[Part]>;
 } & {
-  readonly caller: CallerByAccess[(typeof ENDPOINTS)[Name]['access']];
+  readonly caller: Name extends 'sync'
+    ? TokenHolder
+    : CallerByAccess[(typeof ENDPOINTS)[Name]['access']];
   readonly ipAddress: string;
 };
 
@@ -45,13 +50,12 @@ export type Handlers<Names extends EndpointName = EndpointName> = {
   ) => Promise<EndpointResponse<Name> | Readable>;
 };
 
-async function authorizeRequest(
+async function authorizeSession(
   authenticator: Authenticator,
-  access: Endpoint['access'],
-  authorizationHeader: string | undefined,
-): Promise<Caller | undefined> {
-  if (access === 'public') return undefined;
-  const caller = await authenticator.authenticateRequest(authorizationHeader);
+  { access }: Endpoint,
+  sessionId: string,
+): Promise<Caller> {
+  const caller = await authenticator.getCaller(sessionId);
   if (access === 'member' && caller.householdId === null) throw new NotAMemberError();
   return caller;
 }
@@ -81,28 +85,50 @@ export function registerEndpointRoutes(
   authenticator: Authenticator,
   handlers: Handlers,
 ): void {
-  for (const name of Object.keys(ENDPOINTS) as EndpointName[]) {
+  function callHandler(
+    name: EndpointName,
+    request: FastifyRequest,
+    caller?: TokenHolder,
+  ): Promise<unknown> {
     const endpoint: Endpoint = ENDPOINTS[name];
     // The compiler cannot see that `endpoint` parses exactly what this handler takes.
-    const handleRequest = handlers[name] as (input: object) => Promise<unknown>;
+    const handler = handlers[name] as (input: object) => Promise<unknown>;
+    return handler({
+      caller,
+      ipAddress: request.ip,
+      params: parseRequestPart(endpoint, 'params', request.params),
+      query: parseRequestPart(endpoint, 'query', request.query),
+      body: parseRequestPart(endpoint, 'body', request.body),
+    });
+  }
 
+  /** Runs after the body has arrived, so that a slow upload cannot outlast a revocation. */
+  async function handleRequest(name: EndpointName, request: FastifyRequest): Promise<unknown> {
+    const endpoint: Endpoint = ENDPOINTS[name];
+    if (endpoint.access === 'public') return callHandler(name, request);
+    const sessionId = await authenticator.verifyBearerToken(request.headers.authorization);
+    if (name !== 'sync') {
+      return callHandler(name, request, await authorizeSession(authenticator, endpoint, sessionId));
+    }
+
+    try {
+      return await callHandler(name, request, { sessionId });
+    } catch (error) {
+      // An ended session is reported in preference to any other error.
+      await authorizeSession(authenticator, endpoint, sessionId);
+      throw error;
+    }
+  }
+
+  for (const name of Object.keys(ENDPOINTS) as EndpointName[]) {
     app.route({
-      method: endpoint.method,
-      url: endpoint.path,
+      method: ENDPOINTS[name].method,
+      url: ENDPOINTS[name].path,
       bodyLimit: BODY_LIMITS[name],
       config: { swaggerTransform: ({ url }) => ({ url, schema: describeEndpoint(name) }) },
-      handler: async (request, reply) => {
+      handler: (request, reply) => {
         reply.type('application/json').header('cache-control', 'no-store');
-        // After the body has arrived, so that a slow upload cannot outlast a revocation.
-        const { authorization } = request.headers;
-        const caller = await authorizeRequest(authenticator, endpoint.access, authorization);
-        return handleRequest({
-          caller,
-          ipAddress: request.ip,
-          params: parseRequestPart(endpoint, 'params', request.params),
-          query: parseRequestPart(endpoint, 'query', request.query),
-          body: parseRequestPart(endpoint, 'body', request.body),
-        });
+        return handleRequest(name, request);
       },
     });
   }

@@ -26,7 +26,7 @@ interface Use {
 }
 
 /** Returns each use's ordinal number within its counter. */
-async function countUses(database: Database, uses: readonly Use[]): Promise<Map<Use, number>> {
+async function countUses(database: Database, uses: readonly Use[]): Promise<number[]> {
   // Sorted by key, so that two processes cannot deadlock on the same counters.
   const { rows } = await sql<{ key: string; useCount: number }>`
     insert into rate_limits (key, expires_at, use_count)
@@ -38,13 +38,11 @@ async function countUses(database: Database, uses: readonly Use[]): Promise<Map<
     returning key, use_count
   `.execute(database);
 
-  const ordinals = new Map<Use, number>();
-  for (const { key, useCount } of rows) {
-    const usesOfKey = uses.filter((use) => use.key === key);
-    const previousCount = useCount - usesOfKey.length;
-    usesOfKey.forEach((use, index) => ordinals.set(use, previousCount + index + 1));
-  }
-  return ordinals;
+  const useCountsByKey = new Map(rows.map((row) => [row.key, row.useCount]));
+  return uses.map(({ key }, index) => {
+    const laterUseCount = uses.slice(index + 1).filter((use) => use.key === key).length;
+    return (useCountsByKey.get(key) ?? Infinity) - laterUseCount;
+  });
 }
 
 export function createRateLimiter(database: Database, clock: Clock, secret: string): RateLimiter {
@@ -58,7 +56,7 @@ export function createRateLimiter(database: Database, clock: Clock, secret: stri
     const expiresAt = (Math.floor(clock.getTime() / windowMs) + 1) * windowMs;
     const key = computeKeyedHash(secret, [name, subject, expiresAt]);
     const ordinal = await countUse({ key, expiresAt });
-    return ordinal !== undefined && ordinal <= maxUses;
+    return ordinal <= maxUses;
   }
 
   async function enforceLimit(limit: RateLimit, subject: string): Promise<void> {

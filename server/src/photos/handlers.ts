@@ -13,7 +13,7 @@ export function createPhotoHandlers({
     uploadPhoto: async ({ caller, params: { hash }, body }): Promise<Acknowledgement> => {
       const jpeg = Buffer.from(body.jpegBase64, 'base64');
       await validatePhoto(jpeg, hash);
-      await writer.commitAlone(caller, async (household, transaction) => {
+      await writer.commitLocked(caller, async (household, transaction) => {
         await storePhoto(transaction, household.id, hash, jpeg);
         return {};
       });

@@ -12,7 +12,7 @@ import type { CommandOutcome } from '@snackbox/core/sync/protocol';
 import * as v from 'valibot';
 import { diffStates } from './state-diff';
 import type { Mutation } from './writer/commit';
-import type { LockedHousehold } from './writer/load';
+import type { LoadedHousehold } from './writer/load';
 
 interface ReceivedCommand {
   readonly id: string;
@@ -55,7 +55,7 @@ function predatesRestore(envelope: CommandEnvelope | null, cutoff: number | null
 
 /** Decides `commands` in order, skipping each id that already has an outcome. */
 export function decideCommands(
-  household: LockedHousehold,
+  household: LoadedHousehold,
   commands: readonly ReceivedCommand[],
 ): Mutation {
   const decidedIds = new Set(household.storedOutcomes.map((outcome) => outcome.commandId));

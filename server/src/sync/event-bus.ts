@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { parseJson } from '@snackbox/core/json';
 import { sql, type RawBuilder } from 'kysely';
 import * as v from 'valibot';
+import type { Database } from '../database/database';
 import { openListener, type Listener, type ListenerDependencies } from '../database/listener';
 
 const CHANNEL = 'server_events';
@@ -15,7 +16,7 @@ const ServerEvent = v.variant('type', [
     householdId: v.string(),
     version: v.number(),
     /** Other processes do not receive a delta that exceeds `PAYLOAD_BYTE_LIMIT`. */
-    deltaJson: v.optional(v.string()),
+    delta: v.optional(v.unknown()),
   }),
   v.object({ type: v.literal('session-revoked'), sessionId: v.string() }),
   v.object({ type: v.literal('texts-queued') }),
@@ -26,11 +27,21 @@ export type ServerEvent = v.InferOutput<typeof ServerEvent>;
 
 /** Carries events to all server processes that share the database. */
 export interface EventBus extends Listener {
-  /** Returns the statement that sends `events` to the other processes when it commits. */
-  readonly buildNotifyStatement: (events: readonly ServerEvent[]) => RawBuilder<unknown>;
+  /** Returns the payload of `event`, for `buildNotifyStatement`. */
+  readonly serializeEvent: (event: ServerEvent) => string;
+  /** The other processes receive `events` when `transaction` commits. */
+  readonly notifyOtherProcesses: (
+    transaction: Database,
+    events: readonly ServerEvent[],
+  ) => Promise<void>;
   /** Delivers committed `events` in this process, without a round trip to the database. */
   readonly emitLocally: (events: readonly ServerEvent[]) => void;
   readonly subscribe: (handleEvent: (event: ServerEvent) => void) => void;
+}
+
+/** Returns the statement that sends `payloads` to the other processes when it commits. */
+export function buildNotifyStatement(payloads: RawBuilder<string[]>): RawBuilder<unknown> {
+  return sql`select count(pg_notify(${CHANNEL}, payload)) from unnest(${payloads}::text[]) as payload`;
 }
 
 export async function openEventBus(dependencies: ListenerDependencies): Promise<EventBus> {
@@ -41,13 +52,15 @@ export async function openEventBus(dependencies: ListenerDependencies): Promise<
   function serializeEvent(event: ServerEvent): string {
     const payload = originId + JSON.stringify(event);
     if (Buffer.byteLength(payload) < PAYLOAD_BYTE_LIMIT) return payload;
-    return originId + JSON.stringify({ ...event, deltaJson: undefined });
+    return originId + JSON.stringify({ ...event, delta: undefined });
   }
 
-  function buildNotifyStatement(events: readonly ServerEvent[]): RawBuilder<unknown> {
-    return sql`
-      select count(pg_notify(${CHANNEL}, payload))
-      from json_array_elements_text(${JSON.stringify(events.map(serializeEvent))}) as payload`;
+  async function notifyOtherProcesses(
+    transaction: Database,
+    events: readonly ServerEvent[],
+  ): Promise<void> {
+    if (events.length === 0) return;
+    await buildNotifyStatement(sql.val(events.map(serializeEvent))).execute(transaction);
   }
 
   function emitLocally(events: readonly ServerEvent[]): void {
@@ -68,7 +81,8 @@ export async function openEventBus(dependencies: ListenerDependencies): Promise<
 
   return {
     ...listener,
-    buildNotifyStatement,
+    serializeEvent,
+    notifyOtherProcesses,
     emitLocally,
     subscribe: (handleEvent) => subscribers.push(handleEvent),
   };

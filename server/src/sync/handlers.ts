@@ -1,5 +1,6 @@
 import { getReadSet } from '@snackbox/core/commands/read-set';
 import type { Delta, SyncRequest, SyncUpdate } from '@snackbox/core/sync/protocol';
+import { isMemberOf } from '../accounts/authenticator';
 import { NotAMemberError } from '../households/not-a-member-error';
 import type { Handlers } from '../http/endpoint-routes';
 import type { Services } from '../services';
@@ -9,15 +10,19 @@ import { readDelta, readSnapshot } from './updates';
 /** A delta grows with the versions that it spans, up to all history. A snapshot does not. */
 const MAX_VERSIONS_PER_DELTA = 500;
 
-function canUseDelta(deviceVersion: number | null, serverVersion: number): boolean {
-  if (deviceVersion === null) return false;
+function canUseDelta(deviceVersion: number, serverVersion: number): boolean {
   // A device is ahead of the server after the database was restored from a backup.
   const missedVersionCount = serverVersion - deviceVersion;
   return missedVersionCount >= 0 && missedVersionCount <= MAX_VERSIONS_PER_DELTA;
 }
 
-export function createSyncHandlers({ database, writer, clock }: Services): Handlers<'sync'> {
-  /** Returns the committed delta, with one outcome per command of `request`, in order. */
+export function createSyncHandlers({
+  database,
+  writer,
+  authenticator,
+  clock,
+}: Services): Handlers<'sync'> {
+  /** Returns one outcome per command, in order. The writer rejects a session that is no member's. */
   async function commitCommands(request: SyncRequest, sessionId: string): Promise<Delta> {
     const commands = request.commands.map(parseCommand);
     const commandIds = commands.map((command) => command.id);
@@ -39,21 +44,30 @@ export function createSyncHandlers({ database, writer, clock }: Services): Handl
     return { ...delta, outcomes: commandIds.flatMap((id) => outcomesById.get(id) ?? []) };
   }
 
-  async function readUpdate({ householdId, version, today }: SyncRequest): Promise<SyncUpdate> {
+  /** Returns the household's version. */
+  async function authorizeRead({ householdId }: SyncRequest, sessionId: string): Promise<number> {
+    const caller = await authenticator.findCaller(sessionId);
+    if (!isMemberOf(caller, householdId)) throw new NotAMemberError();
+    return caller.householdVersion;
+  }
+
+  function readUpdate(
+    { householdId, version, today }: SyncRequest,
+    serverVersion: number,
+  ): Promise<SyncUpdate> {
     const source = { database, householdId, now: clock.getTime() };
-    return version === null ? readSnapshot(source, today) : readDelta(source, version);
+    const usesDelta = version !== null && canUseDelta(version, serverVersion);
+    return usesDelta ? readDelta(source, version) : readSnapshot(source, today);
   }
 
   return {
-    sync: async ({ caller, body }): Promise<SyncUpdate> => {
-      if (body.householdId !== caller.householdId) throw new NotAMemberError();
-      const version = canUseDelta(body.version, caller.householdVersion) ? body.version : null;
-      const request = { ...body, version };
-      if (request.commands.length === 0) return readUpdate(request);
-
-      const delta = await commitCommands(request, caller.sessionId);
+    sync: async ({ caller: { sessionId }, body: request }): Promise<SyncUpdate> => {
+      if (request.commands.length === 0) {
+        return readUpdate(request, await authorizeRead(request, sessionId));
+      }
+      const delta = await commitCommands(request, sessionId);
       if (delta.baseVersion === request.version) return delta;
-      return { ...(await readUpdate(request)), outcomes: delta.outcomes };
+      return { ...(await readUpdate(request, delta.baseVersion)), outcomes: delta.outcomes };
     },
   };
 }

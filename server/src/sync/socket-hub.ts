@@ -1,5 +1,6 @@
 import type { WebSocket } from '@fastify/websocket';
 import { HEARTBEAT_INTERVAL_MS, type SocketMessage } from '@snackbox/core/sync/protocol';
+import { isMemberOf } from '../accounts/authenticator';
 import { startJob } from '../scheduling/job';
 import type { Services } from '../services';
 import type { ServerEvent } from './event-bus';
@@ -66,7 +67,7 @@ export function startSocketHub(services: Services): SocketHub {
   /** Returns the household's version, or closes the socket if its session is not a member's. */
   async function authorizeSubscriber(subscriber: Subscriber): Promise<number | null> {
     const caller = await authenticator.findCaller(subscriber.sessionId);
-    if (caller?.householdId !== subscriber.householdId) {
+    if (!isMemberOf(caller, subscriber.householdId)) {
       subscriber.socket.close();
       return null;
     }
@@ -103,11 +104,11 @@ export function startSocketHub(services: Services): SocketHub {
 
   function handleEvent(event: ServerEvent): void {
     if (event.type === 'household-changed') {
+      const subscribers = subscribersByHouseholdId.get(event.householdId);
+      if (!subscribers) return;
       // Without the delta, a heartbeat with the new version makes each device request it.
-      const message = event.deltaJson ?? serializeHeartbeat(event.version);
-      for (const subscriber of subscribersByHouseholdId.get(event.householdId) ?? []) {
-        sendMessage(subscriber, message);
-      }
+      const message = event.delta ? JSON.stringify(event.delta) : serializeHeartbeat(event.version);
+      for (const subscriber of subscribers) sendMessage(subscriber, message);
     } else if (event.type === 'session-revoked') {
       for (const { socket, sessionId } of listSubscribers()) {
         if (sessionId === event.sessionId) socket.close();

@@ -5,7 +5,7 @@ import { EMPTY_STATE, type HouseholdState } from '@snackbox/core/records/househo
 import { listAllergyWarnings, type AllergyWarning } from '@snackbox/core/rules/allergies';
 import { sql } from 'kysely';
 import type { Database } from '../database/database';
-import { selectHouseholdRecords } from '../database/records';
+import { findHouseholdRecords } from '../database/records';
 
 /** Reads a household with only the boxes and snacks that `requests` concern. */
 export async function readBoxState(
@@ -18,12 +18,8 @@ export async function readBoxState(
     snacks: sql`id = any(${snackIds})`,
     boxes: sql`id = any(${requests.map(getBoxId)})`,
   };
-  const row = await database
-    .selectFrom('households')
-    .select(selectHouseholdRecords(conditions).as('records'))
-    .where('id', '=', householdId)
-    .executeTakeFirst();
-  return applyChanges(EMPTY_STATE, row?.records ?? {});
+  const records = await findHouseholdRecords(database, householdId, conditions);
+  return applyChanges(EMPTY_STATE, records ?? {});
 }
 
 export function listTextWarnings(

@@ -11,7 +11,7 @@ export function createTextHandlers({ writer }: Services): Handlers<'resendBox'> 
       params: { id: boxKey },
       body,
     }): Promise<EndpointResponse<'resendBox'>> => {
-      const { mutation: decision } = await writer.commitAlone(
+      const { mutation: decision } = await writer.commitLocked(
         { ...caller, readSet: { boxKeys: [boxKey] } },
         ({ state }) => resendBox(state, boxKey, body),
       );

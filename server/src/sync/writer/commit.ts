@@ -3,7 +3,7 @@ import type { Changes } from '@snackbox/core/records/changes';
 import type { CommandOutcome, Delta } from '@snackbox/core/sync/protocol';
 import type { Tables } from '../../database/tables';
 import type { ServerEvent } from '../event-bus';
-import type { LockedHousehold } from './load';
+import type { LoadedHousehold } from './load';
 
 /** Everything that one write commits. */
 export interface Mutation {
@@ -18,47 +18,39 @@ export interface Mutation {
   /** A text to report to the parents by mail. */
   readonly failedText?: Tables['failedTexts'];
   /** Published before `changes`, so that a session revoked here does not receive them. */
-  readonly events?: readonly ServerEvent[];
+  readonly revocations?: readonly ServerEvent[];
 }
 
 export interface Commit<Decided extends Mutation = Mutation> {
-  readonly household: LockedHousehold;
+  readonly household: LoadedHousehold;
   readonly mutation: Decided;
   readonly delta: Delta;
+  readonly revocations: readonly ServerEvent[];
+  /** Announce the changes and the texts. */
+  readonly events: readonly ServerEvent[];
 }
 
 export function createCommit<Decided extends Mutation>(
-  household: LockedHousehold,
+  household: LoadedHousehold,
   mutation: Decided,
 ): Commit<Decided> {
-  const { changes = {}, outcomes = [] } = mutation;
-  const isUnchanged = Object.keys(changes).length === 0;
+  const { changes = {}, outcomes = [], texts = [], revocations = [] } = mutation;
+  // A revocation takes a version, so that a write that was authorized before it is not saved.
+  const takesVersion = Object.keys(changes).length > 0 || revocations.length > 0;
+  const version = takesVersion ? household.version + 1 : household.version;
   const delta: Delta = {
     type: 'delta',
     baseVersion: household.version,
-    version: isUnchanged ? household.version : household.version + 1,
+    version,
     serverTime: household.serverTime,
     changes,
     outcomes: [...household.storedOutcomes, ...outcomes],
   };
-  return { household, mutation, delta };
-}
 
-export function hasChanges({ delta }: Commit): boolean {
-  return delta.version !== delta.baseVersion;
-}
-
-export function listEvents(commit: Commit): ServerEvent[] {
-  const { household, mutation, delta } = commit;
-  const events = [...(mutation.events ?? [])];
-  if (hasChanges(commit)) {
-    events.push({
-      type: 'household-changed',
-      householdId: household.id,
-      version: delta.version,
-      deltaJson: JSON.stringify(delta),
-    });
+  const events: ServerEvent[] = [];
+  if (takesVersion) {
+    events.push({ type: 'household-changed', householdId: household.id, version, delta });
   }
-  if (mutation.texts?.length) events.push({ type: 'texts-queued' });
-  return events;
+  if (texts.length > 0) events.push({ type: 'texts-queued' });
+  return { household, mutation, delta, revocations, events };
 }

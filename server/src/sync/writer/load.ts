@@ -1,28 +1,32 @@
 import type { ReadSet } from '@snackbox/core/commands/read-set';
 import { getBoxId } from '@snackbox/core/records/box';
 import { applyChanges, type Changes } from '@snackbox/core/records/changes';
-import { EMPTY_STATE, type HouseholdState } from '@snackbox/core/records/household-state';
+import {
+  EMPTY_STATE,
+  TABLE_NAMES,
+  type HouseholdState,
+} from '@snackbox/core/records/household-state';
 import type { CommandOutcome } from '@snackbox/core/sync/protocol';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
+import { SESSION_IDLE_TIMEOUT_MS } from '../../accounts/sessions';
 import type { Database } from '../../database/database';
 import {
   buildBoxRangeCondition,
   selectConfirmedSnackIds,
   selectHouseholdRecords,
 } from '../../database/records';
-import type { Clock } from '../../scheduling/clock';
 
 export interface WriteTarget {
   readonly householdId: string;
-  /** Must be a member's session once the lock is held. Null if the write is not a member's. */
+  /** Must be a member's session. Null if the write is not a member's. */
   readonly sessionId: string | null;
-  /** The snacks and boxes to load. By default, none. */
+  /** By default, all tables are loaded, but no snacks or boxes. */
   readonly readSet?: Partial<ReadSet>;
   /** The commands whose stored outcomes to load. */
   readonly commandIds?: readonly string[];
 }
 
-export interface LockedHousehold {
+export interface LoadedHousehold {
   readonly id: string;
   readonly version: number;
   /** The clock's time, or the household's latest timestamp if the clock is behind it. */
@@ -33,16 +37,32 @@ export interface LockedHousehold {
   readonly storedOutcomes: readonly CommandOutcome[];
 }
 
-type HouseholdRow = Omit<LockedHousehold, 'state'> & { readonly records: Changes };
+type HouseholdRow = Omit<LoadedHousehold, 'state'> & { readonly records: Changes };
 
-const IS_BOX_IN_READ_SET = sql`id = any(target.box_ids) or ${buildBoxRangeCondition(sql`target.boxes_from`)}`;
+// The conditions are lists of ids. Joined by `or`, they would scan all of the household's rows.
+const IS_BOX_IN_READ_SET = sql`id = any(target.box_ids || array(
+  select id from boxes
+  where household_id = households.id and ${buildBoxRangeCondition(sql`target.boxes_from`)}
+))`;
+const ACTIVE_SNACK_IDS = sql`array(
+  select id from snacks
+  where target.reads_all_active_snacks and household_id = households.id and not deleted
+)`;
 
-const READ_SET_RECORDS = selectHouseholdRecords({
-  snacks: sql`
-    id = any(target.snack_ids || ${selectConfirmedSnackIds(IS_BOX_IN_READ_SET)})
-    or (target.reads_all_active_snacks and not deleted)`,
-  boxes: IS_BOX_IN_READ_SET,
-});
+/** Omits the tables that no target reads, because PostgreSQL sets up every subquery on each run. */
+function selectReadSetRecords(targets: readonly WriteTarget[]): RawBuilder<Changes> {
+  const tableNames = TABLE_NAMES.filter((name) =>
+    targets.some(({ readSet }) => (readSet?.tableNames ?? TABLE_NAMES).includes(name)),
+  );
+  const snackIdLists = [sql`target.snack_ids`, ACTIVE_SNACK_IDS];
+  if (tableNames.includes('boxes')) snackIdLists.push(selectConfirmedSnackIds(IS_BOX_IN_READ_SET));
+
+  const isSnackInReadSet = sql`id = any(${sql.join(snackIdLists, sql` || `)})`;
+  return selectHouseholdRecords(
+    { snacks: isSnackInReadSet, boxes: IS_BOX_IN_READ_SET },
+    tableNames,
+  );
+}
 
 function toTargetRow({ householdId, sessionId, readSet = {}, commandIds }: WriteTarget): object {
   return {
@@ -56,35 +76,19 @@ function toTargetRow({ householdId, sessionId, readSet = {}, commandIds }: Write
   };
 }
 
-/** Takes the row locks that order each household's writes. Returns the ids that were locked. */
-export async function lockHouseholds(
-  transaction: Database,
-  householdIds: readonly string[],
-  whenLocked: 'wait' | 'skip',
-): Promise<string[]> {
-  const { rows } = await sql<{ id: string }>`
-    select id from households where id = any(${householdIds})
-    for no key update ${sql.raw(whenLocked === 'skip' ? 'skip locked' : '')}
-  `.execute(transaction);
-  return rows.map((row) => row.id);
-}
-
-/**
- * Returns the households by id, without those whose target is not authorized. This is not part of
- * `lockHouseholds` because a statement does not see what was committed while it took a lock.
- */
+/** Returns each target's household, or undefined if it is gone or the session is not a member's. */
 export async function loadHouseholds(
-  transaction: Database,
+  database: Database,
   targets: readonly WriteTarget[],
-  clock: Clock,
-): Promise<Map<string, LockedHousehold>> {
+  now: number,
+): Promise<(LoadedHousehold | undefined)[]> {
   const { rows } = await sql<HouseholdRow>`
     select
       households.id,
       households.version,
       households.restore_cutoff,
-      greatest(households.latest_timestamp, ${clock.getTime()}) as server_time,
-      ${READ_SET_RECORDS} as records,
+      greatest(households.latest_timestamp, ${now}) as server_time,
+      ${selectReadSetRecords(targets)} as records,
       (
         select coalesce(json_agg(json_build_object('commandId', command_id, 'rejection', rejection)), '[]')
         from command_outcomes
@@ -98,13 +102,13 @@ export async function loadHouseholds(
     where target.session_id is null or target.id = (
       select members.household_id
       from sessions join members on members.id = sessions.user_id
-      where sessions.id = target.session_id
+      where sessions.id = target.session_id and last_seen_at > ${now - SESSION_IDLE_TIMEOUT_MS}
     )
-  `.execute(transaction);
+  `.execute(database);
 
-  const households = new Map<string, LockedHousehold>();
+  const households = new Map<string, LoadedHousehold>();
   for (const { records, ...household } of rows) {
-    households.set(household.id, { ...household, state: applyChanges(EMPTY_STATE, records) });
+    households.set(household.id, { state: applyChanges(EMPTY_STATE, records), ...household });
   }
-  return households;
+  return targets.map(({ householdId }) => households.get(householdId));
 }

@@ -1,108 +1,100 @@
-import type { TextRequest } from '@snackbox/core/commands/decision';
-import { getBoxId } from '@snackbox/core/records/box';
-import { TABLE_NAMES, type TableName } from '@snackbox/core/records/household-state';
-import { sql, type Insertable, type RawBuilder } from 'kysely';
-import { buildBulkDelete, buildBulkInsert } from '../../database/bulk-statements';
+import { TABLE_NAMES } from '@snackbox/core/records/household-state';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/database';
-import type { Tables } from '../../database/tables';
-import { hasChanges, type Commit } from './commit';
+import { RECORD_TABLES } from '../../database/records';
+import { buildNotifyStatement, type EventBus } from '../event-bus';
+import { defineBulkDelete, defineBulkInsert } from './bulk-statements';
+import type { Commit } from './commit';
+import {
+  listHouseholdRows,
+  listOutcomeRows,
+  listRecordRows,
+  listTextRows,
+  listTombstoneRows,
+} from './rows';
 
-type Rows<Name extends keyof Tables> = Insertable<Tables[Name]>[];
+const RECORD_STATEMENTS = TABLE_NAMES.map((tableName) => ({
+  tableName,
+  upsertRecords: defineBulkInsert(tableName, {
+    keyFields: ['householdId', 'id'],
+    valueFields: ['version', ...RECORD_TABLES[tableName].valueFields],
+  }),
+  deleteRecords: defineBulkDelete(tableName),
+}));
+const upsertHouseholds = defineBulkInsert('households', {
+  keyFields: ['id'],
+  valueFields: ['version', 'latestTimestamp', ...RECORD_TABLES.households.valueFields],
+});
+const upsertTombstones = defineBulkInsert('removedRecords', {
+  keyFields: ['householdId', 'tableName', 'id'],
+  valueFields: ['version'],
+});
+const insertOutcomes = defineBulkInsert('commandOutcomes', {
+  valueFields: ['householdId', 'commandId', 'rejection', 'createdAt'],
+});
+const insertTexts = defineBulkInsert('texts', {
+  valueFields: ['householdId', 'recipientId', 'boxId', 'request', 'queuedAt', 'status', 'deadline'],
+});
+const deleteTexts = defineBulkDelete('texts');
+const upsertFailedTexts = defineBulkInsert('failedTexts', {
+  keyFields: ['householdId', 'id'],
+  valueFields: ['boxId', 'request', 'failedAt', 'mailDueAt'],
+});
 
-function listHouseholdRows(commit: Commit): Rows<'households'> {
-  const { household, delta } = commit;
-  const record = delta.changes.household ?? household.state.household;
-  if (!record || !hasChanges(commit)) return [];
-  return [{ ...record, version: delta.version, latestTimestamp: delta.serverTime }];
-}
-
-function listRecordRows({ household, delta }: Commit, tableName: TableName): Rows<TableName> {
-  const records = delta.changes[tableName] ?? [];
-  return records.map((record) => ({
-    ...record,
-    householdId: household.id,
-    version: delta.version,
-  }));
-}
-
-function listTombstoneRows({ household, delta }: Commit): Rows<'removedRecords'> {
-  const { removedMemberIds = [], removedRecipientIds = [] } = delta.changes;
-  const columns = { householdId: household.id, version: delta.version };
-  return [
-    ...removedMemberIds.map((id) => ({ ...columns, tableName: 'members' as const, id })),
-    ...removedRecipientIds.map((id) => ({ ...columns, tableName: 'recipients' as const, id })),
-  ];
-}
-
-function listOutcomeRows({ household, mutation }: Commit): Rows<'commandOutcomes'> {
-  return (mutation.outcomes ?? []).map((outcome) => ({
-    ...outcome,
-    householdId: household.id,
-    createdAt: household.serverTime,
-  }));
-}
-
-function listTextRows({ household, mutation }: Commit): Rows<'texts'> {
-  function createRow(request: TextRequest, isAbandoned: boolean): Insertable<Tables['texts']> {
-    return {
-      householdId: household.id,
-      recipientId: request.recipientId,
-      boxId: request.kind === 'test' ? null : getBoxId(request),
-      request,
-      queuedAt: household.serverTime,
-      status: isAbandoned ? 'sending' : 'queued',
-      deadline: isAbandoned ? 0 : null,
-    };
-  }
-
-  const { texts = [], abandonedTexts = [] } = mutation;
-  return [
-    ...abandonedTexts.map((request) => createRow(request, true)),
-    ...texts.map((request) => createRow(request, false)),
-  ];
-}
-
-function buildRecordStatements(commits: readonly Commit[]): RawBuilder<unknown>[] {
+function buildWriteStatements(commits: readonly Commit[]): RawBuilder<unknown>[] {
   const tombstones = commits.flatMap(listTombstoneRows);
-  const statements = [
-    ...buildBulkInsert('households', commits.flatMap(listHouseholdRows), ['id']),
-    ...buildBulkInsert('removedRecords', tombstones, ['householdId', 'tableName', 'id']),
-  ];
-  for (const tableName of TABLE_NAMES) {
-    const changedRows = commits.flatMap((commit) => listRecordRows(commit, tableName));
-    const removedKeys = tombstones.filter((tombstone) => tombstone.tableName === tableName);
-    statements.push(
-      ...buildBulkInsert(tableName, changedRows, ['householdId', 'id']),
-      ...buildBulkDelete(tableName, removedKeys),
-    );
-  }
-  return statements;
-}
-
-function buildTextStatements(commits: readonly Commit[]): RawBuilder<unknown>[] {
-  const completedTexts = commits.flatMap(({ mutation }) => mutation.completedText ?? []);
-  const failedTexts = commits.flatMap(({ mutation }) => mutation.failedText ?? []);
-  return [
-    ...buildBulkInsert('texts', commits.flatMap(listTextRows)),
-    ...buildBulkDelete('texts', completedTexts),
-    ...buildBulkInsert('failedTexts', failedTexts, ['householdId', 'id']),
-  ];
-}
-
-/** Writes `commits` and runs `notifyStatement`, all in one round trip. */
-export async function saveCommits(
-  transaction: Database,
-  commits: readonly Commit[],
-  notifyStatement: RawBuilder<unknown>,
-): Promise<void> {
-  const statements = [
-    ...buildRecordStatements(commits),
-    ...buildBulkInsert('commandOutcomes', commits.flatMap(listOutcomeRows)),
-    ...buildTextStatements(commits),
-  ];
-  const steps = statements.map(
-    (statement, index) => sql`${sql.raw(`step_${index}`)} as (${statement})`,
+  const recordStatements = RECORD_STATEMENTS.flatMap(
+    ({ tableName, upsertRecords, deleteRecords }) => [
+      ...upsertRecords(commits.flatMap((commit) => listRecordRows(commit, tableName))),
+      ...deleteRecords(tombstones.filter((tombstone) => tombstone.tableName === tableName)),
+    ],
   );
-  const withClause = steps.length > 0 ? sql`with ${sql.join(steps)}` : sql``;
-  await sql`${withClause} ${notifyStatement}`.execute(transaction);
+  return [
+    ...upsertHouseholds(commits.flatMap(listHouseholdRows)),
+    ...recordStatements,
+    ...upsertTombstones(tombstones),
+    ...insertOutcomes(commits.flatMap(listOutcomeRows)),
+    ...insertTexts(commits.flatMap(listTextRows)),
+    ...deleteTexts(commits.flatMap(({ mutation }) => mutation.completedText ?? [])),
+    ...upsertFailedTexts(commits.flatMap(({ mutation }) => mutation.failedText ?? [])),
+  ];
+}
+
+/** Locks the households that still have the version that their commit was decided on. */
+function buildLockStatement(commits: readonly Commit[], eventBus: EventBus): RawBuilder<unknown> {
+  const targets = commits.map(({ household, events }) => ({
+    id: household.id,
+    version: household.version,
+    payloads: events.map(eventBus.serializeEvent),
+  }));
+  // Waiting for one household's lock would stall all the others.
+  return sql`
+    select id, payloads
+    from json_to_recordset(${JSON.stringify(targets)})
+      as target (id uuid, version bigint, payloads text[])
+    join households using (id, version)
+    for no key update of households skip locked`;
+}
+
+/**
+ * Saves and announces `commits`, at most one per household, in one statement. Returns whether each
+ * was saved. It is not if its household has changed since it was loaded, or is locked elsewhere.
+ */
+export async function saveCommits(
+  database: Database,
+  commits: readonly Commit[],
+  eventBus: EventBus,
+): Promise<boolean[]> {
+  const statements = buildWriteStatements(commits);
+  const steps = [
+    sql`locked as (${buildLockStatement(commits, eventBus)})`,
+    ...statements.map((statement, index) => sql`${sql.raw(`step_${index}`)} as (${statement})`),
+  ];
+  const { rows } = await sql<{ id: string }>`
+    with ${sql.join(steps)}
+    select id, (${buildNotifyStatement(sql`payloads`)}) from locked
+  `.execute(database);
+
+  const savedIds = new Set(rows.map((row) => row.id));
+  return commits.map(({ household }) => savedIds.has(household.id));
 }

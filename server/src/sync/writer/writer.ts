@@ -3,29 +3,29 @@ import type { Database } from '../../database/database';
 import { NotAMemberError } from '../../households/not-a-member-error';
 import { createBatcher } from '../../scheduling/batcher';
 import type { Clock } from '../../scheduling/clock';
-import type { EventBus, ServerEvent } from '../event-bus';
-import { createCommit, listEvents, type Commit, type Mutation } from './commit';
-import { loadHouseholds, lockHouseholds, type LockedHousehold, type WriteTarget } from './load';
+import { createKeyedQueue } from '../../scheduling/keyed-queue';
+import type { EventBus } from '../event-bus';
+import { createCommit, type Commit, type Mutation } from './commit';
+import { loadHouseholds, type LoadedHousehold, type WriteTarget } from './load';
 import { saveCommits } from './save';
 
-/** Must be pure: it runs again if its batch fails. */
-type DecideMutation = (household: LockedHousehold) => Mutation;
-
-interface BatchedWrite extends WriteTarget {
-  readonly decide: DecideMutation;
-}
+/** Must be pure: it runs again if another write gets there first or its batch fails. */
+type DecideMutation = (household: LoadedHousehold) => Omit<Mutation, 'revocations'>;
 
 /**
- * The path of every change to a household: lock, load, decide, save, commit, publish.
+ * The path of every change to a household: load, decide, save, publish.
  * Both methods reject with `not-a-member` if the household or the target's membership is gone.
  */
 export interface HouseholdWriter {
-  /** Shares one transaction with the writes that other households have waiting. */
+  /**
+   * Takes two statements, which it shares with the writes that other households have waiting.
+   * It holds no lock between them, and falls back to `commitLocked` after a conflict or an error.
+   */
   readonly commitBatched: (target: WriteTarget, decide: DecideMutation) => Promise<Commit>;
-  /** Uses a transaction of its own, in which `decide` may run queries and may throw. */
-  readonly commitAlone: <Decided extends Mutation>(
+  /** Holds the household's lock in a transaction, in which `decide` may run queries and throw. */
+  readonly commitLocked: <Decided extends Mutation>(
     target: WriteTarget,
-    decide: (household: LockedHousehold, transaction: Database) => Decided | Promise<Decided>,
+    decide: (household: LoadedHousehold, transaction: Database) => Decided | Promise<Decided>,
   ) => Promise<Commit<Decided>>;
 }
 
@@ -36,62 +36,70 @@ interface WriterDependencies {
   readonly logger: Logger;
 }
 
+/** Not part of the load, because a statement does not see what was committed while it waited. */
+async function lockHousehold(transaction: Database, householdId: string): Promise<void> {
+  await transaction
+    .selectFrom('households')
+    .select('id')
+    .where('id', '=', householdId)
+    .forNoKeyUpdate()
+    .execute();
+}
+
 export function createHouseholdWriter({
   database,
   eventBus,
   clock,
   logger,
 }: WriterDependencies): HouseholdWriter {
-  async function saveAndNotify(transaction: Database, commits: Commit[]): Promise<ServerEvent[]> {
-    const events = commits.flatMap(listEvents);
-    await saveCommits(transaction, commits, eventBus.buildNotifyStatement(events));
-    return events;
-  }
+  const runInOrder = createKeyedQueue();
+  const loadInBatch = createBatcher((targets: WriteTarget[]) =>
+    loadHouseholds(database, targets, clock.getTime()),
+  );
+  const saveInBatch = createBatcher((commits: Commit[]) =>
+    saveCommits(database, commits, eventBus),
+  );
 
-  const commitAlone: HouseholdWriter['commitAlone'] = async (target, decide) => {
-    const result = await database.transaction().execute(async (transaction) => {
-      await lockHouseholds(transaction, [target.householdId], 'wait');
-      const households = await loadHouseholds(transaction, [target], clock);
-      const household = households.get(target.householdId);
+  const commitLocked: HouseholdWriter['commitLocked'] = async (target, decide) => {
+    const savedCommit = await database.transaction().execute(async (transaction) => {
+      await lockHousehold(transaction, target.householdId);
+      const [household] = await loadHouseholds(transaction, [target], clock.getTime());
       if (!household) throw new NotAMemberError();
 
       const commit = createCommit(household, await decide(household, transaction));
-      return { commit, events: await saveAndNotify(transaction, [commit]) };
+      // Not part of the save, which does nothing if `decide` has deleted the household.
+      await eventBus.notifyOtherProcesses(transaction, commit.revocations);
+      await saveCommits(transaction, [commit], eventBus);
+      return commit;
     });
-    eventBus.emitLocally(result.events);
-    return result.commit;
+    eventBus.emitLocally([...savedCommit.revocations, ...savedCommit.events]);
+    return savedCommit;
   };
 
-  /** Commits one write per household. Skips locked households, so that none can stall the rest. */
-  async function commitBatch(writes: BatchedWrite[]): Promise<Map<BatchedWrite, Commit>> {
-    const writesByHouseholdId = new Map(writes.map((write) => [write.householdId, write]));
-    const result = await database.transaction().execute(async (transaction) => {
-      const lockedIds = await lockHouseholds(transaction, [...writesByHouseholdId.keys()], 'skip');
-      const lockedWrites = lockedIds.flatMap((id) => writesByHouseholdId.get(id) ?? []);
-      const households = await loadHouseholds(transaction, lockedWrites, clock);
-
-      const commits = new Map<BatchedWrite, Commit>();
-      for (const write of lockedWrites) {
-        const household = households.get(write.householdId);
-        if (household) commits.set(write, createCommit(household, write.decide(household)));
-      }
-      return { commits, events: await saveAndNotify(transaction, [...commits.values()]) };
-    });
-    eventBus.emitLocally(result.events);
-    return result.commits;
-  }
-
-  const addToBatch = createBatcher(commitBatch);
-
-  async function commitBatched(target: WriteTarget, decide: DecideMutation): Promise<Commit> {
+  async function commitOptimistically(
+    target: WriteTarget,
+    decide: DecideMutation,
+  ): Promise<Commit> {
     try {
-      const commit = await addToBatch({ ...target, decide });
-      if (commit) return commit;
+      const household = await loadInBatch(target);
+      if (!household) throw new NotAMemberError();
+      const commit = createCommit(household, decide(household));
+      const isSaved = await saveInBatch(commit);
+      if (isSaved) {
+        eventBus.emitLocally(commit.events);
+        return commit;
+      }
     } catch (error) {
+      if (error instanceof NotAMemberError) throw error;
       logger.warn({ error, householdId: target.householdId }, 'Batch failed; retrying write alone');
     }
-    return commitAlone(target, decide);
+    return commitLocked(target, decide);
   }
 
-  return { commitBatched, commitAlone };
+  function commitBatched(target: WriteTarget, decide: DecideMutation): Promise<Commit> {
+    // In order, so that a household is in each batch at most once, and waits on one connection.
+    return runInOrder(target.householdId, () => commitOptimistically(target, decide));
+  }
+
+  return { commitBatched, commitLocked };
 }

@@ -2,8 +2,11 @@ import type { Gateway } from './gateway';
 
 const BREVO_URL = 'https://api.brevo.com/v3/transactionalSMS/send';
 
-/** The GSM 03.38 alphabet with its extension table: printable ASCII except "`", and these. */
-const GSM_7_TEXT = /^[ -_a-~£¥èéùìòÇØøÅåΔΦΓΛΩΠΨΣΘΞÆæßÉ¤¡ÄÖÑÜ§¿äöñüà€]*$/;
+/** The GSM 03.38 alphabet with its extension table is printable ASCII except "`", and these. */
+const GSM_7_NON_ASCII = '£¥èéùìòÇØøÅåΔΦΓΛΩΠΨΣΘΞÆæßÉ¤¡ÄÖÑÜ§¿äöñüà€';
+
+// The bundler does not escape a regex literal, and V8 would then store the whole bundle as UTF-16.
+const GSM_7_TEXT = new RegExp(`^[ -_a-~${GSM_7_NON_ASCII}]*$`);
 
 interface BrevoOptions {
   readonly url?: string;
