@@ -119,8 +119,10 @@ test.describe('a snack in a draft', () => {
       'A snack is not available, so its slot is empty.',
     );
     await app.page.clock.runFor(MID_ANIMATION_MS);
-    await expect(getAnimatedElements(app.getButton('Slot 1'))).toHaveCount(1);
     await expect(getAnimatedElements(app.page)).toHaveCount(1);
+    await expect(getAnimatedElements(app.page).getByRole('button')).toHaveAccessibleName(
+      'Slot 1, empty',
+    );
   });
 
   test('does not come back when it is restocked', async ({ otherDevice, openBuilder }) => {

@@ -95,7 +95,7 @@ test('a fixed layout keeps favorites in position and puts new snacks last', asyn
 test.describe('calm', () => {
   test.beforeEach(({ otherDevice }) => editChild(otherDevice, 'Mia', { calm: true }));
 
-  test('animates neither a pick nor a nudge', async ({ openBuilder }) => {
+  test('does not shake the box for a nudge', async ({ openBuilder }) => {
     const app = await openBuilder();
     await app.pauseClock();
 

@@ -44,5 +44,7 @@ test('a usual snack that ran out leaves an empty slot, which shakes', async ({
 
   await app.expectDraft([null, 'Water']);
   await app.page.clock.runFor(MID_ANIMATION_MS);
-  await expect(getAnimatedElements(app.getButton('Slot 1'))).toHaveCount(1);
+  await expect(getAnimatedElements(app.page).getByRole('button')).toHaveAccessibleName(
+    'Slot 1, empty',
+  );
 });

@@ -1,25 +1,21 @@
-import { useLingui } from '@lingui/react/macro';
 import type { Box, ChosenSlots } from '@snackbox/core/records/box';
 import type { Child } from '@snackbox/core/records/child';
 import type { Swap } from '@snackbox/core/rules/swap';
-import { findUsualSlots } from '@snackbox/core/rules/usual-box';
-import Check from 'lucide-react-native/icons/check';
-import Heart from 'lucide-react-native/icons/heart';
 import { useMemo, type ReactNode } from 'react';
-import { Animated } from 'react-native';
+import { View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { Lunchbox } from '../pictures/lunchbox';
-import { useRecentBoxes } from '../state/use-household';
 import { useShake } from '../ui/motion';
-import { RoundButton } from '../ui/round-button';
 import { useScreenSize } from '../ui/screen';
-import { useTheme } from '../ui/theme';
-import { getBuilderLayout } from './builder-layout';
-import { EditorPanes } from './editor-panes';
+import { createStyleHook, RADIUS, SPACING, useTheme } from '../ui/theme';
+import { BoxPane } from './box-pane';
+import { BUILDER_PADDING, getBuilderLayout } from './builder-layout';
+import { DraftContext } from './draft-context';
 import { Palette } from './palette';
-import { Slot } from './slot';
 import { useBoxTaps } from './use-box-taps';
 import { useDraft } from './use-draft';
+
+/** Keeps one row of snacks in view on a small phone with very large text. */
+const MIN_PALETTE_HEIGHT = 150;
 
 /** What the child asks to confirm. */
 export interface Choice {
@@ -36,8 +32,9 @@ interface BoxEditorProps {
   readonly onConfirm: (choice: Choice) => void;
 }
 
+/** Keeps the box in view while the palette scrolls below it, or beside it in landscape. */
 export function BoxEditor({ child, box, swap, onConfirm }: BoxEditorProps): ReactNode {
-  const { t } = useLingui();
+  const styles = useStyles();
   const { textScale } = useTheme();
   const { width, height } = useScreenSize();
   const layout = useMemo(
@@ -47,9 +44,6 @@ export function BoxEditor({ child, box, swap, onConfirm }: BoxEditorProps): Reac
   const { shakeStyle, startShake } = useShake();
   const draft = useDraft(box, child, swap);
   const { pickSnack, emptySlot } = useBoxTaps(child, draft, startShake);
-  const recentBoxes = useRecentBoxes(child.id);
-  const isEmpty = draft.chosenSlots.every((snack) => snack === null);
-  const usualSlots = isEmpty && !swap ? findUsualSlots(recentBoxes) : undefined;
 
   const confirmDraft = useLatestCallback((): void => {
     const pickedSnackIds = draft.editableIndexes.flatMap(
@@ -58,61 +52,40 @@ export function BoxEditor({ child, box, swap, onConfirm }: BoxEditorProps): Reac
     onConfirm({ slots: draft.chosenSlots, pickedSnackIds, swap });
   });
 
-  function renderSlot(slotIndex: number, slotSize: number): ReactNode {
-    const isSwapSlot = swap !== undefined && draft.editableIndexes.includes(slotIndex);
-    return (
-      <Slot
-        index={slotIndex}
-        snack={draft.chosenSlots[slotIndex] ?? null}
-        replacedSnack={isSwapSlot ? box.confirmation?.slots[slotIndex] : undefined}
-        color={child.color}
-        size={slotSize}
-        isNext={slotIndex === draft.nextIndex}
-        wasCleared={draft.clearedIndexes.includes(slotIndex)}
-        onPress={emptySlot}
-      />
-    );
-  }
-
-  const buttonProps = { size: layout.actionSize, caption: layout.actionCaption };
   return (
-    <EditorPanes
-      layout={layout}
-      box={
-        <Animated.View style={shakeStyle}>
-          <Lunchbox color={child.color} width={layout.boxWidth} renderSlot={renderSlot} />
-        </Animated.View>
-      }
-      actions={
-        <>
-          <RoundButton
-            {...buttonProps}
-            label={t`Confirm`}
-            icon={Check}
-            isPrimary={!isEmpty}
-            isDisabled={isEmpty}
-            onPress={confirmDraft}
-          />
-          {usualSlots && (
-            <RoundButton
-              {...buttonProps}
-              label={t`My usual`}
-              // Two captions beside their buttons do not fit on one line.
-              caption={layout.actionCaption === 'beside' ? 'none' : 'below'}
-              icon={Heart}
-              onPress={() => draft.setSlots(usualSlots)}
-            />
-          )}
-        </>
-      }
-      palette={
+    <View style={[styles.panes, layout.isLandscape && styles.horizontal]}>
+      <DraftContext value={draft}>
+        <BoxPane
+          child={child}
+          layout={layout}
+          shakeStyle={shakeStyle}
+          onPressSlot={emptySlot}
+          onConfirm={confirmDraft}
+        />
+      </DraftContext>
+      <View style={[styles.shelf, layout.isLandscape && styles.sideShelf]}>
         <Palette
           child={child}
           layout={layout.palette}
           fullCategories={draft.fullCategories}
           onPick={pickSnack}
         />
-      }
-    />
+      </View>
+    </View>
   );
 }
+
+const useStyles = createStyleHook((colors) => ({
+  panes: { flex: 1 },
+  horizontal: { flexDirection: 'row' },
+  shelf: {
+    flex: 1,
+    minHeight: MIN_PALETTE_HEIGHT,
+    overflow: 'hidden',
+    borderTopLeftRadius: RADIUS.lg,
+    borderTopRightRadius: RADIUS.lg,
+    backgroundColor: colors.shelf,
+  },
+  // The bottom margin leaves room for a child's wrists.
+  sideShelf: { marginRight: BUILDER_PADDING, marginBottom: SPACING.xl, borderRadius: RADIUS.lg },
+}));

@@ -107,7 +107,7 @@ function getPaletteLayout(viewport: Viewport, paletteSize: Size): PaletteLayout 
       : Math.min(grid.tileWidth, minTileWidth + SPACING.md),
   );
   const pictureSize = Math.floor(Math.min(grid.tileWidth * 0.72, tileHeight * 0.62));
-  const visibleRowCount = Math.max(1, Math.ceil(height / tileHeight));
+  const visibleRowCount = Math.max(1, Math.ceil(paletteSize.height / (tileHeight + GRID_GAP)));
   return {
     ...grid,
     tileHeight,

@@ -39,6 +39,13 @@ export const SnackTile = memo(function SnackTile({
   if (!snack.available) labelParts.push(t`unavailable`);
   if (isDimmed) labelParts.push(t`enough for this box`);
 
+  const picture = (
+    <SnackPicture
+      picture={snack.picture}
+      size={layout.pictureSize}
+      isUnavailable={!snack.available}
+    />
+  );
   return (
     <Touchable
       label={labelParts.join(', ')}
@@ -51,13 +58,7 @@ export const SnackTile = memo(function SnackTile({
         { width: layout.tileWidth, minHeight: layout.tileHeight },
       ]}
     >
-      <View style={isDimmed && styles.dimmedPicture}>
-        <SnackPicture
-          picture={snack.picture}
-          size={layout.pictureSize}
-          isUnavailable={!snack.available}
-        />
-      </View>
+      {isDimmed ? <View style={styles.dimmedPicture}>{picture}</View> : picture}
       <Text
         variant={layout.labelVariant}
         color={snack.available ? 'text' : 'quietText'}
@@ -66,14 +67,8 @@ export const SnackTile = memo(function SnackTile({
       >
         {snack.name}
       </Text>
-      <View style={styles.badge}>
-        <CategoryBadge category={snack.category} size={BADGE_SIZE} />
-      </View>
-      {isFavorite && (
-        <View style={styles.star}>
-          <SymbolPicture name="star" size={BADGE_SIZE} />
-        </View>
-      )}
+      <CategoryBadge category={snack.category} size={BADGE_SIZE} style={styles.badge} />
+      {isFavorite && <SymbolPicture name="star" size={BADGE_SIZE} style={styles.star} />}
     </Touchable>
   );
 });

@@ -16,6 +16,8 @@ export interface Draft {
   readonly chosenSlots: ChosenSlots;
   /** During a swap, only the slots that are being swapped. */
   readonly editableIndexes: readonly number[];
+  /** During a swap, what the box held before it. Undefined otherwise. */
+  readonly replacedSlots: ChosenSlots | undefined;
   /** -1 if no slot can be filled. */
   readonly nextIndex: number;
   /** Slots that were emptied because the child cannot pick their snack. */
@@ -38,33 +40,36 @@ export function useDraft(box: Box, child: Child, swap: Swap | undefined): Draft 
   const editableIndexes =
     swap && confirmation ? listSwapSlotIndexes(confirmation, swap) : ALL_SLOT_INDEXES;
 
-  function listUnpickableIndexes(slots: Slots): number[] {
-    const resolvedSnacks = resolveDraftSlots(slots, snacks, child);
-    return editableIndexes.filter(
-      (index) => slots[index] !== null && resolvedSnacks[index] === null,
+  function resolveSlots(slots: Slots): {
+    pickableSnacks: ChosenSlots;
+    unpickableIndexes: number[];
+  } {
+    const pickableSnacks = resolveDraftSlots(slots, snacks, child);
+    const unpickableIndexes = editableIndexes.filter(
+      (index) => slots[index] !== null && pickableSnacks[index] === null,
     );
-  }
-
-  function clearUnpickableSlots(slots: Slots): Slots {
-    return getSlotIds(resolveDraftSlots(slots, snacks, child));
+    return { pickableSnacks, unpickableIndexes };
   }
 
   function submitDraft(slots: Slots): void {
-    void submitCommand({ type: 'editDraft', childId, date, slots: clearUnpickableSlots(slots) });
+    void submitCommand({ type: 'editDraft', childId, date, slots });
   }
 
   function setSlots(requestedSlots: Slots): void {
-    const slots = requestedSlots.map((id, index) => (editableIndexes.includes(index) ? id : null));
-    setSkippedIndexes(listUnpickableIndexes(slots));
-    if (isDraft(box)) submitDraft(slots);
-    else setLocalSlots(clearUnpickableSlots(slots));
+    const { pickableSnacks, unpickableIndexes } = resolveSlots(
+      requestedSlots.map((id, index) => (editableIndexes.includes(index) ? id : null)),
+    );
+    setSkippedIndexes(unpickableIndexes);
+    if (isDraft(box)) submitDraft(getSlotIds(pickableSnacks));
+    else setLocalSlots(getSlotIds(pickableSnacks));
   }
 
   // Stale slots are stored as empty, so that a snack does not reappear when it is restocked.
-  const staleIndexes = listUnpickableIndexes(storedSlots);
+  const { pickableSnacks: storedSnacks, unpickableIndexes: staleIndexes } =
+    resolveSlots(storedSlots);
   if (staleIndexes.length > 0 && !isDraft(box)) setSlots(localSlots);
   const clearStaleDraftSlots = useEffectEvent(() => {
-    if (staleIndexes.length > 0) submitDraft(storedSlots);
+    if (staleIndexes.length > 0) submitDraft(getSlotIds(storedSnacks));
   });
   useEffect(() => clearStaleDraftSlots(), [snacks, child]);
 
@@ -75,13 +80,14 @@ export function useDraft(box: Box, child: Child, swap: Swap | undefined): Draft 
     announceToScreenReader(t`A snack is not available, so its slot is empty.`);
   }, [clearedKey, announceToScreenReader, t]);
 
-  const chosenSlots = resolveDraftSlots(storedSlots, snacks, child).map((snack, index) =>
+  const chosenSlots = storedSnacks.map((snack, index) =>
     editableIndexes.includes(index) ? snack : (confirmation?.slots[index] ?? null),
   );
   const boxSnacks = chosenSlots.map((chosen) => (chosen && snacks.get(chosen.id)) ?? null);
   return {
     chosenSlots,
     editableIndexes,
+    replacedSlots: swap && confirmation?.slots,
     nextIndex: editableIndexes.find((index) => chosenSlots[index] === null) ?? -1,
     clearedIndexes,
     fullCategories: CATEGORIES.filter((category) => isCategoryFull(boxSnacks, category, child)),

@@ -1,7 +1,8 @@
 import type { Category } from '@snackbox/core/records/snack';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
+import { getDecorationProps } from '../ui/decoration-props';
 
 const LINE_COLOR = '#3A332D';
 
@@ -66,25 +67,25 @@ const BADGE_DESIGNS: Record<Category, BadgeDesign> = {
 interface CategoryBadgeProps {
   readonly category: Category;
   readonly size: number;
+  readonly style?: ViewStyle;
 }
 
 export const CategoryBadge = memo(function CategoryBadge({
   category,
   size,
+  style,
 }: CategoryBadgeProps): ReactNode {
   const { color, shape, pattern, patternWidth } = BADGE_DESIGNS[category];
   return (
-    <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 24 24">
-        <Path d={shape} fill={color} stroke={LINE_COLOR} strokeWidth={1.5} strokeLinejoin="round" />
-        <Path
-          d={pattern}
-          fill="none"
-          stroke={LINE_COLOR}
-          strokeWidth={patternWidth}
-          strokeLinecap="round"
-        />
-      </Svg>
-    </View>
+    <Svg {...getDecorationProps(size, style)} viewBox="0 0 24 24">
+      <Path d={shape} fill={color} stroke={LINE_COLOR} strokeWidth={1.5} strokeLinejoin="round" />
+      <Path
+        d={pattern}
+        fill="none"
+        stroke={LINE_COLOR}
+        strokeWidth={patternWidth}
+        strokeLinecap="round"
+      />
+    </Svg>
   );
 });

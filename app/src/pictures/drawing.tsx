@@ -1,6 +1,7 @@
 import { memo, useId, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { SvgXml } from 'react-native-svg';
+import { getDecorationProps } from '../ui/decoration-props';
 
 /** Mid-tones only, so that a greyed food stays recognizable on light and dark tiles. */
 const DARKEST_GREY = 70;
@@ -30,23 +31,23 @@ interface DrawingProps {
   readonly data: DrawingData | undefined;
   readonly size: number;
   readonly isGreyscale?: boolean;
+  readonly style?: ViewStyle;
 }
 
 export const Drawing = memo(function Drawing({
   data,
   size,
   isGreyscale = false,
+  style,
 }: DrawingProps): ReactNode {
   const idPrefix = useId();
-  if (!data) return <View style={{ width: size, height: size }} />;
+  if (!data) return <View style={[{ width: size, height: size }, style]} />;
 
   const body = prefixIds(isGreyscale ? convertToGreyscale(data.body) : data.body, idPrefix);
   return (
-    <View aria-hidden>
-      <SvgXml
-        xml={`<svg viewBox="0 0 128 128">${body}</svg>`}
-        override={{ width: size, height: size }}
-      />
-    </View>
+    <SvgXml
+      xml={`<svg viewBox="0 0 128 128">${body}</svg>`}
+      override={getDecorationProps(size, style)}
+    />
   );
 });

@@ -1,7 +1,7 @@
 import { EMPTY_SLOTS, type ChosenSlots } from '@snackbox/core/records/box';
 import type { ChildColor } from '@snackbox/core/records/child';
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewProps, type ViewStyle } from 'react-native';
 import { layoutStyles } from '../ui/layout';
 import { useTheme } from '../ui/theme';
 import { useChildShades } from './child-colors';
@@ -71,27 +71,21 @@ export function Lunchbox({ color, width, renderSlot }: LunchboxProps): ReactNode
   );
 }
 
-interface SlotSurfaceProps {
-  readonly color: ChildColor;
-  readonly size: number;
-  readonly isFilled: boolean;
-  readonly children?: ReactNode;
-}
-
-export function SlotSurface({ color, size, isFilled, children }: SlotSurfaceProps): ReactNode {
+/** The returned function gives the style of one slot of a box in `color`. */
+export function useSlotStyle(
+  color: ChildColor,
+): (size: number, isFilled: boolean) => StyleProp<ViewStyle> {
   const { colors } = useTheme();
   const { emptySlot } = useChildShades(color);
-  const backgroundColor = isFilled ? colors.card : emptySlot;
-  return (
-    <View
-      style={[
-        layoutStyles.centered,
-        { width: size, height: size, borderRadius: size * 0.2, backgroundColor },
-      ]}
-    >
-      {children}
-    </View>
-  );
+  return (size, isFilled) => [
+    layoutStyles.centered,
+    {
+      width: size,
+      height: size,
+      borderRadius: size * 0.2,
+      backgroundColor: isFilled ? colors.card : emptySlot,
+    },
+  ];
 }
 
 interface FilledLunchboxProps extends Omit<LunchboxFrameProps, 'children'> {
@@ -110,10 +104,17 @@ export function FilledLunchbox({
   unavailableIds = [],
   getSlotLabel,
 }: FilledLunchboxProps): ReactNode {
+  const getSlotStyle = useSlotStyle(color);
+
   function renderSlot(slotIndex: number, slotSize: number): ReactNode {
     const snack = slots[slotIndex];
-    const surface = (
-      <SlotSurface color={color} size={slotSize} isFilled={Boolean(snack)}>
+    const labelProps: ViewProps | undefined = getSlotLabel && {
+      accessible: true,
+      role: 'img',
+      'aria-label': getSlotLabel(slotIndex),
+    };
+    return (
+      <View {...labelProps} style={getSlotStyle(slotSize, Boolean(snack))}>
         {snack && (
           <SnackPicture
             picture={snack.picture}
@@ -121,12 +122,6 @@ export function FilledLunchbox({
             isUnavailable={unavailableIds.includes(snack.id)}
           />
         )}
-      </SlotSurface>
-    );
-    if (!getSlotLabel) return surface;
-    return (
-      <View accessible role="img" aria-label={getSlotLabel(slotIndex)}>
-        {surface}
       </View>
     );
   }

@@ -4,6 +4,7 @@ import ImageGlyph from 'lucide-react-native/icons/image';
 import { memo, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
+import { getDecorationProps } from '../ui/decoration-props';
 import { Icon } from '../ui/icon';
 import { layoutStyles } from '../ui/layout';
 import { useTheme } from '../ui/theme';
@@ -15,38 +16,40 @@ const PHOTO_RETRY_DELAY_MS = 3000;
 const STRIKE_PATTERN =
   'M0 20L20 0M0 47L47 0M0 74L74 0M0 100L100 0M26 100L100 26M53 100L100 53M80 100L100 80';
 
-interface AppearanceProps {
+export function PicturePlaceholder({ size }: { readonly size: number }): ReactNode {
+  return (
+    <View style={[layoutStyles.centered, { width: size, height: size }]}>
+      <Icon glyph={ImageGlyph} size={size * 0.6} color="controlLine" strokeWidth={1.5} />
+    </View>
+  );
+}
+
+interface FoodPictureProps {
+  readonly iconKey: string;
   readonly size: number;
   readonly isGreyscale?: boolean;
 }
 
-export function PicturePlaceholder({ size }: AppearanceProps): ReactNode {
-  return <Icon glyph={ImageGlyph} size={size * 0.6} color="controlLine" strokeWidth={1.5} />;
-}
-
-export function FoodPicture({
-  iconKey,
-  size,
-  isGreyscale,
-}: AppearanceProps & { readonly iconKey: string }): ReactNode {
+export function FoodPicture({ iconKey, size, isGreyscale }: FoodPictureProps): ReactNode {
   const drawing = usePictureSources().foodDrawings[iconKey];
   return <Drawing data={drawing} size={size} isGreyscale={isGreyscale} />;
 }
 
-function Photo({ hash, size }: AppearanceProps & { readonly hash: string }): ReactNode {
+function Photo({ hash, size }: { readonly hash: string; readonly size: number }): ReactNode {
   const { loadPhoto } = usePictureSources();
-  const { data: jpegBase64 } = useQuery({
-    queryKey: ['photo', hash],
-    queryFn: () => loadPhoto(hash),
+  const { data: uri } = useQuery({
+    queryKey: ['photo-uri', hash],
+    queryFn: () => loadPhoto(hash).then(getPhotoUri),
     staleTime: Infinity,
     // The device that took the photo may not have uploaded it yet.
     retry: true,
     retryDelay: PHOTO_RETRY_DELAY_MS,
   });
-  if (jpegBase64 === undefined) return <PicturePlaceholder size={size} />;
+  if (uri === undefined) return <PicturePlaceholder size={size} />;
   return (
     <Image
-      source={{ uri: getPhotoUri(jpegBase64) }}
+      aria-hidden
+      source={{ uri }}
       fadeDuration={0}
       style={{ width: size, height: size, borderRadius: size * 0.18 }}
     />
@@ -66,26 +69,25 @@ export const SnackPicture = memo(function SnackPicture({
   isUnavailable = false,
 }: SnackPictureProps): ReactNode {
   const { colors } = useTheme();
+  const image =
+    picture.kind === 'icon' ? (
+      <FoodPicture iconKey={picture.iconKey} size={size} isGreyscale={isUnavailable} />
+    ) : (
+      <Photo hash={picture.hash} size={size} />
+    );
+  if (!isUnavailable) return image;
+
   return (
-    <View aria-hidden style={[layoutStyles.centered, { width: size, height: size }]}>
-      <View style={isUnavailable && styles.faded}>
-        {picture.kind === 'icon' ? (
-          <FoodPicture iconKey={picture.iconKey} size={size} isGreyscale={isUnavailable} />
-        ) : (
-          <Photo hash={picture.hash} size={size} />
-        )}
-      </View>
-      {isUnavailable && (
-        <View style={StyleSheet.absoluteFill}>
-          <Svg width={size} height={size} viewBox="0 0 100 100">
-            <Path d={STRIKE_PATTERN} stroke={colors.quietText} strokeWidth={2.5} />
-          </Svg>
-        </View>
-      )}
+    <View style={{ width: size, height: size }}>
+      <View style={styles.faded}>{image}</View>
+      <Svg {...getDecorationProps(size, { position: 'absolute' })} viewBox="0 0 100 100">
+        <Path d={STRIKE_PATTERN} stroke={colors.quietText} strokeWidth={2.5} />
+      </Svg>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
+  // iOS ignores the filter, so there a photo is only faded and struck through.
   faded: { opacity: 0.65, filter: 'grayscale(1)' },
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
 import { Drawing } from './drawing';
 import type { SymbolName } from './lazy-drawings';
 import { usePictureSources } from './picture-sources';
@@ -6,9 +7,10 @@ import { usePictureSources } from './picture-sources';
 interface SymbolPictureProps {
   readonly name: SymbolName;
   readonly size: number;
+  readonly style?: ViewStyle;
 }
 
-export function SymbolPicture({ name, size }: SymbolPictureProps): ReactNode {
+export function SymbolPicture({ name, size, style }: SymbolPictureProps): ReactNode {
   const drawing = usePictureSources().symbolDrawings[name];
-  return <Drawing data={drawing} size={size} />;
+  return <Drawing data={drawing} size={size} style={style} />;
 }

@@ -9,11 +9,16 @@ const SHAKE_KEYFRAMES = {
 };
 const FADE_KEYFRAMES = { inputRange: [0, 0.5, 1], outputRange: [1, 0.6, 1] };
 
+const SCALE_DURATION_MS = 600;
+const INITIAL_SCALE = 0.7;
+
 // react-native-web has no native driver and warns when it is requested.
 const useNativeDriver = Platform.OS !== 'web';
 
+export type AnimatedStyle = Animated.WithAnimatedObject<ViewStyle>;
+
 interface Shake {
-  readonly shakeStyle: Animated.WithAnimatedObject<ViewStyle>;
+  readonly shakeStyle: AnimatedStyle;
   readonly startShake: () => void;
 }
 
@@ -37,24 +42,20 @@ export function useShake(): Shake {
   return { shakeStyle, startShake };
 }
 
-interface ScaleInProps {
-  /** The scale at mount. 1 disables the animation. */
-  readonly initialScale: number;
-  readonly durationMs: number;
-  readonly children: ReactNode;
-}
-
-/** Animates its children to their normal size once, when it mounts. */
-export function ScaleIn({ initialScale, durationMs, children }: ScaleInProps): ReactNode {
+/** Grows its children to their normal size once, when it mounts. */
+export function ScaleIn({ children }: { readonly children: ReactNode }): ReactNode {
   const { isMotionReduced } = useTheme();
-  const [isAnimated] = useState(initialScale !== 1 && !isMotionReduced);
-  const [scale] = useState(() => new Animated.Value(isAnimated ? initialScale : 1));
+  const [scale] = useState(() => new Animated.Value(isMotionReduced ? 1 : INITIAL_SCALE));
 
   useEffect(() => {
-    if (!isAnimated) return;
     const easing = Easing.out(Easing.back(1.4));
-    Animated.timing(scale, { toValue: 1, duration: durationMs, easing, useNativeDriver }).start();
-  }, [isAnimated, scale, durationMs]);
+    Animated.timing(scale, {
+      toValue: 1,
+      duration: SCALE_DURATION_MS,
+      easing,
+      useNativeDriver,
+    }).start();
+  }, [scale]);
 
   return <Animated.View style={{ transform: [{ scale }] }}>{children}</Animated.View>;
 }

@@ -15,6 +15,14 @@ test.each([
   expect(getSendProgress(state, MIA_BOX_KEY)).toBe(expected);
 });
 
+test('a queued confirmation whose response is overdue is waiting-for-network', () => {
+  const queue = buildQueue([buildConfirmBox([APPLE])]);
+  const state = buildSyncState({ connection: 'online', queue });
+  expect(getSendProgress(state, MIA_BOX_KEY, { isResponseOverdue: true })).toBe(
+    'waiting-for-network',
+  );
+});
+
 test.each([
   ['a draft edit', buildEditDraft([APPLE])],
   ["a sibling's box", buildConfirmBox([APPLE], { ...MIA_BOX_KEY, childId: LEO.id })],

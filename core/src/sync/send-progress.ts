@@ -18,10 +18,14 @@ export function hasQueuedConfirmation(
   );
 }
 
-/** Returns how far a confirmed box has got, as far as this device knows. */
+/**
+ * Returns how far a confirmed box has got, as far as this device knows. With `isResponseOverdue`,
+ * a server that has not answered counts as unreachable, although no request has timed out yet.
+ */
 export function getSendProgress(
   { queue, view, connection }: SyncState,
   boxKey: BoxKey,
+  { isResponseOverdue = false }: { isResponseOverdue?: boolean } = {},
 ): SendProgress {
   const box = getBox(view.boxes, boxKey);
   const status = getBoxStatus(box, view);
@@ -29,7 +33,7 @@ export function getSendProgress(
   if (status === 'sent') return 'sent';
   if (hasQueuedConfirmation(queue, boxKey)) {
     const isUnreachable = connection === 'offline' || connection === 'update-needed';
-    return isUnreachable ? 'waiting-for-network' : 'sending';
+    return isUnreachable || isResponseOverdue ? 'waiting-for-network' : 'sending';
   }
   const recipients = [...view.recipients.values()];
   const isTextPending = listCurrentDeliveries(box, recipients).some(

@@ -1,11 +1,7 @@
 import { useLingui } from '@lingui/react/macro';
 import type { Child } from '@snackbox/core/records/child';
 import type { ConfirmedBox } from '@snackbox/core/rules/confirmation';
-import {
-  getSendProgress,
-  hasQueuedConfirmation,
-  type SendProgress,
-} from '@snackbox/core/sync/send-progress';
+import { getSendProgress, type SendProgress } from '@snackbox/core/sync/send-progress';
 import Eye from 'lucide-react-native/icons/eye';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Send from 'lucide-react-native/icons/send';
@@ -31,29 +27,27 @@ const TAP_GUARD_MS = 1500;
 const AUTO_CLOSE_MS = 5000;
 /** A request to a hanging server times out only after this screen has closed. */
 const RESPONSE_OVERDUE_MS = 3000;
-const CELEBRATION_DURATION_MS = 600;
 
 /** Speaking the send status any earlier would cut the title off. */
 const TITLE_SPEECH_MS = 2500;
 
 function useSendStatus(box: ConfirmedBox): Status {
   const { t } = useLingui();
-  const progress = useSyncState((state) => getSendProgress(state, box));
-  const isQueued = useSyncState(({ queue }) => hasQueuedConfirmation(queue, box));
-  const isResponseOverdue = useHasElapsed(RESPONSE_OVERDUE_MS) && isQueued;
+  const isResponseOverdue = useHasElapsed(RESPONSE_OVERDUE_MS);
+  const progress = useSyncState((state) => getSendProgress(state, box, { isResponseOverdue }));
   const statuses: Record<SendProgress, Status> = {
     sending: { tone: 'neutral', icon: Hourglass, text: t`Sending…` },
     'waiting-for-network': { tone: 'neutral', icon: CloudOff, text: t`Will send when online` },
     sent: { tone: 'success', icon: Send, text: t`Sent to your grown-ups` },
     stored: { tone: 'success', icon: Eye, text: t`Your grown-ups can see your box` },
   };
-  return statuses[isResponseOverdue ? 'waiting-for-network' : progress];
+  return statuses[progress];
 }
 
 function Celebration({ child }: { readonly child: Child }): ReactNode {
   const avatarSize = Math.min(useScreenSize().height * 0.17, 150);
   return (
-    <ScaleIn initialScale={0.7} durationMs={CELEBRATION_DURATION_MS}>
+    <ScaleIn>
       <Row gap="lg">
         <SymbolPicture name="sparkles" size={avatarSize * 0.36} />
         <Avatar child={child} size={avatarSize} />
