@@ -29,7 +29,7 @@ const FORBIDDEN_IMPORTS = [
   },
   {
     name: 'only-navigation-joins-screens',
-    from: { pathNot: '^app/src/(navigation.tsx|screens/)' },
+    from: { pathNot: '^app/src/(navigation|screens)/' },
     to: { path: '^app/src/screens/' },
   },
   {
@@ -38,8 +38,8 @@ const FORBIDDEN_IMPORTS = [
     to: { path: '^app/src/screens/', pathNot: '^app/src/screens/$1/' },
   },
   {
-    name: 'builder-does-not-navigate',
-    from: { path: '^app/src/builder/' },
+    name: 'child-screens-load-no-navigator',
+    from: { path: '^app/src/(builder|pictures|screens/child|state|ui)/' },
     to: { path: '@react-navigation' },
   },
   {

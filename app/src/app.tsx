@@ -5,7 +5,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { createStore, useStore } from 'zustand';
 import { AppShell } from './app-shell';
 import type { Device } from './device/device';
-import { Navigation } from './navigation';
+import { Navigation } from './navigation/navigation';
 import { PictureSourcesProvider } from './state/picture-sources-provider';
 import { openServices, type Services } from './state/services';
 import { getDefaultSettings } from './state/settings';
@@ -53,7 +53,7 @@ export function App({ device }: { readonly device: Device }): ReactNode {
     if (hasFailed) return undefined;
     let isCancelled = false;
     const opening = openServices(device).catch(() => undefined);
-    void opening.then((opened) => {
+    void Promise.all([opening, device.fontsReady]).then(([opened]) => {
       if (isCancelled) return;
       setServices(opened);
       setHasFailed(opened === undefined);
@@ -64,7 +64,7 @@ export function App({ device }: { readonly device: Device }): ReactNode {
     };
   }, [device, hasFailed]);
 
-  // One shell throughout, so that fonts and insets load in parallel with the saved state.
+  // One shell throughout, so that the insets are measured in parallel with the saved state.
   return (
     <AppShell device={device} language={language} appearance={appearance}>
       {services && <RunningApp services={services} />}

@@ -1,4 +1,4 @@
-import { afterEach, expect, test } from '@jest/globals';
+import { afterEach, beforeEach, expect, test } from '@jest/globals';
 import { App } from '@snackbox/app/src/app';
 import { createPhoneDevice } from '@snackbox/app/src/device/phone/phone-device';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
@@ -9,20 +9,35 @@ import { installNodeNetwork } from './fakes/network';
 
 let system: RemoteSystem | undefined;
 
-afterEach(() => system?.close());
-
-test('the back button closes the shopping list on Android only', async () => {
+beforeEach(async () => {
   installNodeNetwork();
   system = await startRemoteSystem();
   render(<App device={createPhoneDevice(system.getState().serverUrl)} />);
   await signIn(system);
   await setUpHousehold();
+});
+afterEach(() => system?.close());
+
+function pressBackButton(): void {
+  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+}
+
+test('the back button closes the builder on Android only', async () => {
+  await pressButton('Mia');
+
+  pressBackButton();
+
+  const expectedName = Platform.OS === 'android' ? 'Parent area' : 'Home';
+  expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();
+});
+
+test('the back button closes the shopping list on Android only', async () => {
   await pressButton('Parent area');
   await selectTab('Snacks');
   await userEvent.press(await screen.findByRole('switch', { name: 'Apple available' }));
   await userEvent.press(await screen.findByRole('button', { name: /^Shopping list/ }));
 
-  act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  pressBackButton();
 
   const expectedName = Platform.OS === 'android' ? 'Add snack' : 'Share list';
   expect(screen.getByRole('button', { name: expectedName })).toBeOnTheScreen();

@@ -75,6 +75,8 @@ export interface Device {
   readonly region: string | undefined;
   /** The user's text scale where React Native does not apply it: in a browser. 1 on a phone. */
   readonly extraTextScale: number;
+  /** Resolves once text may be rendered. Never rejects: without a font, the system's is used. */
+  readonly fontsReady: Promise<unknown>;
   readonly server: ServerAddress;
   readonly runtime: Runtime;
   readonly storage: KeyValueStore;

@@ -3,7 +3,7 @@ import type { ApiError } from '@snackbox/core/api/errors';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Device } from '../device/device';
 import { openHouseholdConnection, type HouseholdConnection } from './household-connection';
-import { loadSession, saveSession, type SavedSession } from './saved-session';
+import { saveSession, type SavedSession } from './saved-session';
 
 export interface Account {
   readonly session: SavedSession;
@@ -34,6 +34,7 @@ interface AccountListeners {
 
 export async function openAccount(
   device: Device,
+  savedSession: SavedSession | null,
   { onSessionEnd, resetFamilySettings }: AccountListeners,
 ): Promise<AccountService> {
   const store = createStore<AccountState>(() => ({ account: null, expiredSession: null }));
@@ -106,7 +107,6 @@ export async function openAccount(
     await openSession(session);
   }
 
-  const savedSession = await loadSession(device.secrets);
   if (savedSession) await openSession(savedSession);
   return { store, startSession, eraseDevice, close };
 }

@@ -6,6 +6,7 @@ import type { Device } from '../device/device';
 import { openAccount, type AccountService } from './account';
 import { startClock, type ClockService } from './clock';
 import { createGate, type GateService } from './gate';
+import { loadSession } from './saved-session';
 import { openSettings, type SettingsService } from './settings';
 
 /** A mutation's variables can hold a one-time code, so it is not cached after unmounting. */
@@ -47,9 +48,10 @@ function createQueryClient(): QueryClient {
 
 /** Loads the device's saved state. Rejects if its storage cannot be read. */
 export async function openServices(device: Device): Promise<Services> {
-  const [settings, savedPin] = await Promise.all([
+  const [settings, savedPin, savedSession] = await Promise.all([
     openSettings(device),
     device.secrets.readSecret('pin'),
+    loadSession(device.secrets),
   ]);
   const gate = createGate(device, savedPin !== null);
   const queryClient = createQueryClient();
@@ -67,7 +69,13 @@ export async function openServices(device: Device): Promise<Services> {
     await settings.updateSettings({ visibleChildren: ALL_CHILDREN });
   }
 
-  const account = await openAccount(device, { onSessionEnd, resetFamilySettings });
+  const account = await openAccount(device, savedSession, {
+    onSessionEnd,
+    resetFamilySettings,
+  }).catch((error: unknown) => {
+    gate.close();
+    throw error;
+  });
   const clock = startClock(device.runtime);
   const toastQueue = createStore<{ toasts: readonly Toast[] }>(() => ({ toasts: [] }));
 

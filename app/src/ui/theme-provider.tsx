@@ -1,11 +1,8 @@
-import { Lexend_400Regular } from '@expo-google-fonts/lexend/400Regular';
-import { Lexend_600SemiBold } from '@expo-google-fonts/lexend/600SemiBold';
-import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, useColorScheme, useWindowDimensions, View } from 'react-native';
 import { COLORS, type ColorScheme } from './colors';
-import { FONTS, ThemeContext, type Theme } from './theme';
+import { ThemeContext, type Theme } from './theme';
 
 /** The window width, divided by the text scale, below which rows stack. */
 const NARROW_WIDTH = 290;
@@ -31,10 +28,6 @@ export function ThemeProvider({
   extraTextScale,
   children,
 }: ThemeProviderProps): ReactNode {
-  const [areFontsLoaded, fontError] = useFonts({
-    [FONTS.regular]: Lexend_400Regular,
-    [FONTS.semibold]: Lexend_600SemiBold,
-  });
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const { width, fontScale } = useWindowDimensions();
@@ -53,14 +46,11 @@ export function ThemeProvider({
     }),
     [scheme, textScale, extraTextScale, isNarrow, isMotionReduced],
   );
-  const canRenderText = areFontsLoaded || fontError !== null;
 
   return (
     <ThemeContext value={theme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <View style={{ flex: 1, backgroundColor: theme.colors.background }}>
-        {canRenderText && children}
-      </View>
+      <View style={{ flex: 1, backgroundColor: theme.colors.background }}>{children}</View>
     </ThemeContext>
   );
 }

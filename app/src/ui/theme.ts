@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { COLORS, type Colors, type ColorScheme } from './colors';
+import type { Colors, ColorScheme } from './colors';
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const RADIUS = { sm: 12, md: 18, lg: 28, full: 999 } as const;
@@ -33,15 +33,14 @@ export function useTheme(): Theme {
   return theme;
 }
 
-/** Returns a hook for a style sheet that depends on the color scheme. */
+/** Returns a hook for a style sheet that depends on the color scheme. It is created on first use. */
 export function createStyleHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   defineStyles: (colors: Colors) => Styles,
 ): () => Styles {
-  const styleSheets = {
-    light: StyleSheet.create(defineStyles(COLORS.light)),
-    dark: StyleSheet.create(defineStyles(COLORS.dark)),
-  };
+  const styleSheets: Partial<Record<ColorScheme, Styles>> = {};
   return function useStyles() {
-    return styleSheets[useTheme().scheme];
+    const { scheme, colors } = useTheme();
+    styleSheets[scheme] ??= StyleSheet.create(defineStyles(colors));
+    return styleSheets[scheme];
   };
 }

@@ -13,7 +13,7 @@ import { openStateStorage } from './state-storage';
 import { createSyncLoop } from './sync-loop';
 import type { CloseSocket, SyncTransport } from './transport';
 
-export interface SyncClientOptions {
+interface SyncClientOptions {
   readonly householdId: string;
   readonly keyValueStore: KeyValueStore;
   readonly transport: SyncTransport;

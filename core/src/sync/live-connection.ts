@@ -6,7 +6,7 @@ import type { CloseSocket, SyncTransport } from './transport';
 const HANDSHAKE_TIMEOUT_MS = 10_000;
 const HEARTBEAT_TIMEOUT_MS = HEARTBEAT_INTERVAL_MS + 10_000;
 
-export interface LiveConnectionOptions {
+interface LiveConnectionOptions {
   readonly openSocket: SyncTransport['openSocket'];
   readonly runtime: Runtime;
   /** Called before a socket's first message, which shows that the server accepted the handshake. */

@@ -12,7 +12,7 @@ import type { Rejection, SavedState } from './saved-state';
 import type { StateStorage } from './state-storage';
 
 /** Derived from the server's responses, not from the operating system's network flag. */
-export type ConnectionStatus = 'connecting' | 'online' | 'offline' | 'update-needed';
+type ConnectionStatus = 'connecting' | 'online' | 'offline' | 'update-needed';
 
 export interface SyncState extends SavedState {
   /** What the screens show: `replica` with `queue` replayed over it. */

@@ -4,7 +4,7 @@ import { MAX_SYNC_COMMANDS } from '../limits';
 import { EMPTY_STATE } from '../records/household-state';
 import { sendSavedQueue } from './saved-queue';
 import { INITIAL_CURSOR, type SavedState } from './saved-state';
-import { diffStates, getHouseholdKeyPrefix } from './state-entries';
+import { buildStoreWrites, getHouseholdKeyPrefix } from './state-entries';
 import type { SyncTransport } from './transport';
 
 const HOUSEHOLD_ID = crypto.randomUUID();
@@ -28,7 +28,11 @@ function encodeQueue(queue: CommandEnvelope[], householdId = HOUSEHOLD_ID): Map<
   };
   const cursor = { ...INITIAL_CURSOR, version: SAVED_VERSION };
   const entries = new Map<string, string>();
-  for (const [key, text] of diffStates(householdId, emptyState, { ...emptyState, cursor, queue })) {
+  for (const [key, text] of buildStoreWrites(householdId, emptyState, {
+    ...emptyState,
+    cursor,
+    queue,
+  })) {
     if (text !== null) entries.set(key, text);
   }
   return entries;

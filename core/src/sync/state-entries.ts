@@ -19,7 +19,7 @@ type Collection = TableName | 'cursor' | 'household' | 'queue' | 'rejections';
 
 const SINGLETON_ID = 'current';
 
-export interface DecodedState {
+interface DecodedState {
   readonly state: SavedState;
   readonly corruptEntries: ReadonlyMap<string, string>;
 }
@@ -37,7 +37,7 @@ export function decodeState(
   entries: ReadonlyMap<string, string>,
 ): DecodedState {
   // Each entry that decodes is removed, which leaves corrupt values and corrupt keys alike.
-  const corruptEntries = new Map(entries);
+  const remainingEntries = new Map(entries);
 
   function decodeCollection<Data>(
     collection: Collection,
@@ -45,11 +45,11 @@ export function decodeState(
   ): Data[] {
     const keyPrefix = getCollectionKeyPrefix(householdId, collection);
     const records: Data[] = [];
-    for (const [key, text] of entries) {
+    for (const [key, text] of remainingEntries) {
       const record = key.startsWith(keyPrefix) ? decodeEntry(schema, text) : undefined;
       if (record === undefined) continue;
       records.push(record);
-      corruptEntries.delete(key);
+      remainingEntries.delete(key);
     }
     return records;
   }
@@ -70,7 +70,7 @@ export function decodeState(
     ),
     rejections: decodeCollection('rejections', Rejection),
   };
-  return { state, corruptEntries };
+  return { state, corruptEntries: remainingEntries };
 }
 
 function indexById(records: readonly { id: string }[]): Table<unknown> {
@@ -82,7 +82,7 @@ function createSingletonTable(record: object | null): Table<unknown> {
 }
 
 /** Returns the writes that turn `previous` into `next`. Records are compared by identity. */
-export function diffStates(
+export function buildStoreWrites(
   householdId: string,
   previous: SavedState,
   next: SavedState,

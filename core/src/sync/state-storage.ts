@@ -3,7 +3,7 @@ import type { Runtime } from '../runtime';
 import type { KeyValueStore } from './key-value-store';
 import { quarantineEntries } from './saved-format';
 import type { SavedState } from './saved-state';
-import { decodeState, diffStates, getHouseholdKeyPrefix } from './state-entries';
+import { decodeState, buildStoreWrites, getHouseholdKeyPrefix } from './state-entries';
 
 export interface StateStorage {
   readonly initialState: SavedState;
@@ -36,7 +36,7 @@ export async function openStateStorage(
     const queue = requestedState.queue.filter((envelope) => !failedCommands.has(envelope));
     const state = { ...requestedState, queue };
     try {
-      const writes = diffStates(householdId, stateOnDisk, state);
+      const writes = buildStoreWrites(householdId, stateOnDisk, state);
       if (writes.size > 0) await store.writeEntries(writes);
       stateOnDisk = state;
       return true;

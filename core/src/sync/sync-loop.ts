@@ -10,7 +10,7 @@ import type { SyncTransport } from './transport';
 /** Keeps another device's change visible within 5 s on networks that block WebSockets. */
 const POLL_INTERVAL_MS = 3000;
 
-export interface SyncLoopOptions {
+interface SyncLoopOptions {
   readonly householdId: string;
   readonly localState: LocalState;
   readonly sendRequest: SyncTransport['sendRequest'];
@@ -19,7 +19,7 @@ export interface SyncLoopOptions {
 }
 
 /** Orders a device's requests and socket messages. One request is in flight at a time. */
-export interface SyncLoop {
+interface SyncLoop {
   /** Resolves once the queue has been sent or a request has failed. Never rejects. */
   readonly requestSync: () => Promise<void>;
   readonly requestSnapshot: () => Promise<void>;

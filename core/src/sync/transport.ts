@@ -24,7 +24,7 @@ export interface SyncTransport {
   readonly openSocket: (handlers: SocketHandlers) => CloseSocket;
 }
 
-export interface HttpTransportOptions {
+interface HttpTransportOptions {
   readonly serverUrl: string;
   readonly token: string;
   readonly householdId: string;

@@ -3,6 +3,7 @@ import { photoPicker } from '@snackbox/app/src/device/photos/photo-picker';
 import { createSystemRuntime } from '@snackbox/app/src/device/system-runtime';
 import type { TabOwnership } from '../tab-ownership';
 import { getBrowserName } from './browser-name';
+import { registerFonts } from './fonts';
 import { createIndexedDbStore } from './indexed-db-store';
 import { createAnnouncer } from './live-region';
 import { createSecretStore } from './secret-store';
@@ -40,8 +41,9 @@ function skipUnsupportedFeature(): void {
   // Haptics, cached files and background tasks exist only on phones.
 }
 
-/** Call this once per page, because it adds the live region to the document. */
+/** Call this once per page, because it adds the fonts and the live region to the document. */
 export function createBrowserDevice(serverUrl: string, ownership: TabOwnership): Device {
+  registerFonts();
   void requestPersistentStorage();
 
   return {
@@ -49,6 +51,7 @@ export function createBrowserDevice(serverUrl: string, ownership: TabOwnership):
     languageTags: navigator.languages,
     region: getRegion(),
     extraTextScale: getTextScale(),
+    fontsReady: Promise.resolve(),
     server: { defaultUrl: serverUrl, isEditable: false },
     runtime: createSystemRuntime(() => crypto.randomUUID()),
     storage: createIndexedDbStore('entries', ownership),

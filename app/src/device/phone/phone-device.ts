@@ -1,5 +1,7 @@
 import { randomUUID } from 'expo-crypto';
+import { loadAsync as loadFonts } from 'expo-font';
 import { AccessibilityInfo } from 'react-native';
+import { FONT_FILES } from '../../ui/font-files';
 import type { Device } from '../device';
 import { photoPicker } from '../photos/photo-picker';
 import { createSystemRuntime } from '../system-runtime';
@@ -29,6 +31,7 @@ export function createPhoneDevice(defaultServerUrl: string): Device {
     name: getPhoneName(),
     ...getPhoneLocale(),
     extraTextScale: 1,
+    fontsReady: Promise.allSettled([loadFonts(FONT_FILES)]),
     server: { defaultUrl: defaultServerUrl, isEditable: true },
     runtime,
     storage,

@@ -10,11 +10,14 @@ import {
 import * as v from 'valibot';
 import type { PhotoPicker, PhotoResult, PhotoSource } from '../device';
 
-const PICKER_OPTIONS: ImagePickerOptions = {
-  mediaTypes: ['images'],
-  // iOS then converts HEIC to JPEG, which skips the slow removal of transparency in JavaScript.
-  preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
-};
+// A function, so that expo-image-picker is evaluated on first use and not at launch.
+function getPickerOptions(): ImagePickerOptions {
+  return {
+    mediaTypes: ['images'],
+    // iOS then converts HEIC to JPEG, which skips the slow removal of transparency in JavaScript.
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+  };
+}
 
 // Up to Android 9 the camera also asks for storage access, and rejects with this code on refusal.
 const PermissionError = v.object({ code: v.literal('ERR_USER_REJECTED_PERMISSIONS') });
@@ -30,12 +33,12 @@ async function convertPickerResult({ assets }: ImagePickerResult): Promise<Photo
 async function takeCameraPhoto(): Promise<PhotoResult> {
   const permission = await requestCameraPermissionsAsync();
   if (!permission.granted) return { status: 'permission-denied' };
-  return convertPickerResult(await launchCameraAsync(PICKER_OPTIONS));
+  return convertPickerResult(await launchCameraAsync(getPickerOptions()));
 }
 
 /** Needs no permission: the system's picker gives the app only the chosen photo. */
 async function chooseLibraryPhoto(): Promise<PhotoResult> {
-  return convertPickerResult(await launchImageLibraryAsync(PICKER_OPTIONS));
+  return convertPickerResult(await launchImageLibraryAsync(getPickerOptions()));
 }
 
 async function pickPhoto(source: PhotoSource): Promise<PhotoResult> {

@@ -1,7 +1,6 @@
 import { useLingui } from '@lingui/react/macro';
-import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useHasPin, useServices } from '../../state/use-services';
 import { Button } from '../../ui/button';
 import { RoundButton } from '../../ui/round-button';
@@ -13,13 +12,20 @@ import { PinCheck } from './pin-check';
 export function GateScreen({ onCancel }: { readonly onCancel: () => void }): ReactNode {
   const { t } = useLingui();
   const { device, gate } = useServices();
-  const navigation = useNavigation();
   const hasPin = useHasPin();
   const [usesEmail, setUsesEmail] = useState(false);
 
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return (): void => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
   function unlockGate(): void {
     // A slow check can succeed after the parent has gone back and handed the device to a child.
-    if (navigation.isFocused()) gate.unlockGate();
+    if (isMountedRef.current) gate.unlockGate();
   }
 
   function renderCheck(): ReactNode {
