@@ -1,10 +1,9 @@
 import { expect, type Locator } from '@playwright/test';
 import { MUM } from '../support/family';
 import type { AppDriver } from './support/app-driver';
-import { TODAY } from './support/fixtures';
+import { test, TODAY } from './support/fixtures';
 import { addMilkAllergy, runBoxCommand } from './support/household-actions';
 import { getChildCard, tapPosition } from './support/parent-actions';
-import { test } from './support/parent-fixtures';
 
 test.use({ familyOptions: { childNames: ['Mia'], foods: ['apple', 'cheese', 'water'] } });
 

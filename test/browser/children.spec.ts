@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { MAX_CHILD_NAME_LENGTH, MAX_CHILDREN } from '@snackbox/core/limits';
 import { createRange } from '../support/range';
+import { test } from './support/fixtures';
 import { getChildCard, saveEditor } from './support/parent-actions';
-import { test } from './support/parent-fixtures';
 
 test('a new child needs only a name, and looks like no sibling', async ({
   otherDevice,

@@ -1,10 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 import { createImage, uploadPhoto } from '../support/photos';
 import type { AppDriver } from './support/app-driver';
+import { test } from './support/fixtures';
 import { STOCKED_FOODS } from './support/foods';
 import { addMilkAllergy, editSnack } from './support/household-actions';
 import { downloadFile } from './support/parent-actions';
-import { test } from './support/parent-fixtures';
 
 const MARKUP_NOTE = '<i>peeled</i> & cut';
 

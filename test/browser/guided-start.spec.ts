@@ -1,8 +1,7 @@
 import { expect } from '@playwright/test';
 import { MUM } from '../support/family';
-import { TODAY } from './support/fixtures';
+import { test, TODAY } from './support/fixtures';
 import { MAX_TAP_COUNT, runGuidedStart } from './support/guided-start';
-import { test } from './support/parent-fixtures';
 
 test(`the first text takes at most ${MAX_TAP_COUNT} taps`, async ({ system, launchApp }) => {
   const tapCount = await runGuidedStart(await launchApp());

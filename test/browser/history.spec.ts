@@ -4,9 +4,9 @@ import { buildConfirmBox } from '@snackbox/dev/runner/seeding';
 import type { TestDevice } from '../support/device';
 import { createRange } from '../support/range';
 import type { AppDriver } from './support/app-driver';
+import { test } from './support/fixtures';
 import { confirmPastBoxes, editSnack } from './support/household-actions';
 import { deleteRecord } from './support/parent-actions';
-import { test } from './support/parent-fixtures';
 
 test.use({ familyOptions: { recipients: [] } });
 

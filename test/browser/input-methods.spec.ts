@@ -18,8 +18,8 @@ async function activateByKeyboard(control: Locator): Promise<void> {
   await control.page().keyboard.press('Space');
 }
 
-test('a child sends a box with the keyboard alone', async ({ system, openApp }) => {
-  const app = await openApp(await system.seedFamily());
+test('a child sends a box with the keyboard alone', async ({ system, openPicker }) => {
+  const app = await openPicker();
   for (const name of ['Mia', 'Apple', 'Banana', 'Slot 1', 'Confirm', 'Yes']) {
     await activateByKeyboard(app.getButton(name));
   }
@@ -28,23 +28,20 @@ test('a child sends a box with the keyboard alone', async ({ system, openApp }) 
     .toEqual(["Mia's lunchbox for 2027-01-07: Banana."]);
 });
 
-test('Space toggles a switch', async ({ system, openApp }) => {
-  const app = await openApp(await system.seedFamily());
-  await app.openParentArea('Snacks');
+test('Space toggles a switch', async ({ openParentArea }) => {
+  const app = await openParentArea('Snacks');
   await activateByKeyboard(app.getByRole('switch', 'Apple available'));
   await expect(app.getByRole('switch', 'Apple available')).not.toBeChecked();
 });
 
-test('the arrow keys move between tabs', async ({ system, openApp }) => {
-  const app = await openApp(await system.seedFamily());
-  await app.openParentArea('Today');
+test('the arrow keys move between tabs', async ({ openParentArea }) => {
+  const app = await openParentArea('Today');
   await app.getByRole('tab', 'Today').press('ArrowLeft');
   await expect(app.getByRole('tab', 'Settings')).toBeFocused();
 });
 
-test('a dialog holds the focus, and gives it back on Escape', async ({ system, openApp }) => {
-  const app = await openApp(await system.seedFamily());
-  await app.openParentArea('Settings');
+test('a dialog holds the focus, and gives it back on Escape', async ({ openParentArea }) => {
+  const app = await openParentArea('Settings');
   await activateByKeyboard(app.getButton('Sign out'));
   const cancelButton = app.getButton('Cancel', app.page.getByRole('dialog'));
   await expect(cancelButton).toBeFocused();
@@ -58,12 +55,8 @@ test('a dialog holds the focus, and gives it back on Escape', async ({ system, o
 });
 
 for (const durationMs of [450, 1500]) {
-  test(`a touch that is held for ${durationMs} ms picks a snack once`, async ({
-    system,
-    openApp,
-  }) => {
-    const app = await openApp(await system.seedFamily(), { hasTouch: true, isMobile: true });
-    await app.pressButton('Mia');
+  test(`a touch that is held for ${durationMs} ms picks a snack once`, async ({ openBuilder }) => {
+    const app = await openBuilder({ hasTouch: true, isMobile: true });
     const { x, y } = await app
       .getButton('Apple')
       .evaluate((tile) => tile.getBoundingClientRect().toJSON());

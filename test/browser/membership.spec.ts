@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { DAD, MUM } from '../support/family';
+import { test } from './support/fixtures';
 import { tapPosition } from './support/parent-actions';
-import { test } from './support/parent-fixtures';
 import { listStoredKeys } from './support/stored-data';
 
 const SECOND_EMAIL = 'second.parent@example.com';

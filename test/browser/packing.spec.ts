@@ -1,9 +1,8 @@
 import { expect } from '@playwright/test';
 import { MUM } from '../support/family';
-import { TODAY } from './support/fixtures';
+import { test, TODAY } from './support/fixtures';
 import { markStock, runBoxCommand } from './support/household-actions';
 import { getChildCard, saveEditor } from './support/parent-actions';
-import { test } from './support/parent-fixtures';
 
 test.beforeEach(({ otherDevice }) => otherDevice.confirmBox('Mia', ['Apple', 'Water']));
 

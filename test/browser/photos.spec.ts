@@ -4,15 +4,15 @@ import { PHOTO_BYTE_LIMIT } from '@snackbox/core/limits';
 import { getPictureKey } from '@snackbox/core/records/snack';
 import sharp, { type Color, type Sharp } from 'sharp';
 import { createImage } from '../support/photos';
+import { test as baseTest } from './support/fixtures';
 import { addPhotoSnack, choosePhoto } from './support/parent-actions';
-import { test as parentTest } from './support/parent-fixtures';
 
 interface PhotoFixtures {
   /** Adds a snack with `image` in the app, and returns the photo that reaches the server. */
   submitPhoto: (image: Sharp) => Promise<Buffer>;
 }
 
-const test = parentTest.extend<PhotoFixtures>({
+const test = baseTest.extend<PhotoFixtures>({
   submitPhoto: async ({ system, otherDevice, openParentArea }, provideFixture) => {
     await provideFixture(async (image) => {
       const { data, info } = await image.toBuffer({ resolveWithObject: true });

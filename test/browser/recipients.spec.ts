@@ -2,8 +2,8 @@ import { expect } from '@playwright/test';
 import { buildAddRecipient } from '@snackbox/dev/runner/seeding';
 import { DAD, MUM } from '../support/family';
 import { rejectTextsTo } from '../support/gateway-faults';
+import { test } from './support/fixtures';
 import { deleteRecord, saveEditor } from './support/parent-actions';
-import { test } from './support/parent-fixtures';
 
 const INVALID_NUMBERS = [
   { input: '12345', expectedError: "That isn't a valid phone number." },

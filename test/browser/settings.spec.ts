@@ -1,7 +1,6 @@
 import { expect } from '@playwright/test';
-import { TODAY } from './support/fixtures';
+import { test, TODAY } from './support/fixtures';
 import { CLIPBOARD_ACCESS, downloadFile, readCopiedText } from './support/parent-actions';
-import { test } from './support/parent-fixtures';
 
 const EMPTY_PICKER_TEXT = 'No children yet — ask a grown-up';
 

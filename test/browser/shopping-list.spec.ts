@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
+import { test } from './support/fixtures';
 import { confirmPastBoxes, editSnack, markStock } from './support/household-actions';
 import { CLIPBOARD_ACCESS, leaveAppAndReturn, readCopiedText } from './support/parent-actions';
-import { test } from './support/parent-fixtures';
 
 test('low and unavailable snacks are listed, favorites first', async ({
   otherDevice,

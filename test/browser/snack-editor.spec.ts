@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
+import { test } from './support/fixtures';
 import { editSnack } from './support/household-actions';
 import { saveEditor } from './support/parent-actions';
-import { test } from './support/parent-fixtures';
 
 test('a suggestion fills in the picture, the category and the rest of the name', async ({
   openParentArea,

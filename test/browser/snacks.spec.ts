@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
+import { test } from './support/fixtures';
 import { editSnack } from './support/household-actions';
 import { deleteRecord, saveEditor } from './support/parent-actions';
-import { test } from './support/parent-fixtures';
 
 test('search ignores case and accents', async ({ otherDevice, openParentArea }) => {
   await editSnack(otherDevice, 'Banana', { name: 'Crème brûlée' });

@@ -3,11 +3,10 @@ import { MAX_CHILD_NAME_LENGTH } from '@snackbox/core/limits';
 import { buildAddRecipient } from '@snackbox/dev/runner/seeding';
 import { DAD, MUM } from '../support/family';
 import { acceptTexts, rejectTextsTo } from '../support/gateway-faults';
-import { TODAY } from './support/fixtures';
+import { test, TODAY } from './support/fixtures';
 import { editChild } from './support/household-actions';
 import { findLayoutFaults } from './support/layout-faults';
 import { getChildCard } from './support/parent-actions';
-import { test } from './support/parent-fixtures';
 
 const APPLE_TEXT = `Mia's lunchbox for ${TODAY}: Apple.`;
 

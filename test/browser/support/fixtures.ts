@@ -8,8 +8,9 @@ import {
 } from '@playwright/test';
 import { selectLanguage } from '@snackbox/core/records/language';
 import type { TestDevice } from '../../support/device';
+import type { FamilyOptions } from '../../support/family';
 import { startSystem, type ProcessSystem, type TestSystem } from '../../support/system';
-import { AppDriver } from './app-driver';
+import { AppDriver, type TabName } from './app-driver';
 
 const DEV_APP_DIRECTORY = path.join(import.meta.dirname, '../../../.cache/dev-app');
 const DEFAULT_FONT_SIZE_PX = 16;
@@ -28,6 +29,8 @@ export interface AppOptions extends BrowserContextOptions {
 interface Fixtures {
   /** The local time at which the server's and the browsers' clocks start. */
   startTime: string;
+  /** Replaces parts of the default household of `otherDevice`. */
+  familyOptions: FamilyOptions;
   system: BrowserSystem;
   /** Opens a fresh install of the dev entry in a browser context of its own. */
   launchApp: (options?: AppOptions) => Promise<AppDriver>;
@@ -39,6 +42,8 @@ interface Fixtures {
   openPicker: (options?: AppOptions) => Promise<AppDriver>;
   /** Like `openPicker`, and taps Mia. */
   openBuilder: (options?: AppOptions) => Promise<AppDriver>;
+  /** Like `openPicker`, and passes the gate. */
+  openParentArea: (tabName: TabName, options?: AppOptions) => Promise<AppDriver>;
 }
 
 async function setTextScale(page: Page, textScale: number): Promise<void> {
@@ -50,6 +55,7 @@ async function setTextScale(page: Page, textScale: number): Promise<void> {
 
 export const test = baseTest.extend<Fixtures>({
   startTime: [`${TODAY}T07:16:00`, { option: true }],
+  familyOptions: [{}, { option: true }],
 
   system: async ({ startTime }, provideFixture) => {
     const config = { webDirectory: DEV_APP_DIRECTORY };
@@ -91,8 +97,8 @@ export const test = baseTest.extend<Fixtures>({
     });
   },
 
-  otherDevice: async ({ system }, provideFixture) => {
-    await provideFixture(await system.openDevice(await system.seedFamily()));
+  otherDevice: async ({ system, familyOptions }, provideFixture) => {
+    await provideFixture(await system.openDevice(await system.seedFamily(familyOptions)));
   },
 
   openPicker: async ({ system, otherDevice, openApp }, provideFixture) => {
@@ -108,6 +114,14 @@ export const test = baseTest.extend<Fixtures>({
     await provideFixture(async (options) => {
       const app = await openPicker(options);
       await app.pressButton('Mia');
+      return app;
+    });
+  },
+
+  openParentArea: async ({ openPicker }, provideFixture) => {
+    await provideFixture(async (tabName, options) => {
+      const app = await openPicker(options);
+      await app.openParentArea(tabName);
       return app;
     });
   },
