@@ -11,7 +11,7 @@ import { openSyncClient, type SyncClient } from '@snackbox/core/sync/client';
 import type { SyncState } from '@snackbox/core/sync/local-state';
 import { buildConfirmBox } from '@snackbox/dev/runner/seeding';
 import { systemClock, type Clock } from '@snackbox/server/scheduling/clock';
-import { MemoryStore } from '../builders/memory-store';
+import { MemoryStore } from '../fakes/memory-store';
 import { createFaultableNetwork, type FaultableNetwork } from './network';
 import type { Parent } from './parent';
 

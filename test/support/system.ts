@@ -13,7 +13,7 @@ import { createResourceStack } from '@snackbox/dev/runner/resource-stack';
 import { connectApi, signIn, type Account } from '@snackbox/dev/runner/sign-in';
 import type { ServerConfig } from '@snackbox/server/config';
 import { createLogger } from '@snackbox/server/logger';
-import type { MemoryStore } from '../builders/memory-store';
+import type { MemoryStore } from '../fakes/memory-store';
 import { createTestClock, type TestClock } from './clock';
 import { createTestDatabase, type TestDatabase } from './database';
 import { openDevice, type TestDevice } from './device';

@@ -14,7 +14,7 @@ import { connectApi } from '@snackbox/dev/runner/sign-in';
 import { MINUTE_MS } from '@snackbox/server/scheduling/clock';
 import * as v from 'valibot';
 import { assert, beforeAll, describe, expect } from 'vitest';
-import { MemoryStore } from '../builders/memory-store';
+import { MemoryStore } from '../fakes/memory-store';
 import {
   getCurrentFormatName,
   listFormatNames,

@@ -1,5 +1,5 @@
 import { beforeEach, expect, test, vi } from 'vitest';
-import { TEST_RUNTIME } from '../../../test/builders/runtime';
+import { TEST_RUNTIME } from '../../../test/fakes/runtime';
 import { createApiClient, type Fetch } from './client';
 
 const fetch = vi.fn<Fetch>();

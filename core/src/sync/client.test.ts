@@ -1,13 +1,13 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { buildConfirmBox, buildMarkUnavailable } from '../../../test/builders/commands';
-import { MemoryStore } from '../../../test/builders/memory-store';
 import { APPLE, CHEESE, HOUSEHOLD, WATER } from '../../../test/builders/records';
-import { flushPromises, TEST_RUNTIME } from '../../../test/builders/runtime';
+import { MemoryStore } from '../../../test/fakes/memory-store';
+import { flushPromises, TEST_RUNTIME } from '../../../test/fakes/runtime';
 import {
   buildDelta,
   buildSnapshot,
   ScriptedTransport,
-} from '../../../test/builders/scripted-transport';
+} from '../../../test/fakes/scripted-transport';
 import type { Snack } from '../records/snack';
 import { openSyncClient, type SyncClient } from './client';
 import type { SubmitResult } from './local-state';

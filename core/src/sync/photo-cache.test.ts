@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
-import { MemoryStore } from '../../../test/builders/memory-store';
 import { buildId, HOUSEHOLD } from '../../../test/builders/records';
+import { MemoryStore } from '../../../test/fakes/memory-store';
 import { openPhotoCache, type PhotoCache } from './photo-cache';
 
 const UNSENT_HASH = 'a'.repeat(64);

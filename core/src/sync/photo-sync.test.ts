@@ -1,11 +1,11 @@
 import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { MemoryStore } from '../../../test/builders/memory-store';
 import { buildSnack, buildState, HOUSEHOLD } from '../../../test/builders/records';
-import { flushPromises, TEST_RUNTIME } from '../../../test/builders/runtime';
 import { buildSyncState } from '../../../test/builders/sync-state';
 import { TestHousehold } from '../../../test/builders/test-household';
+import { MemoryStore } from '../../../test/fakes/memory-store';
+import { flushPromises, TEST_RUNTIME } from '../../../test/fakes/runtime';
 import type { CallApi } from '../api/client';
 import { ApiError } from '../api/errors';
 import type { HouseholdState } from '../records/household-state';

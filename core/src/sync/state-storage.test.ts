@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { anyQueue, PROPERTY_OPTIONS } from '../../../test/builders/arbitraries';
-import { MemoryStore } from '../../../test/builders/memory-store';
 import {
   APPLE,
   buildId,
@@ -10,8 +9,9 @@ import {
   HOUSEHOLD,
   WATER,
 } from '../../../test/builders/records';
-import { TEST_RUNTIME } from '../../../test/builders/runtime';
-import { buildSnapshot } from '../../../test/builders/scripted-transport';
+import { MemoryStore } from '../../../test/fakes/memory-store';
+import { TEST_RUNTIME } from '../../../test/fakes/runtime';
+import { buildSnapshot } from '../../../test/fakes/scripted-transport';
 import { EMPTY_STATE } from '../records/household-state';
 import { applyUpdate, replayCommands } from './replica';
 import type { SavedState } from './saved-state';

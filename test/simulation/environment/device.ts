@@ -4,7 +4,7 @@ import type { Runtime } from '@snackbox/core/runtime';
 import { openSyncClient, type SyncClient } from '@snackbox/core/sync/client';
 import type { SyncState } from '@snackbox/core/sync/local-state';
 import { sendSavedQueue } from '@snackbox/core/sync/saved-queue';
-import { MemoryStore } from '../../builders/memory-store';
+import { MemoryStore } from '../../fakes/memory-store';
 import type { DayContext } from '../day-context';
 import type { DeviceObservation } from '../trace';
 import type { Backend } from './backend';

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { expect } from 'vitest';
 import NodeWebSocket from 'ws';
 import { PROPERTY_OPTIONS } from '../../builders/arbitraries';
-import { MemoryStore } from '../../builders/memory-store';
+import { MemoryStore } from '../../fakes/memory-store';
 import type { TestDevice } from '../../support/device';
 import { buildExampleCommands } from '../../support/example-commands';
 import { anyCorruptJsonOf } from '../../support/json-mutations';

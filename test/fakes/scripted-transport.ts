@@ -3,8 +3,8 @@ import type { RejectionCode } from '@snackbox/core/commands/decision';
 import type { Changes } from '@snackbox/core/records/changes';
 import type { Delta, SocketMessage, SyncRequest, SyncUpdate } from '@snackbox/core/sync/protocol';
 import type { SocketHandlers, SyncTransport } from '@snackbox/core/sync/transport';
-import { HOUSEHOLD_RECORDS } from './records';
 import { flushPromises } from './runtime';
+import { HOUSEHOLD_RECORDS } from '../builders/records';
 
 export function buildSnapshot(version: number, overrides: Changes = {}): SyncUpdate {
   const changes = structuredClone({ ...HOUSEHOLD_RECORDS, ...overrides });
