@@ -1,7 +1,8 @@
 import { expect, type Locator } from '@playwright/test';
+import { TODAY } from '../builders/records';
 import { MUM } from '../support/family';
 import type { AppDriver } from './support/app-driver';
-import { test, TODAY } from './support/fixtures';
+import { test } from './support/fixtures';
 import { addMilkAllergy, runBoxCommand } from './support/household-actions';
 import { getChildCard, tapPosition } from './support/parent-actions';
 

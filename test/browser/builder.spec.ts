@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import { buildAddSnack } from '@snackbox/dev/runner/seeding';
+import { TODAY } from '../builders/records';
 import type { AppDriver } from './support/app-driver';
-import { test, TODAY } from './support/fixtures';
+import { test } from './support/fixtures';
 import { confirmPastBoxes, markStock } from './support/household-actions';
 import { getAnimatedElements, MID_ANIMATION_MS } from './support/motion';
 

@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
+import { PIN } from '../support/credentials';
 import type { AppDriver } from './support/app-driver';
 import { test } from './support/fixtures';
 import { leaveAppAndReturn } from './support/parent-actions';
 
-const PIN = '2468';
 const WRONG_PIN = '1357';
 const DAY_MS = 24 * 60 * 60 * 1000;
 

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
+import { TODAY } from '../builders/records';
 import { MUM } from '../support/family';
-import { test, TODAY } from './support/fixtures';
+import { test } from './support/fixtures';
 import { MAX_TAP_COUNT, runGuidedStart } from './support/guided-start';
 
 test(`the first text takes at most ${MAX_TAP_COUNT} taps`, async ({ system, launchApp }) => {

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
+import { TODAY } from '../builders/records';
 import { MUM } from '../support/family';
-import { test, TODAY } from './support/fixtures';
+import { test } from './support/fixtures';
 import { editChild } from './support/household-actions';
 
 const BANANA_TEXT = `Mia's lunchbox for ${TODAY}: Banana.`;

@@ -1,6 +1,7 @@
 import { expect, type Route } from '@playwright/test';
+import { TODAY } from '../builders/records';
 import { MUM } from '../support/family';
-import { test, TODAY } from './support/fixtures';
+import { test } from './support/fixtures';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const EXPECTED_TEXT = `Mia's lunchbox for ${TODAY}: Apple.`;

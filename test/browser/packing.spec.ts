@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
+import { TODAY } from '../builders/records';
 import { MUM } from '../support/family';
-import { test, TODAY } from './support/fixtures';
+import { test } from './support/fixtures';
 import { markStock, runBoxCommand } from './support/household-actions';
 import { getChildCard, saveEditor } from './support/parent-actions';
 

@@ -1,17 +1,13 @@
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect } from '@playwright/test';
+import { TODAY } from '../builders/records';
+import { PIN } from '../support/credentials';
 import { MUM } from '../support/family';
 import { createImage } from '../support/photos';
-import { TODAY } from './support/fixtures';
 import { MAX_TAP_COUNT, runGuidedStart } from './support/guided-start';
 import { addPhotoSnack, getPhoto } from './support/parent-actions';
-import {
-  openParentAreaWithPin,
-  PIN,
-  test,
-  waitForServiceWorker,
-} from './support/production-fixtures';
+import { openParentAreaWithPin, test, waitForServiceWorker } from './support/production-fixtures';
 import { listStoredKeys } from './support/stored-data';
 
 // Each test also copies the build, starts a process and fills the service worker's cache.

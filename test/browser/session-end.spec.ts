@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
+import { TODAY } from '../builders/records';
 import { MUM } from '../support/family';
 import type { AppDriver } from './support/app-driver';
-import { test, TODAY, type BrowserSystem } from './support/fixtures';
+import { test, type BrowserSystem } from './support/fixtures';
 import { listStoredKeys } from './support/stored-data';
 
 /** From the child picker to the sign-in screen, with a box in the queue. */

@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
-import { test, TODAY } from './support/fixtures';
+import { TODAY } from '../builders/records';
+import { test } from './support/fixtures';
 import { CLIPBOARD_ACCESS, downloadFile, readCopiedText } from './support/parent-actions';
 
 const EMPTY_PICKER_TEXT = 'No children yet — ask a grown-up';

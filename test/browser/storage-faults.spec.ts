@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
+import { TODAY } from '../builders/records';
 import { MUM } from '../support/family';
-import { test, TODAY } from './support/fixtures';
+import { test } from './support/fixtures';
 import { corruptEntries, fillStorage, listStoredKeys } from './support/stored-data';
 
 test('a full store is reported instead of Done, and the draft stays', async ({

@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 import { MAX_CHILD_NAME_LENGTH } from '@snackbox/core/limits';
 import { buildAddRecipient } from '@snackbox/dev/runner/seeding';
+import { TODAY } from '../builders/records';
 import { DAD, MUM } from '../support/family';
 import { acceptTexts, rejectTextsTo } from '../support/gateway-faults';
-import { test, TODAY } from './support/fixtures';
+import { test } from './support/fixtures';
 import { editChild } from './support/household-actions';
 import { findLayoutFaults } from './support/layout-faults';
 import { getChildCard } from './support/parent-actions';

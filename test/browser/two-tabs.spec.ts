@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
+import { TODAY } from '../builders/records';
 import { MUM } from '../support/family';
-import { test, TODAY } from './support/fixtures';
+import { test } from './support/fixtures';
 
 const BLOCKED_TITLE = 'Snackbox is open in another tab';
 

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
+import { TODAY } from '../builders/records';
 import { MUM } from '../support/family';
-import { test, TODAY } from './support/fixtures';
+import { test } from './support/fixtures';
 import { confirmPastBoxes, markStock } from './support/household-actions';
 import { getAnimatedElements, MID_ANIMATION_MS } from './support/motion';
 

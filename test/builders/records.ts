@@ -90,6 +90,7 @@ export const DAD = buildRecipient(8, { label: 'Dad' });
 export const PEANUTS: Allergen = { kind: 'standard', key: 'peanuts' };
 export const KIWI: Allergen = { kind: 'custom', name: 'Kiwi' };
 
+/** A Thursday. */
 export const TODAY = '2027-01-07';
 export const MIA_BOX_KEY = { childId: MIA.id, date: TODAY };
 

@@ -1,5 +1,5 @@
-import { Command } from '@snackbox/core/commands/command';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { COMMAND_TYPES } from '../builders/user-actions';
 import { createRange } from '../support/range';
 import { simulateDay, type DayResult } from './day';
 import { startSimulationServer, type SimulationServer } from './environment/server';
@@ -9,7 +9,6 @@ import type { Statistics } from './statistics';
 import { COMMAND_GENERATORS } from './workload/command-generators';
 
 const QUICK_SEEDS = createRange(20).map((index) => index + 1);
-const COMMAND_TYPES = new Set(Command.options.map(({ entries }) => entries.type.literal));
 
 let server: SimulationServer;
 
@@ -19,7 +18,7 @@ beforeAll(async () => {
 });
 
 test('every command type has a generator', () => {
-  expect(new Set(Object.keys(COMMAND_GENERATORS))).toEqual(COMMAND_TYPES);
+  expect(new Set(Object.keys(COMMAND_GENERATORS))).toEqual(new Set(COMMAND_TYPES));
 });
 
 describe('the quick set of days', () => {
@@ -41,7 +40,7 @@ describe('the quick set of days', () => {
   });
 
   test('has an accepted command of every type', () => {
-    expect(collectEventNames('Accepted commands')).toEqual(COMMAND_TYPES);
+    expect(collectEventNames('Accepted commands')).toEqual(new Set(COMMAND_TYPES));
   });
 
   test('has a Resend that queues a text', () => {

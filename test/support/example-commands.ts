@@ -3,8 +3,8 @@ import type { Command } from '@snackbox/core/commands/command';
 import { getConfirmationKey, hasConfirmation } from '@snackbox/core/rules/confirmation';
 import { listByCreation } from '@snackbox/core/records/household-state';
 import { buildAddChild, buildAddRecipient, buildAddSnack } from '@snackbox/dev/runner/seeding';
-import { buildChosenSlots, buildSlots } from '../builders/records';
-import { KIWI, type ExampleFamily } from './example-family';
+import { buildChosenSlots, buildSlots, KIWI } from '../builders/records';
+import type { ExampleFamily } from './example-family';
 
 /** Returns one command of each type, with every field. Each is accepted, alone and in this order. */
 export function buildExampleCommands({ tablet }: ExampleFamily): Command[] {

@@ -1,10 +1,8 @@
-import type { Allergen } from '@snackbox/core/records/allergen';
+import { KIWI } from '../builders/records';
 import { DAD, MUM } from './family';
 import type { Parent } from './parent';
 import { createImage, encodePhoto, uploadPhoto, type EncodedPhoto } from './photos';
 import type { Family, TestSystem } from './system';
-
-export const KIWI: Allergen = { kind: 'custom', name: 'Kiwi' };
 
 export interface ExampleFamily extends Family {
   readonly secondParent: Parent;

@@ -1,8 +1,9 @@
 import { EMPTY_SLOTS } from '@snackbox/core/records/box';
 import { addCalendarDays } from '@snackbox/core/rules/box-date';
 import { assert, expect } from 'vitest';
+import { TODAY } from '../builders/records';
 import { createRange } from '../support/range';
-import { test, TODAY } from '../support/vitest/fixture';
+import { test } from '../support/vitest/fixture';
 
 test('history pages hold whole days, latest first, until none is left', async ({ system }) => {
   const { parent, tablet } = await system.createFamily();

@@ -1,9 +1,10 @@
 import { DAY_MS } from '@snackbox/server/scheduling/clock';
 import { expect } from 'vitest';
+import { TODAY } from '../builders/records';
 import type { TestDevice } from '../support/device';
 import { createImage, uploadPhoto } from '../support/photos';
 import type { TestSystem } from '../support/system';
-import { test, TODAY } from '../support/vitest/fixture';
+import { test } from '../support/vitest/fixture';
 import { waitUntil } from '../support/wait-until';
 
 /** Advances the clock and waits for the retention run that this starts. */

@@ -2,9 +2,9 @@ import type { Session } from '@snackbox/core/api/endpoints';
 import { HOUR_MS, MINUTE_MS } from '@snackbox/server/scheduling/clock';
 import { expect } from 'vitest';
 import { countParallelResults, getResultCode } from '../support/api-results';
+import { getWrongCode } from '../support/credentials';
 import type { TestSystem } from '../support/system';
 import { test } from '../support/vitest/fixture';
-import { getWrongCode } from '../support/wrong-code';
 
 const EMAIL = 'anna@example.com';
 

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { buildAddChild, buildAddRecipient, buildAddSnack } from '@snackbox/dev/runner/seeding';
 import { expect } from 'vitest';
+import { TODAY } from '../builders/records';
 import { countParallelResults } from '../support/api-results';
 import { rejectTextsTo } from '../support/gateway-faults';
 import { recordSocket } from '../support/socket-recorder';
-import { test, TODAY } from '../support/vitest/fixture';
+import { test } from '../support/vitest/fixture';
 import { waitUntil } from '../support/wait-until';
 
 test('S1: a command that cannot be saved is reported and never sent', async ({ system }) => {

@@ -8,9 +8,10 @@ import {
 } from '@snackbox/dev/runner/seeding';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@snackbox/server/scheduling/clock';
 import { expect } from 'vitest';
+import { TODAY } from '../builders/records';
 import { countParallelResults, getResultCode } from '../support/api-results';
 import { lockHousehold, waitUntilWriteIsBlocked } from '../support/database-faults';
-import { test, TODAY } from '../support/vitest/fixture';
+import { test } from '../support/vitest/fixture';
 
 test('a snapshot has deleted children but no deleted snacks', async ({ system }) => {
   const { parent, tablet } = await system.createFamily({ childNames: ['Mia'], foods: ['apple'] });

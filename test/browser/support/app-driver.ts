@@ -3,6 +3,7 @@ import { EMPTY_SLOTS } from '@snackbox/core/records/box';
 import type { Language } from '@snackbox/core/records/language';
 import { CATEGORIES } from '@snackbox/core/records/snack';
 import type { FakeSmtpServer } from '@snackbox/dev/fakes/smtp-server';
+import { getWrongCode } from '../../support/credentials';
 import { translateText } from './translations';
 
 type Role = Parameters<Page['getByRole']>[0];
@@ -116,8 +117,7 @@ export class AppDriver {
 
   async enterWrongCode(email: string): Promise<void> {
     await expect(this.getField('Code')).toBeVisible();
-    const mailedCode = this.smtpServer.getLatestCode(email);
-    await this.getField('Code').fill(mailedCode === '000000' ? '111111' : '000000');
+    await this.getField('Code').fill(getWrongCode(this.smtpServer.getLatestCode(email)));
   }
 
   async choosePin(pin: string): Promise<void> {

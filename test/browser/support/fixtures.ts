@@ -7,6 +7,7 @@ import {
   type Page,
 } from '@playwright/test';
 import { selectLanguage } from '@snackbox/core/records/language';
+import { TODAY } from '../../builders/records';
 import type { TestDevice } from '../../support/device';
 import type { FamilyOptions } from '../../support/family';
 import { startSystem, type ProcessSystem, type TestSystem } from '../../support/system';
@@ -14,9 +15,6 @@ import { AppDriver, type TabName } from './app-driver';
 
 const DEV_APP_DIRECTORY = path.join(import.meta.dirname, '../../../.cache/dev-app');
 const DEFAULT_FONT_SIZE_PX = 16;
-
-/** A Thursday. */
-export const TODAY = '2027-01-07';
 
 /** The server runs in this process, except in the tests of the production build. */
 export type BrowserSystem = TestSystem | ProcessSystem;

@@ -5,8 +5,8 @@ import type { SnackFields } from '@snackbox/core/records/snack';
 import { addCalendarDays } from '@snackbox/core/rules/box-date';
 import { getConfirmationKey, hasConfirmation } from '@snackbox/core/rules/confirmation';
 import { buildConfirmBox } from '@snackbox/dev/runner/seeding';
+import { TODAY } from '../../builders/records';
 import type { TestDevice } from '../../support/device';
-import { TODAY } from './fixtures';
 
 export function markStock(device: TestDevice, snackName: string, stock: Stock): Promise<void> {
   return device.runCommand({ type: 'markStock', snackId: device.getSnack(snackName).id, stock });

@@ -1,13 +1,12 @@
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { PIN } from '../../support/credentials';
 import { startProcessSystem } from '../../support/system';
 import type { AppDriver, TabName } from './app-driver';
 import { test as baseTest } from './fixtures';
 
 const BUILD_DIRECTORY = path.join(import.meta.dirname, '../../../dist');
-
-export const PIN = '2468';
 
 interface ProductionFixtures {
   /** A copy of the build outside the checkout, where no `node_modules` can be resolved. */

@@ -2,11 +2,13 @@ import { expect } from '@playwright/test';
 import type { FoodKey } from '@snackbox/core/foods/foods';
 import { addCalendarDays } from '@snackbox/core/rules/box-date';
 import { buildConfirmBox } from '@snackbox/dev/runner/seeding';
+import { TODAY } from '../../builders/records';
+import { PIN } from '../../support/credentials';
 import type { TestDevice } from '../../support/device';
 import { DAD, MUM } from '../../support/family';
 import { rejectTextsTo } from '../../support/gateway-faults';
 import type { AppDriver } from './app-driver';
-import { TODAY, type BrowserSystem } from './fixtures';
+import type { BrowserSystem } from './fixtures';
 import { getFoodName, sortFoodKeys, STOCKED_FOODS } from './foods';
 import { scrollUntilRendered } from './parent-actions';
 
@@ -213,7 +215,7 @@ async function tourSettings(tour: Tour): Promise<void> {
   await app.pressButton('Use a PIN instead');
   await expect(app.getField('PIN')).toBeVisible();
   await inspectScreen('pin-editor');
-  await app.choosePin('2468');
+  await app.choosePin(PIN);
   await app.pressButton('Lock');
   await app.pressButton('Parent area');
   await expect(app.getField('PIN')).toBeVisible();

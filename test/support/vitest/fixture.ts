@@ -1,4 +1,5 @@
 import { test as baseTest, inject, type TestAPI } from 'vitest';
+import { TODAY } from '../../builders/records';
 import {
   startProcessSystem,
   startSystem,
@@ -6,8 +7,6 @@ import {
   type SystemOptions,
   type TestSystem,
 } from '../system';
-
-export const TODAY = '2027-01-07';
 
 /** Local time. Not near a quarter hour, where some time zone has a rate limit's window end. */
 export const START_TIME = new Date(`${TODAY}T07:16:00`).getTime();

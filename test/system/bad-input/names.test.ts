@@ -1,7 +1,8 @@
 import { expect } from 'vitest';
+import { TODAY } from '../../builders/records';
 import { MUM } from '../../support/family';
 import { rejectTextsTo } from '../../support/gateway-faults';
-import { test, TODAY } from '../../support/vitest/fixture';
+import { test } from '../../support/vitest/fixture';
 
 test.for([
   { kind: 'an emoji sequence', name: 'Mia 👩‍👩‍👧' },

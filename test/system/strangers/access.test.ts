@@ -1,10 +1,11 @@
 import { createHmac } from 'node:crypto';
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { ENDPOINTS, type EndpointName } from '@snackbox/core/api/endpoints';
-import { Command } from '@snackbox/core/commands/command';
+import type { Command } from '@snackbox/core/commands/command';
 import type { RejectionCode } from '@snackbox/core/commands/decision';
 import type { FastifyInstance } from 'fastify';
 import { describe, expect } from 'vitest';
+import { COMMAND_TYPES } from '../../builders/user-actions';
 import { getResultCode, type ResultCode } from '../../support/api-results';
 import { buildExampleCommands } from '../../support/example-commands';
 import type { ExampleFamily } from '../../support/example-family';
@@ -178,9 +179,7 @@ test("the table lists each of the server's routes", async ({ system }) => {
 });
 
 test('the table lists each command type', () => {
-  const commandTypes = Command.options.map((schema) => schema.entries.type.literal);
-
-  expect(new Set(Object.keys(COMMAND_REJECTIONS))).toEqual(new Set(commandTypes));
+  expect(new Set(Object.keys(COMMAND_REJECTIONS))).toEqual(new Set(COMMAND_TYPES));
 });
 
 test('each example request succeeds for a member', async ({ system, family, saveDatabase }) => {

@@ -2,10 +2,10 @@ import type { CallApi } from '@snackbox/core/api/client';
 import { connectApi } from '@snackbox/dev/runner/sign-in';
 import { expect } from 'vitest';
 import { countParallelResults, getResultCode } from '../../support/api-results';
+import { getWrongCode } from '../../support/credentials';
 import { createRange } from '../../support/range';
 import { recordSocket } from '../../support/socket-recorder';
 import { testWithProcesses } from '../../support/vitest/fixture';
-import { getWrongCode } from '../../support/wrong-code';
 
 const EMAIL = 'anna@example.com';
 
