@@ -1,9 +1,9 @@
 import { expect, type Route } from '@playwright/test';
+import { REQUEST_TIMEOUT_MS } from '@snackbox/core/api/client';
 import { TODAY } from '../builders/records';
 import { MUM } from '../support/family';
 import { test } from './support/fixtures';
 
-const REQUEST_TIMEOUT_MS = 15_000;
 const EXPECTED_TEXT = `Mia's lunchbox for ${TODAY}: Apple.`;
 
 const FOREIGN_RESPONSES: Record<string, Parameters<Route['fulfill']>[0]> = {

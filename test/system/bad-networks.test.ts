@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener, type Server } from 'node:http';
-import { createApiClient } from '@snackbox/core/api/client';
+import { createApiClient, REQUEST_TIMEOUT_MS } from '@snackbox/core/api/client';
 import type { ApiError } from '@snackbox/core/api/errors';
 import { getSendProgress } from '@snackbox/core/sync/send-progress';
 import { LOOPBACK_HOST } from '@snackbox/dev/fakes/loopback';
@@ -14,8 +14,6 @@ import { createRange } from '../support/range';
 import type { TestSystem } from '../support/system';
 import { test } from '../support/vitest/fixture';
 import { waitUntil } from '../support/wait-until';
-
-const REQUEST_TIMEOUT_MS = 15_000;
 
 /** Its requests time out by `system.clock`. `serverErrors` are what could sign the app out. */
 async function openTablet(

@@ -9,7 +9,7 @@ import {
 } from './endpoints';
 import { ApiError, ERROR_STATUS, ErrorResponse } from './errors';
 
-const DEFAULT_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
 
@@ -82,7 +82,7 @@ export function createApiClient({
     }
   }
 
-  return async (name, request, timeoutMs = DEFAULT_TIMEOUT_MS) => {
+  return async (name, request, timeoutMs = REQUEST_TIMEOUT_MS) => {
     const endpoint = ENDPOINTS[name];
     const { status, text } = await sendRequest(endpoint, request, timeoutMs);
 

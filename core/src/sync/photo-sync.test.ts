@@ -10,12 +10,12 @@ import type { CallApi } from '../api/client';
 import { ApiError } from '../api/errors';
 import type { HouseholdState } from '../records/household-state';
 import type { Snack } from '../records/snack';
+import { MAX_RETRY_DELAY_MS } from './backoff';
 import type { SyncState } from './local-state';
 import { openPhotoCache, type PhotoCache } from './photo-cache';
 import { startPhotoSync, type PhotoSync } from './photo-sync';
 import { INITIAL_CURSOR } from './saved-state';
 
-const MAX_RETRY_DELAY_MS = 8000;
 const CAKE_HASH = 'a'.repeat(64);
 const SOUP_HASH = 'b'.repeat(64);
 const CAKE = buildSnack(20, { picture: { kind: 'photo', hash: CAKE_HASH } });

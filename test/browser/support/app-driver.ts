@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { EMPTY_SLOTS } from '@snackbox/core/records/box';
 import type { Language } from '@snackbox/core/records/language';
 import { CATEGORIES } from '@snackbox/core/records/snack';
+import { MAX_RETRY_DELAY_MS } from '@snackbox/core/sync/backoff';
 import type { FakeSmtpServer } from '@snackbox/dev/fakes/smtp-server';
 import { getWrongCode } from '../../support/credentials';
 import { translateText } from './translations';
@@ -10,8 +11,6 @@ type Role = Parameters<Page['getByRole']>[0];
 
 export type TabName = 'Today' | 'Snacks' | 'Children' | 'Recipients' | 'Settings';
 
-/** The longest time that the app waits before it retries a failed sync. */
-const MAX_RETRY_DELAY_MS = 8000;
 const DONE_DURATION_MS = 5000;
 
 const TILE_LABEL_PATTERN = new RegExp(`, (${CATEGORIES.join('|')})(,|$)`);

@@ -1,10 +1,10 @@
+import { REQUEST_TIMEOUT_MS } from '@snackbox/core/api/client';
 import { ApiError } from '@snackbox/core/api/errors';
 import type { SyncTransport } from '@snackbox/core/sync/transport';
 import type { DayContext } from '../day-context';
 import type { Backend } from './backend';
 import { openSocket } from './socket';
 
-const REQUEST_TIMEOUT_MS = 15_000;
 const CONNECTION_RESET_DELAY_MS = 50;
 const MAX_REPEAT_DELAY_MS = 10_000;
 
