@@ -5,6 +5,7 @@ import type { Child } from '@snackbox/core/records/child';
 import { getBox, type Table } from '@snackbox/core/records/household-state';
 import type { Snack } from '@snackbox/core/records/snack';
 import { getLocalDate } from '@snackbox/core/rules/box-date';
+import { hasConfirmation, type ConfirmedBox } from '@snackbox/core/rules/confirmation';
 import { getBoxStatus, type BoxStatus } from '@snackbox/core/rules/deliveries';
 import type { Runtime } from '@snackbox/core/runtime';
 import { openSyncClient, type SyncClient } from '@snackbox/core/sync/client';
@@ -24,6 +25,8 @@ export interface TestDevice extends SyncClient {
   readonly getChild: (name: string) => Child;
   readonly getSnack: (name: string) => Snack;
   readonly getBox: (childName: string) => Box;
+  /** Like `getBox`, but throws if the box has no confirmation. */
+  readonly getConfirmedBox: (childName: string) => ConfirmedBox;
   readonly getBoxStatus: (childName: string) => BoxStatus;
   /** Like `submitCommand`, but throws if the device itself rejects the command. */
   readonly runCommand: (command: Command) => Promise<void>;
@@ -71,6 +74,12 @@ export async function openDevice(
     return getBox(getState().view.boxes, boxKey);
   }
 
+  function getConfirmedBox(childName: string): ConfirmedBox {
+    const box = getTodaysBox(childName);
+    if (!hasConfirmation(box)) throw new Error(`The box of ${childName} has no confirmation`);
+    return box;
+  }
+
   async function runCommand(command: Command): Promise<void> {
     const result = await client.submitCommand(command);
     if (!result.ok) throw new Error(`The device rejected ${command.type}: ${result.code}`);
@@ -92,6 +101,7 @@ export async function openDevice(
     getChild,
     getSnack,
     getBox: getTodaysBox,
+    getConfirmedBox,
     getBoxStatus: (childName) => getBoxStatus(getTodaysBox(childName), getState().view),
     runCommand,
     confirmBox,

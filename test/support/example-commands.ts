@@ -1,6 +1,6 @@
 import assert from 'node:assert';
 import type { Command } from '@snackbox/core/commands/command';
-import { getConfirmationKey, hasConfirmation } from '@snackbox/core/rules/confirmation';
+import { getConfirmationKey } from '@snackbox/core/rules/confirmation';
 import { listByCreation } from '@snackbox/core/records/household-state';
 import { buildAddChild, buildAddRecipient, buildAddSnack } from '@snackbox/dev/runner/seeding';
 import { buildChosenSlots, buildSlots, KIWI } from '../builders/records';
@@ -11,11 +11,11 @@ export function buildExampleCommands({ tablet }: ExampleFamily): Command[] {
   const apple = tablet.getSnack('Apple');
   const banana = tablet.getSnack('Banana');
   const water = tablet.getSnack('Water');
-  const box = tablet.getBox('Mia');
+  const box = tablet.getConfirmedBox('Mia');
   const leoId = tablet.getChild('Leo').id;
   const [allergy] = tablet.getChild('Mia').allergies;
   const [mum, dad] = listByCreation(tablet.getState().view.recipients);
-  assert(hasConfirmation(box) && allergy && mum && dad);
+  assert(allergy && mum && dad);
   const { childId, date: today } = box;
   const confirmationKey = getConfirmationKey(box);
 

@@ -16,8 +16,8 @@ export async function createExampleRequests(
   await callApi('requestGateCode', { body: {} });
   const gateCode = smtpServer.getLatestCode(email);
   const [device] = (await callApi('listDevices', {})).devices;
-  const box = tablet.getBox('Mia');
-  assert(device && box.confirmation);
+  const box = tablet.getConfirmedBox('Mia');
+  assert(device);
   const departure = { recipientIds: [recipient.id], allowHouseholdDeletion: true };
 
   return {

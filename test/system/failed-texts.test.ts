@@ -1,9 +1,8 @@
 import type { EndpointRequest } from '@snackbox/core/api/endpoints';
 import { createResendRequest } from '@snackbox/core/commands/resend';
-import { hasConfirmation } from '@snackbox/core/rules/confirmation';
 import type { ReceivedMail } from '@snackbox/dev/fakes/smtp-server';
 import { MINUTE_MS } from '@snackbox/server/scheduling/clock';
-import { assert, expect } from 'vitest';
+import { expect } from 'vitest';
 import { countParallelResults, getResultCode } from '../support/api-results';
 import type { TestDevice } from '../support/device';
 import { DAD, MUM } from '../support/family';
@@ -15,8 +14,7 @@ import { waitUntil } from '../support/wait-until';
 
 /** Returns the request that the Resend button would make for Mia's box. */
 function buildResend(device: TestDevice): EndpointRequest<'resendBox'> {
-  const box = device.getBox('Mia');
-  assert(hasConfirmation(box));
+  const box = device.getConfirmedBox('Mia');
   return { params: { id: box.id }, body: createResendRequest(box, device.getState().view) };
 }
 

@@ -1,6 +1,6 @@
-import { getConfirmationKey, hasConfirmation } from '@snackbox/core/rules/confirmation';
+import { getConfirmationKey } from '@snackbox/core/rules/confirmation';
 import { findSwap } from '@snackbox/core/rules/swap';
-import { assert, expect } from 'vitest';
+import { expect } from 'vitest';
 import { buildMarkUnavailable } from '../builders/commands';
 import { buildChosenSlots } from '../builders/records';
 import type { TestDevice } from '../support/device';
@@ -20,9 +20,7 @@ async function setUpDevices(
 }
 
 function getSeenKey(device: TestDevice): ReturnType<typeof getConfirmationKey> {
-  const box = device.getBox('Mia');
-  assert(hasConfirmation(box));
-  return getConfirmationKey(box);
+  return getConfirmationKey(device.getConfirmedBox('Mia'));
 }
 
 function markPacked(device: TestDevice): Promise<void> {

@@ -3,7 +3,7 @@ import type { Stock } from '@snackbox/core/commands/snacks';
 import type { ChildFields } from '@snackbox/core/records/child';
 import type { SnackFields } from '@snackbox/core/records/snack';
 import { addCalendarDays } from '@snackbox/core/rules/box-date';
-import { getConfirmationKey, hasConfirmation } from '@snackbox/core/rules/confirmation';
+import { getConfirmationKey } from '@snackbox/core/rules/confirmation';
 import { buildConfirmBox } from '@snackbox/dev/runner/seeding';
 import { TODAY } from '../../builders/records';
 import type { TestDevice } from '../../support/device';
@@ -35,8 +35,7 @@ export function runBoxCommand(
   type: 'unlockBox' | 'markPacked',
   childName: string,
 ): Promise<void> {
-  const box = device.getBox(childName);
-  if (!hasConfirmation(box)) throw new Error(`The box of ${childName} has no confirmation`);
+  const box = device.getConfirmedBox(childName);
   return device.runCommand({ type, ...getConfirmationKey(box) });
 }
 
