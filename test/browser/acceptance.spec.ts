@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 import { TODAY } from '../builders/records';
 import { DAD, MUM } from '../support/family';
+import { confirmPastBoxes, markStock } from '../support/household-actions';
 import type { AppDriver } from './support/app-driver';
 import { test } from './support/fixtures';
-import { confirmPastBoxes, markStock } from './support/household-actions';
 
 const DARK_BACKGROUND = 'rgb(28, 26, 25)';
 

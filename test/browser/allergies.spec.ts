@@ -1,9 +1,9 @@
 import { expect, type Locator } from '@playwright/test';
 import { TODAY } from '../builders/records';
 import { MUM } from '../support/family';
+import { addMilkAllergy, runBoxCommand } from '../support/household-actions';
 import type { AppDriver } from './support/app-driver';
 import { test } from './support/fixtures';
-import { addMilkAllergy, runBoxCommand } from './support/household-actions';
 import { getChildCard, tapPosition } from './support/parent-actions';
 
 test.use({ familyOptions: { childNames: ['Mia'], foods: ['apple', 'cheese', 'water'] } });

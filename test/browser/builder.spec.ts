@@ -1,9 +1,9 @@
 import { expect } from '@playwright/test';
 import { buildAddSnack } from '@snackbox/dev/runner/seeding';
 import { TODAY } from '../builders/records';
+import { confirmPastBoxes, editSnack, markStock } from '../support/household-actions';
 import type { AppDriver } from './support/app-driver';
 import { test } from './support/fixtures';
-import { confirmPastBoxes, markStock } from './support/household-actions';
 import { getAnimatedElements, MID_ANIMATION_MS } from './support/motion';
 
 const SLOW_PRESS_MS = 3000;
@@ -146,11 +146,8 @@ test.describe('a snack in a draft', () => {
       type: 'deleteSnack',
       snackId: otherDevice.getSnack('Apple').id,
     });
-    await otherDevice.runCommand({
-      type: 'editSnack',
-      snackId: otherDevice.getSnack('Banana').id,
-      fields: { offeredTo: { kind: 'only', childIds: [otherDevice.getChild('Leo').id] } },
-      today: TODAY,
+    await editSnack(otherDevice, 'Banana', {
+      offeredTo: { kind: 'only', childIds: [otherDevice.getChild('Leo').id] },
     });
 
     await app.expectDraft([null, null, 'Water']);

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { buildAddSnack } from '@snackbox/dev/runner/seeding';
+import { confirmPastBoxes, editChild } from '../support/household-actions';
 import { test } from './support/fixtures';
-import { confirmPastBoxes, editChild } from './support/household-actions';
 import { getAnimatedElements, MID_ANIMATION_MS } from './support/motion';
 
 /** Returns a function that lists what the page has spoken since, each as "language: text". */

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { MUM } from '../support/family';
 import { pauseTextsTo, rejectTextsTo } from '../support/gateway-faults';
+import { markStock } from '../support/household-actions';
 import { test } from './support/fixtures';
-import { markStock } from './support/household-actions';
 import { getAnimatedElements, MID_ANIMATION_MS } from './support/motion';
 
 test.describe('the summary', () => {

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { TODAY } from '../builders/records';
 import { MUM } from '../support/family';
+import { editSnack, markStock, runBoxCommand } from '../support/household-actions';
 import { test } from './support/fixtures';
-import { markStock, runBoxCommand } from './support/household-actions';
 
 const FIRST_TEXT = `Mia's lunchbox for ${TODAY}: Apple, Water.`;
 
@@ -12,13 +12,7 @@ test('a confirmed box opens read-only, with the names that the child saw', async
   otherDevice,
   openBuilder,
 }) => {
-  const snackId = otherDevice.getSnack('Apple').id;
-  await otherDevice.runCommand({
-    type: 'editSnack',
-    snackId,
-    fields: { name: 'Pear' },
-    today: TODAY,
-  });
+  await editSnack(otherDevice, 'Apple', { name: 'Pear' });
 
   const app = await openBuilder();
 

@@ -1,9 +1,9 @@
 import { expect, type Page } from '@playwright/test';
+import { addMilkAllergy, editSnack } from '../support/household-actions';
 import { createImage, uploadPhoto } from '../support/photos';
 import type { AppDriver } from './support/app-driver';
 import { test } from './support/fixtures';
 import { STOCKED_FOODS } from './support/foods';
-import { addMilkAllergy, editSnack } from './support/household-actions';
 import { downloadFile } from './support/parent-actions';
 
 const MARKUP_NOTE = '<i>peeled</i> & cut';

@@ -2,10 +2,10 @@ import { expect } from '@playwright/test';
 import { addCalendarDays } from '@snackbox/core/rules/box-date';
 import { buildConfirmBox } from '@snackbox/dev/runner/seeding';
 import type { TestDevice } from '../support/device';
+import { confirmPastBoxes, editSnack } from '../support/household-actions';
 import { createRange } from '../support/range';
 import type { AppDriver } from './support/app-driver';
 import { test } from './support/fixtures';
-import { confirmPastBoxes, editSnack } from './support/household-actions';
 import { deleteRecord } from './support/parent-actions';
 
 test.use({ familyOptions: { recipients: [] } });

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { TODAY } from '../builders/records';
 import { MUM } from '../support/family';
+import { editChild } from '../support/household-actions';
 import { test } from './support/fixtures';
-import { editChild } from './support/household-actions';
 
 const BANANA_TEXT = `Mia's lunchbox for ${TODAY}: Banana.`;
 

@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { TODAY } from '../builders/records';
 import { MUM } from '../support/family';
+import { markStock, runBoxCommand } from '../support/household-actions';
 import { test } from './support/fixtures';
-import { markStock, runBoxCommand } from './support/household-actions';
 import { getChildCard, saveEditor } from './support/parent-actions';
 
 test.beforeEach(({ otherDevice }) => otherDevice.confirmBox('Mia', ['Apple', 'Water']));

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
+import { confirmPastBoxes, editSnack, markStock } from '../support/household-actions';
 import { test } from './support/fixtures';
-import { confirmPastBoxes, editSnack, markStock } from './support/household-actions';
 import { CLIPBOARD_ACCESS, leaveAppAndReturn, readCopiedText } from './support/parent-actions';
 
 test('low and unavailable snacks are listed, favorites first', async ({

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
+import { editSnack } from '../support/household-actions';
 import { test } from './support/fixtures';
-import { editSnack } from './support/household-actions';
 import { saveEditor } from './support/parent-actions';
 
 test('a suggestion fills in the picture, the category and the rest of the name', async ({

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
+import { editSnack } from '../support/household-actions';
 import { test } from './support/fixtures';
-import { editSnack } from './support/household-actions';
 import { deleteRecord, saveEditor } from './support/parent-actions';
 
 test('search ignores case and accents', async ({ otherDevice, openParentArea }) => {

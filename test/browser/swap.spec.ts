@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { TODAY } from '../builders/records';
 import { MUM } from '../support/family';
+import { editChild, markStock, runBoxCommand } from '../support/household-actions';
 import { test } from './support/fixtures';
-import { editChild, markStock, runBoxCommand } from './support/household-actions';
 
 test.describe('when a snack runs out in a box at its daily limit', () => {
   test.beforeEach(async ({ otherDevice }) => {

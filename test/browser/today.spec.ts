@@ -4,8 +4,8 @@ import { buildAddRecipient } from '@snackbox/dev/runner/seeding';
 import { TODAY } from '../builders/records';
 import { DAD, MUM } from '../support/family';
 import { acceptTexts, rejectTextsTo } from '../support/gateway-faults';
+import { editChild } from '../support/household-actions';
 import { test } from './support/fixtures';
-import { editChild } from './support/household-actions';
 import { findLayoutFaults } from './support/layout-faults';
 import { getChildCard } from './support/parent-actions';
 

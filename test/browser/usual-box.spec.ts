@@ -1,8 +1,8 @@
 import { expect } from '@playwright/test';
 import { TODAY } from '../builders/records';
 import { MUM } from '../support/family';
+import { confirmPastBoxes, markStock } from '../support/household-actions';
 import { test } from './support/fixtures';
-import { confirmPastBoxes, markStock } from './support/household-actions';
 import { getAnimatedElements, MID_ANIMATION_MS } from './support/motion';
 
 const USUAL_BOX = ['Apple', 'Water'];

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Command } from '@snackbox/core/commands/command';
 import type { Box } from '@snackbox/core/records/box';
+import type { CalendarDate } from '@snackbox/core/records/calendar-date';
 import type { Child } from '@snackbox/core/records/child';
 import { getBox, type Table } from '@snackbox/core/records/household-state';
 import type { Snack } from '@snackbox/core/records/snack';
@@ -22,6 +23,7 @@ export interface TestDevice extends SyncClient {
   readonly network: FaultableNetwork;
   readonly storage: MemoryStore;
   readonly getState: () => SyncState;
+  readonly getToday: () => CalendarDate;
   readonly getChild: (name: string) => Child;
   readonly getSnack: (name: string) => Snack;
   readonly getBox: (childName: string) => Box;
@@ -61,6 +63,10 @@ export async function openDevice(
   });
   const { getState } = client.store;
 
+  function getToday(): CalendarDate {
+    return getLocalDate(clock.getTime());
+  }
+
   function getChild(name: string): Child {
     return getByName(getState().view.children, name);
   }
@@ -70,7 +76,7 @@ export async function openDevice(
   }
 
   function getTodaysBox(childName: string): Box {
-    const boxKey = { childId: getChild(childName).id, date: getLocalDate(clock.getTime()) };
+    const boxKey = { childId: getChild(childName).id, date: getToday() };
     return getBox(getState().view.boxes, boxKey);
   }
 
@@ -98,6 +104,7 @@ export async function openDevice(
     network,
     storage,
     getState,
+    getToday,
     getChild,
     getSnack,
     getBox: getTodaysBox,

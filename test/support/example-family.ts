@@ -1,5 +1,6 @@
 import { KIWI } from '../builders/records';
 import { DAD, MUM } from './family';
+import { editChild, editSnack } from './household-actions';
 import type { Parent } from './parent';
 import { createImage, encodePhoto, uploadPhoto, type EncodedPhoto } from './photos';
 import type { Family, TestSystem } from './system';
@@ -18,13 +19,8 @@ export async function createExampleFamily(system: TestSystem): Promise<ExampleFa
   const hash = await uploadPhoto(parent, jpeg);
   const { childId, date: today } = tablet.getBox('Mia');
 
-  await tablet.runCommand({
-    type: 'editSnack',
-    snackId: tablet.getSnack('Apple').id,
-    fields: { picture: { kind: 'photo', hash } },
-    today,
-  });
-  await tablet.runCommand({ type: 'editChild', childId, fields: { fixedLayout: true } });
+  await editSnack(tablet, 'Apple', { picture: { kind: 'photo', hash } });
+  await editChild(tablet, 'Mia', { fixedLayout: true });
   await tablet.runCommand({ type: 'addAllergy', childId, allergen: KIWI, today });
   await tablet.confirmBox('Mia', ['Apple', 'Water']);
   await system.waitUntilSynced();

@@ -5,6 +5,7 @@ import { buildMarkUnavailable } from '../builders/commands';
 import { buildChosenSlots } from '../builders/records';
 import type { TestDevice } from '../support/device';
 import { MUM } from '../support/family';
+import { runBoxCommand } from '../support/household-actions';
 import type { TestSystem } from '../support/system';
 import { test } from '../support/vitest/fixture';
 
@@ -24,7 +25,7 @@ function getSeenKey(device: TestDevice): ReturnType<typeof getConfirmationKey> {
 }
 
 function markPacked(device: TestDevice): Promise<void> {
-  return device.runCommand({ type: 'markPacked', ...getSeenKey(device) });
+  return runBoxCommand(device, 'markPacked', 'Mia');
 }
 
 function tickSnack(device: TestDevice, snackName: string): Promise<void> {

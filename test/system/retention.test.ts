@@ -1,7 +1,7 @@
 import { DAY_MS } from '@snackbox/server/scheduling/clock';
 import { expect } from 'vitest';
-import { TODAY } from '../builders/records';
 import type { TestDevice } from '../support/device';
+import { editSnack } from '../support/household-actions';
 import { createImage, uploadPhoto } from '../support/photos';
 import type { TestSystem } from '../support/system';
 import { test } from '../support/vitest/fixture';
@@ -18,13 +18,7 @@ async function advanceDays({ clock, logLines }: TestSystem, dayCount: number): P
 
 async function addPhotoToApple(tablet: TestDevice): Promise<void> {
   const hash = await uploadPhoto(tablet.parent, createImage());
-  const fields = { picture: { kind: 'photo', hash } } as const;
-  await tablet.runCommand({
-    type: 'editSnack',
-    snackId: tablet.getSnack('Apple').id,
-    fields,
-    today: TODAY,
-  });
+  await editSnack(tablet, 'Apple', { picture: { kind: 'photo', hash } });
 }
 
 /** The first run marks an unused photo, and the second deletes it. */

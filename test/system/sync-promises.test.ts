@@ -4,6 +4,7 @@ import { expect } from 'vitest';
 import { TODAY } from '../builders/records';
 import { countParallelResults } from '../support/api-results';
 import { rejectTextsTo } from '../support/gateway-faults';
+import { editSnack, markStock } from '../support/household-actions';
 import { recordSocket } from '../support/socket-recorder';
 import { test } from '../support/vitest/fixture';
 import { waitUntil } from '../support/wait-until';
@@ -227,16 +228,10 @@ test('S8: devices on two servers match the database when edits stop', async ({ s
   const phone = await system.openDevice(
     (await system.addParent(parent)).connectTo(otherServer.url),
   );
-  const snackId = tablet.getSnack('Apple').id;
 
   await tablet.confirmBox('Mia', ['Apple']);
-  await phone.runCommand({ type: 'markStock', snackId, stock: 'out' });
-  await tablet.runCommand({
-    type: 'editSnack',
-    snackId,
-    fields: { name: 'Red apple' },
-    today: TODAY,
-  });
+  await markStock(phone, 'Apple', 'out');
+  await editSnack(tablet, 'Apple', { name: 'Red apple' });
   await phone.runCommand({ type: 'deleteRecipient', recipientId: recipient.id });
   await system.waitUntilSynced();
 

@@ -1,12 +1,10 @@
 import { expect } from '@playwright/test';
 import type { FoodKey } from '@snackbox/core/foods/foods';
-import { addCalendarDays } from '@snackbox/core/rules/box-date';
-import { buildConfirmBox } from '@snackbox/dev/runner/seeding';
-import { TODAY } from '../../builders/records';
 import { PIN } from '../../support/credentials';
 import type { TestDevice } from '../../support/device';
 import { DAD, MUM } from '../../support/family';
 import { rejectTextsTo } from '../../support/gateway-faults';
+import { confirmPastBoxes, editChild, markStock } from '../../support/household-actions';
 import type { AppDriver } from './app-driver';
 import type { BrowserSystem } from './fixtures';
 import { getFoodName, sortFoodKeys, STOCKED_FOODS } from './foods';
@@ -18,9 +16,9 @@ const EMAIL = 'second.parent@example.com';
 
 const DAIRY_FOODS: FoodKey[] = ['sandwich_cheese', 'cheese', 'yoghurt'];
 const PAST_BOXES: FoodKey[][] = [
-  ['sandwich_cheese', 'crackers', 'blueberries', 'water'],
-  ['sandwich_cheese', 'crackers', 'blueberries', 'water'],
   ['pretzel', 'crackers', 'carrot', 'water'],
+  ['sandwich_cheese', 'crackers', 'blueberries', 'water'],
+  ['sandwich_cheese', 'crackers', 'blueberries', 'water'],
 ];
 
 interface Tour {
@@ -38,22 +36,13 @@ async function seedFamily({ system, app: { language } }: Tour): Promise<TestDevi
     foods: STOCKED_FOODS,
     recipients: [MUM, DAD],
   });
-  const getSnack = (foodKey: FoodKey) => tablet.getSnack(getFoodName(foodKey, language));
-  for (const [index, foodKeys] of PAST_BOXES.entries()) {
-    const boxKey = { childId: tablet.getChild('Mia').id, date: addCalendarDays(TODAY, -1 - index) };
-    await tablet.runCommand(buildConfirmBox(boxKey, foodKeys.map(getSnack)));
-  }
-  await tablet.runCommand({
-    type: 'markStock',
-    snackId: getSnack('strawberries').id,
-    stock: 'out',
-  });
+  const pastBoxes = PAST_BOXES.map((foodKeys) =>
+    foodKeys.map((foodKey) => getFoodName(foodKey, language)),
+  );
+  await confirmPastBoxes(tablet, 'Mia', pastBoxes);
+  await markStock(tablet, getFoodName('strawberries', language), 'out');
   // Keeps Done on screen for as long as its inspection takes.
-  await tablet.runCommand({
-    type: 'editChild',
-    childId: tablet.getChild('Mia').id,
-    fields: { calm: true },
-  });
+  await editChild(tablet, 'Mia', { calm: true });
   await system.waitUntilSynced();
   return tablet;
 }

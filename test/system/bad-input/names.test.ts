@@ -2,6 +2,7 @@ import { expect } from 'vitest';
 import { TODAY } from '../../builders/records';
 import { MUM } from '../../support/family';
 import { rejectTextsTo } from '../../support/gateway-faults';
+import { editSnack } from '../../support/household-actions';
 import { test } from '../../support/vitest/fixture';
 
 test.for([
@@ -24,8 +25,7 @@ test.for([
     childNames: [name],
     recipients: [{ ...MUM, label: name }],
   });
-  const snackId = tablet.getSnack('Apple').id;
-  await tablet.runCommand({ type: 'editSnack', snackId, fields: { name }, today: TODAY });
+  await editSnack(tablet, 'Apple', { name });
   rejectTextsTo(system.gateway, MUM);
 
   await tablet.confirmBox(cleanedName, [cleanedName]);

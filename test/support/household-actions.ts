@@ -1,12 +1,11 @@
-// What parents do on another device while a test watches the app.
+// A parent's commands on a `TestDevice`, with records given by name.
 import type { Stock } from '@snackbox/core/commands/snacks';
 import type { ChildFields } from '@snackbox/core/records/child';
 import type { SnackFields } from '@snackbox/core/records/snack';
 import { addCalendarDays } from '@snackbox/core/rules/box-date';
 import { getConfirmationKey } from '@snackbox/core/rules/confirmation';
 import { buildConfirmBox } from '@snackbox/dev/runner/seeding';
-import { TODAY } from '../../builders/records';
-import type { TestDevice } from '../../support/device';
+import type { TestDevice } from './device';
 
 export function markStock(device: TestDevice, snackName: string, stock: Stock): Promise<void> {
   return device.runCommand({ type: 'markStock', snackId: device.getSnack(snackName).id, stock });
@@ -18,7 +17,7 @@ export function editSnack(
   fields: Partial<SnackFields>,
 ): Promise<void> {
   const snackId = device.getSnack(snackName).id;
-  return device.runCommand({ type: 'editSnack', snackId, fields, today: TODAY });
+  return device.runCommand({ type: 'editSnack', snackId, fields, today: device.getToday() });
 }
 
 export function editChild(
@@ -54,7 +53,7 @@ export async function confirmPastBoxes(
 
 /** Also checks every snack: dairy snacks contain milk, and the others are free of it. */
 export async function addMilkAllergy(device: TestDevice, childName: string): Promise<void> {
-  const fields = { allergen: { kind: 'standard', key: 'milk' }, today: TODAY } as const;
+  const fields = { allergen: { kind: 'standard', key: 'milk' }, today: device.getToday() } as const;
   await device.runCommand({
     type: 'addAllergy',
     childId: device.getChild(childName).id,
