@@ -64,7 +64,7 @@ function buildDemoCommands(now: number): TimedCommand[] {
       const date = addCalendarDays(getLocalDate(now), -(index + 1));
       return {
         timestamp: getStartOfDate(date).getTime() + BREAKFAST_TIME_MS,
-        command: buildConfirmBox({ childId, date }, foodKeys.map(getChosenSnack)),
+        command: buildConfirmBox(foodKeys.map(getChosenSnack), { childId, date }),
       };
     });
   }

@@ -51,7 +51,7 @@ export function buildAddRecipient({
   };
 }
 
-export function buildConfirmBox(boxKey: BoxKey, snacks: readonly ChosenSnack[]): Command {
+export function buildConfirmBox(snacks: readonly ChosenSnack[], boxKey: BoxKey): Command {
   const slots = EMPTY_SLOTS.map((_slot, index) => snacks[index] ?? null);
   return { type: 'confirmBox', ...boxKey, slots };
 }

@@ -15,7 +15,7 @@ async function confirmOctoberBoxes(device: TestDevice, dayCount: number): Promis
   const childId = device.getChild('Mia').id;
   for (const dayIndex of createRange(dayCount)) {
     const date = addCalendarDays('2026-10-01', dayIndex);
-    await device.runCommand(buildConfirmBox({ childId, date }, [device.getSnack('Apple')]));
+    await device.runCommand(buildConfirmBox([device.getSnack('Apple')], { childId, date }));
   }
 }
 

@@ -3,14 +3,16 @@ import type { Allergen } from '@snackbox/core/records/allergen';
 import type { BoxKey } from '@snackbox/core/records/box';
 import type { Snack } from '@snackbox/core/records/snack';
 import { findByAllergen } from '@snackbox/core/rules/allergies';
-import { buildChosenSlots, buildId, buildSlots, MIA_BOX_KEY, PEANUTS, TODAY } from './records';
+import * as seeding from '@snackbox/dev/runner/seeding';
+import { buildId, buildSlots, MIA_BOX_KEY, PEANUTS, TODAY } from './records';
 
 export function buildEditDraft(snacks: readonly Snack[], boxKey: BoxKey = MIA_BOX_KEY): Command {
   return { type: 'editDraft', ...boxKey, slots: buildSlots(snacks) };
 }
 
 export function buildConfirmBox(snacks: readonly Snack[], boxKey: BoxKey = MIA_BOX_KEY): Command {
-  return { type: 'confirmBox', ...boxKey, slots: buildChosenSlots(snacks) };
+  const chosenSnacks = snacks.map(({ id, name, picture }) => ({ id, name, picture }));
+  return seeding.buildConfirmBox(chosenSnacks, boxKey);
 }
 
 export function buildMarkUnavailable(snack: Snack): Command {

@@ -93,7 +93,7 @@ export async function openDevice(
 
   function confirmBox(childName: string, snackNames: readonly string[]): Promise<void> {
     const { childId, date } = getTodaysBox(childName);
-    return runCommand(buildConfirmBox({ childId, date }, snackNames.map(getSnack)));
+    return runCommand(buildConfirmBox(snackNames.map(getSnack), { childId, date }));
   }
 
   client.start();

@@ -47,7 +47,7 @@ export async function confirmPastBoxes(
   const { childId, date: today } = device.getBox(childName);
   for (const [index, snackNames] of boxes.entries()) {
     const date = addCalendarDays(today, index - boxes.length);
-    await device.runCommand(buildConfirmBox({ childId, date }, snackNames.map(device.getSnack)));
+    await device.runCommand(buildConfirmBox(snackNames.map(device.getSnack), { childId, date }));
   }
 }
 

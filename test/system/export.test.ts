@@ -8,7 +8,7 @@ test('the export has every record, also those outside the working set', async ({
   const { parent, tablet } = await system.createFamily({ childNames: ['Mia'], foods: ['apple'] });
   const apple = tablet.getSnack('Apple');
   await parent.sendCommands([
-    buildConfirmBox({ childId: tablet.getChild('Mia').id, date: '2020-01-01' }, [apple]),
+    buildConfirmBox([apple], { childId: tablet.getChild('Mia').id, date: '2020-01-01' }),
     { type: 'deleteSnack', snackId: apple.id },
   ]);
 

@@ -29,7 +29,7 @@ test('a delta has the deleted snacks of a new confirmation', async ({ system }) 
   const apple = tablet.getSnack('Apple');
   const { version } = await parent.sendCommands([{ type: 'deleteSnack', snackId: apple.id }]);
   const boxKey = { childId: tablet.getChild('Mia').id, date: TODAY };
-  await parent.sendCommands([buildConfirmBox(boxKey, [apple])]);
+  await parent.sendCommands([buildConfirmBox([apple], boxKey)]);
 
   const { changes } = await parent.sendSync({ version });
 

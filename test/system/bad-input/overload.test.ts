@@ -98,7 +98,7 @@ test('150 of 300 texts of one household are sent', async () => {
   const dates = createRange(30).map((index) => addCalendarDays(TODAY, index - 29));
 
   await parent.sendCommands(
-    dates.map((date) => buildConfirmBox({ childId, date }, [tablet.getSnack('Apple')])),
+    dates.map((date) => buildConfirmBox([tablet.getSnack('Apple')], { childId, date })),
   );
   await system.waitUntilSynced();
 
