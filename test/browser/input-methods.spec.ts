@@ -4,7 +4,7 @@ import { test } from './support/fixtures';
 
 const MAX_TAB_PRESSES = 60;
 
-async function tabTo(control: Locator): Promise<void> {
+async function focusWithTabKey(control: Locator): Promise<void> {
   await expect(control).toBeEnabled();
   for (let pressCount = 0; pressCount < MAX_TAB_PRESSES; pressCount += 1) {
     if (await control.evaluate((element) => element === document.activeElement)) return;
@@ -14,7 +14,7 @@ async function tabTo(control: Locator): Promise<void> {
 }
 
 async function activateByKeyboard(control: Locator): Promise<void> {
-  await tabTo(control);
+  await focusWithTabKey(control);
   await control.page().keyboard.press('Space');
 }
 

@@ -7,10 +7,10 @@ import { test } from '../support/vitest/fixture';
 
 test("S9: reusing another household's record id does not touch its record", async ({ system }) => {
   const { parent, tablet } = await system.createFamily();
-  const stranger = await system.seedFamily();
+  const otherParent = await system.seedFamily();
   const stateBefore = await parent.fetchState();
 
-  await stranger.sendCommands([{ ...buildAddChild('Eve'), childId: tablet.getChild('Mia').id }]);
+  await otherParent.sendCommands([{ ...buildAddChild('Eve'), childId: tablet.getChild('Mia').id }]);
 
   expect(await parent.fetchState()).toEqual(stateBefore);
 });

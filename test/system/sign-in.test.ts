@@ -120,7 +120,7 @@ test('with sign-up closed, listed addresses and existing accounts can sign in', 
   expect(await getResultCode(system.signIn(EMAIL))).toBe('ok');
 });
 
-test("a stranger's sign-in guesses do not block the gate code", async ({ system }) => {
+test("an unauthorized caller's sign-in guesses do not block the gate code", async ({ system }) => {
   const { callApi } = await system.signIn(EMAIL);
   await countParallelResults(20, () => verifyCode(system, '000000'));
 

@@ -30,7 +30,7 @@ function showsResult({ status, failure }: Delivery, { result }: GatewayCall): bo
   return status === result.status && failure?.code === failureCode;
 }
 
-function* findUnfoundedAcceptances({ steps }: CompletedTrace): Generator<string> {
+function* findFalseAcceptedStatuses({ steps }: CompletedTrace): Generator<string> {
   for (const step of steps) {
     const { input } = step;
     if (input.type === 'gateway-response' && input.call.result.status === 'accepted') continue;
@@ -61,7 +61,7 @@ function* findUnrecordedResults(trace: CompletedTrace): Generator<string> {
 }
 
 export function* findWrongDeliveryStatuses(trace: CompletedTrace): Generator<string> {
-  yield* findUnfoundedAcceptances(trace);
+  yield* findFalseAcceptedStatuses(trace);
   yield* findUnrecordedResults(trace);
   for (const [key, { status }] of indexDeliveries(trace.finalState)) {
     if (status === 'pending') yield `${key} is still pending`;

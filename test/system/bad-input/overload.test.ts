@@ -47,7 +47,11 @@ async function sendInParallel(parent: Parent, commands: readonly Command[]): Pro
 }
 
 /** Returns the response to a body that stays unfinished after `byteCount` bytes. */
-async function sendEndlessBody(method: string, path: string, byteCount: number): Promise<unknown> {
+async function sendUnterminatedBody(
+  method: string,
+  path: string,
+  byteCount: number,
+): Promise<unknown> {
   const headers = { 'content-type': 'application/json' };
   const request = createRequest(system.server.url + path, { method, headers });
   request.write(' '.repeat(byteCount));
@@ -156,7 +160,7 @@ test.for([
   { method: 'PUT', path: '/photos/0', limit: 300_000 },
 ])('endless bodies for $path are refused at $limit bytes', async ({ method, path, limit }) => {
   const responses = await Promise.all(
-    createRange(50).map(() => sendEndlessBody(method, path, limit + 1)),
+    createRange(50).map(() => sendUnterminatedBody(method, path, limit + 1)),
   );
 
   const expected = { error: 'payload-too-large', message: `The body exceeds ${limit} bytes` };

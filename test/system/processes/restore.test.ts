@@ -149,7 +149,7 @@ test('a confirmation whose outcome was lost in the restore is not texted again',
 
 test('codes that were used after the backup do not work again', async ({ system, operator }) => {
   const { email, callApi } = await system.seedFamily();
-  const [invitee, stranger] = await Promise.all([system.signIn(), system.signIn()]);
+  const [invitee, unauthorizedCaller] = await Promise.all([system.signIn(), system.signIn()]);
   const joinRequest = { body: await callApi('getInvite', {}) };
   await callApi('requestSignInCode', { body: { email } });
   const signInRequest = { body: { email, code: system.smtpServer.getLatestCode(email) } };
@@ -160,10 +160,10 @@ test('codes that were used after the backup do not work again', async ({ system,
   await operator.restoreDatabase();
   await system.server.restart();
 
-  expect(await getResultCode(stranger.callApi('joinHousehold', joinRequest))).toBe(
+  expect(await getResultCode(unauthorizedCaller.callApi('joinHousehold', joinRequest))).toBe(
     'invite-invalid',
   );
-  expect(await getResultCode(stranger.callApi('verifySignInCode', signInRequest))).toBe(
+  expect(await getResultCode(unauthorizedCaller.callApi('verifySignInCode', signInRequest))).toBe(
     'code-invalid',
   );
 });

@@ -81,7 +81,7 @@ test('more accounts give a client no more than 30 guesses at an invite', async (
   expect(resultCodes.filter((code) => code !== 'rate-limited')).toHaveLength(30);
 });
 
-test('a stranger who exhausts every sign-in limit does not sign the family out', async ({
+test('an unauthorized caller who exhausts every sign-in limit does not sign the family out', async ({
   system,
   connectToBoth,
 }) => {

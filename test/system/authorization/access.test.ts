@@ -20,7 +20,7 @@ interface SignedInResults {
   readonly otherHousehold: ResultCode;
 }
 
-/** What a signed-in stranger gets for a request that names the family's records. */
+/** What a signed-in non-member gets for a request that names the family's records. */
 const ENDPOINT_RESULTS: Record<EndpointName, SignedInResults | 'public'> = {
   requestSignInCode: 'public',
   verifySignInCode: 'public',
@@ -46,7 +46,7 @@ const ENDPOINT_RESULTS: Record<EndpointName, SignedInResults | 'public'> = {
 /** The socket is tested below. The others serve no household's data. */
 const OTHER_ROUTES = ['GET /live', 'GET /health', 'GET /openapi.json', 'GET /*'];
 
-/** The outcome of a command that names the family's records, in a stranger's own household. */
+/** The outcome of a command that names the family's records, in a non-member's own household. */
 const COMMAND_REJECTIONS: Record<Command['type'], RejectionCode | null> = {
   editHousehold: null,
   addChild: null,
@@ -71,7 +71,7 @@ const COMMAND_REJECTIONS: Record<Command['type'], RejectionCode | null> = {
   answerAllergen: 'snack-not-found',
 };
 
-interface Stranger {
+interface UnauthorizedCaller {
   readonly name: string;
   readonly createToken: (system: TestSystem, parent: Parent) => Promise<string>;
   readonly getExpectedResult: (results: SignedInResults) => ResultCode;
@@ -83,7 +83,7 @@ async function addAndRemoveMember(system: TestSystem, parent: Parent): Promise<P
   return member;
 }
 
-const STRANGERS: readonly Stranger[] = [
+const UNAUTHORIZED_CALLERS: readonly UnauthorizedCaller[] = [
   { name: 'no token', createToken: async () => '', getExpectedResult: () => 'session-expired' },
   {
     name: 'a token signed with another secret',
@@ -204,8 +204,11 @@ test("each example command changes a member's household", async ({ family, saveD
   }
 });
 
-describe.for(STRANGERS)('S9: with $name', ({ createToken, getExpectedResult }) => {
-  async function createStranger(system: TestSystem, { parent }: ExampleFamily): Promise<Parent> {
+describe.for(UNAUTHORIZED_CALLERS)('S9: with $name', ({ createToken, getExpectedResult }) => {
+  async function createUnauthorizedCaller(
+    system: TestSystem,
+    { parent }: ExampleFamily,
+  ): Promise<Parent> {
     const token = await createToken(system, parent);
     return createParent({ ...parent, token }, parent.householdId, system.server.url, system.clock);
   }
@@ -217,7 +220,7 @@ describe.for(STRANGERS)('S9: with $name', ({ createToken, getExpectedResult }) =
   }) => {
     const requests = await createExampleRequests(system, family);
     requests.sync.body.commands = buildExampleCommands(family).map(family.parent.buildEnvelope);
-    const stranger = await createStranger(system, family);
+    const caller = await createUnauthorizedCaller(system, family);
     const secretsPattern = await createSecretsPattern(family);
     const dataBefore = await readFamilyData(family);
     const resetDatabase = await saveDatabase();
@@ -225,7 +228,7 @@ describe.for(STRANGERS)('S9: with $name', ({ createToken, getExpectedResult }) =
     for (const name of ENDPOINT_NAMES) {
       const results = ENDPOINT_RESULTS[name];
       if (results === 'public') continue;
-      const response = stranger.callApi(name, requests[name]);
+      const response = caller.callApi(name, requests[name]);
 
       expect(await getResultCode(response), name).toBe(getExpectedResult(results));
       expect(await response.then(JSON.stringify, () => ''), name).not.toMatch(secretsPattern);
@@ -235,7 +238,7 @@ describe.for(STRANGERS)('S9: with $name', ({ createToken, getExpectedResult }) =
   });
 
   test('the socket closes without a message', async ({ system, family }) => {
-    const socket = await recordSocket(await createStranger(system, family));
+    const socket = await recordSocket(await createUnauthorizedCaller(system, family));
 
     expect(socket.isClosed()).toBe(true);
     expect(socket.messages).toEqual([]);
@@ -246,24 +249,24 @@ test("S9: no command in another household reaches the family's records", async (
   system,
   family,
 }) => {
-  const stranger = await system.seedFamily({ recipients: [] });
+  const caller = await system.seedFamily({ recipients: [] });
   const commands = buildExampleCommands(family);
   const dataBefore = await readFamilyData(family);
 
-  const { outcomes } = await stranger.sendCommands(commands);
+  const { outcomes } = await caller.sendCommands(commands);
 
   const rejections = commands.map(({ type }, index) => [type, outcomes[index]?.rejection]);
   expect(Object.fromEntries(rejections)).toEqual(COMMAND_REJECTIONS);
   expect(await readFamilyData(family)).toEqual(dataBefore);
 });
 
-test("S9: ids that a stranger used first do not affect the family's commands", async ({
+test("S9: ids that another household used first do not affect the family's commands", async ({
   system,
   family,
 }) => {
-  const stranger = await system.seedFamily();
+  const caller = await system.seedFamily();
   const commands = buildExampleCommands(family).map(family.parent.buildEnvelope);
-  await stranger.sendSync({ commands });
+  await caller.sendSync({ commands });
 
   const { outcomes, changes } = await family.parent.sendSync({ commands });
 
