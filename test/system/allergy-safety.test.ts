@@ -64,24 +64,22 @@ function listWarnedNames(text: string): string[] {
   return [...warnings].flatMap(([, names = '']) => names.split(', '));
 }
 
-test(
-  'in any order of commands, the latest text warns of each snack that is ruled out',
-  { timeout: 120_000 },
-  async ({ system }) => {
-    const checkedTexts = new Set<string>();
-    const anyLongQueue = anyArrivalOrder.filter((queue) => queue.length >= 30);
-    const property = fc.asyncProperty(anyLongQueue, async (queue) => {
-      for (const { ruledOutSnacks, latestText } of await observeBoxes(system, queue)) {
-        for (const { name } of ruledOutSnacks) {
-          expect(listWarnedNames(latestText), latestText).toContain(name);
-          checkedTexts.add(latestText);
-        }
+test('in any order of commands, the latest text warns of each snack that is ruled out', async ({
+  system,
+}) => {
+  const checkedTexts = new Set<string>();
+  const anyLongQueue = anyArrivalOrder.filter((queue) => queue.length >= 30);
+  const property = fc.asyncProperty(anyLongQueue, async (queue) => {
+    for (const { ruledOutSnacks, latestText } of await observeBoxes(system, queue)) {
+      for (const { name } of ruledOutSnacks) {
+        expect(listWarnedNames(latestText), latestText).toContain(name);
+        checkedTexts.add(latestText);
       }
-    });
+    }
+  });
 
-    // No shrinking: each run signs in, and shrinking would exceed the limit on sign-ins.
-    await fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 10, endOnFailure: true });
+  // No shrinking: each run signs in, and shrinking would exceed the limit on sign-ins.
+  await fc.assert(property, { ...PROPERTY_OPTIONS, numRuns: 10, endOnFailure: true });
 
-    expect(checkedTexts.size).toBeGreaterThan(10);
-  },
-);
+  expect(checkedTexts.size).toBeGreaterThan(10);
+});
