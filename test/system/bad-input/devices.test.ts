@@ -51,6 +51,13 @@ async function expectRecovery(device: TestDevice): Promise<void> {
   expect(device.getState().view.children).toEqual((await device.parent.fetchState()).children);
 }
 
+async function listDecidedCommandIds({ database }: TestSystem): Promise<string[]> {
+  const rows = await database.runQuery<{ id: string }>(
+    'select command_id as id from command_outcomes',
+  );
+  return rows.map(({ id }) => id);
+}
+
 test('a device with any corrupt entry opens and sends its queue', async ({
   system,
   family,
@@ -58,6 +65,7 @@ test('a device with any corrupt entry opens and sends its queue', async ({
 }) => {
   const { parent, tablet } = family;
   for (const command of buildExampleCommands(family)) await tablet.runCommand(command);
+  const queuedIds = tablet.getState().queue.map(({ id }) => id);
   const entries = [...tablet.storage.entries];
   const anyCorruptEntry = fc
     .constantFrom(...entries)
@@ -65,12 +73,15 @@ test('a device with any corrupt entry opens and sends its queue', async ({
   const resetDatabase = await saveDatabase();
 
   const property = fc.asyncProperty(anyCorruptEntry, async (corruptEntry) => {
+    const [corruptKey] = corruptEntry;
+    const intactIds = queuedIds.filter((id) => !corruptKey.endsWith(id));
     const storage = new MemoryStore();
     await storage.writeEntries(new Map([...entries, corruptEntry]));
 
     const device = await system.openDevice(parent, storage);
 
     await expectRecovery(device);
+    expect(await listDecidedCommandIds(system)).toEqual(expect.arrayContaining(intactIds));
     await device.close();
   });
   await fc.assert(property.afterEach(resetDatabase), PROPERTY_OPTIONS);
@@ -79,13 +90,17 @@ test('a device with any corrupt entry opens and sends its queue', async ({
 test('a device sends its queue after any corrupt response', async ({ system, family }) => {
   const device = await openInterceptedDevice(system, family.parent);
   const anyResponse = anyCorruptJsonOf(await family.parent.sendSync());
+  let runCount = 0;
 
   const property = fc.asyncProperty(anyResponse, async (body) => {
+    runCount += 1;
+    const name = `Nest ${runCount}`;
     device.replaceNextResponse(body);
 
-    await device.runCommand({ type: 'editHousehold', fields: { name: 'Nest' } });
+    await device.runCommand({ type: 'editHousehold', fields: { name } });
 
     await expectRecovery(device);
+    expect((await family.parent.fetchState()).household).toMatchObject({ name });
   });
   await fc.assert(property, PROPERTY_OPTIONS);
 });
