@@ -60,10 +60,15 @@ test('S3: a queue longer than one request is applied in order', async ({ system 
       today: TODAY,
     });
   }
+  const queuedIds = tablet.getState().queue.map(({ id }) => id);
+  const socket = await recordSocket(parent);
 
   tablet.network.reconnect();
   await system.waitUntilSynced();
 
+  await expect
+    .poll(() => socket.listDeltas().flatMap(({ outcomes }) => outcomes))
+    .toEqual(queuedIds.map((commandId) => ({ commandId, rejection: null })));
   const { snacks } = await parent.fetchState();
   expect(snacks.get(snackId)?.name).toBe('Pear 250');
   expect(tablet.getState().rejections).toEqual([]);
@@ -144,6 +149,8 @@ test('S6: a command survives a server outage', async ({ system }) => {
   const { tablet, recipient } = await system.createFamily();
   await system.server.close();
   await tablet.confirmBox('Mia', ['Apple']);
+  await tablet.requestSnapshot();
+  expect(tablet.getState().connection).toBe('offline');
 
   await system.server.restart();
   await system.waitUntilSynced();
