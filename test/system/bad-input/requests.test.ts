@@ -59,10 +59,16 @@ test('no edge value in any field of a request causes a server error', async ({
   }
 });
 
-test('no body of any content type causes a server error', async ({ system }) => {
-  const { token } = await system.seedFamily();
+test('no body of any content type causes a server error', async ({ system, family }) => {
+  const { token } = family.parent;
+  const examples = await createExampleRequests(system, family);
   const anyEndpoint = fc.constantFrom(
-    ...Object.values(ENDPOINTS).filter((endpoint) => 'body' in endpoint),
+    ...Object.entries(ENDPOINTS)
+      .filter(([, endpoint]) => 'body' in endpoint)
+      .map(([name, { method, path }]) => ({
+        method,
+        path: buildPath(path, examples[name as EndpointName]),
+      })),
   );
   const anyContentType = fc.constantFrom(
     'application/json',
