@@ -58,8 +58,17 @@ test.describe('speech', () => {
       ]);
   });
 
-  test("uses the device's language, and is silent for a sibling", async ({ openPicker }) => {
+  test("uses the device's language", async ({ openPicker }) => {
     const app = await openPicker({ locale: 'de-DE' });
+    const listUtterances = await recordSpeech(app.page);
+
+    await app.pressButton('Mia');
+
+    await expect.poll(listUtterances).toEqual(['de: Mia']);
+  });
+
+  test('is silent for a sibling', async ({ openPicker }) => {
+    const app = await openPicker();
     const listUtterances = await recordSpeech(app.page);
 
     await app.pressButton('Leo');
@@ -67,7 +76,7 @@ test.describe('speech', () => {
     await app.pressButton('Home');
     await app.pressButton('Mia');
 
-    await expect.poll(listUtterances).toEqual(['de: Mia']);
+    await expect.poll(listUtterances).toEqual(['en: Mia']);
   });
 });
 

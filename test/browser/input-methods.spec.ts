@@ -40,7 +40,7 @@ test('the arrow keys move between tabs', async ({ openParentArea }) => {
   await expect(app.getByRole('tab', 'Settings')).toBeFocused();
 });
 
-test('a dialog holds the focus, and gives it back on Escape', async ({ openParentArea }) => {
+test('a dialog traps the focus', async ({ openParentArea }) => {
   const app = await openParentArea('Settings');
   await activateByKeyboard(app.getButton('Sign out'));
   const cancelButton = app.getButton('Cancel', app.page.getByRole('dialog'));
@@ -49,6 +49,12 @@ test('a dialog holds the focus, and gives it back on Escape', async ({ openParen
   await app.page.keyboard.press('Tab');
   await app.page.keyboard.press('Tab');
   await expect(cancelButton).toBeFocused();
+});
+
+test('Escape returns the focus to the button that opened a dialog', async ({ openParentArea }) => {
+  const app = await openParentArea('Settings');
+  await activateByKeyboard(app.getButton('Sign out'));
+  await expect(app.getButton('Cancel', app.page.getByRole('dialog'))).toBeFocused();
 
   await app.page.keyboard.press('Escape');
   await expect(app.getButton('Sign out')).toBeFocused();

@@ -27,22 +27,30 @@ async function deployNewVersion(deployDirectory: string, pageTitle: string): Pro
   await editWebFile(path.join(webDirectory, 'sw.js'), /(?<="index.html",revision:")\w+/, 'next');
 }
 
-test('a German family sends a box, then another from an offline start', async ({
-  system,
-  launchApp,
-}) => {
+test.describe('a German family', () => {
   const firstText = 'Brotdose von Mia für den 07.01.2027: Apfel ×2, Wasser.';
   const secondText = 'Brotdose von Mia für den 07.01.2027: Apfel ×2, Wasser, Banane.';
-  const app = await launchApp({ locale: 'de-DE' });
 
-  await test.step(`the first text takes at most ${MAX_TAP_COUNT} taps, PIN included`, async () => {
-    const tapCount = await runGuidedStart(app, PIN);
+  test.use({ familyOptions: { language: 'de' } });
+
+  test(`sends its first text in at most ${MAX_TAP_COUNT} taps, PIN included`, async ({
+    system,
+    launchApp,
+  }) => {
+    const tapCount = await runGuidedStart(await launchApp({ locale: 'de-DE' }), PIN);
+
     expect(tapCount).toBeLessThanOrEqual(MAX_TAP_COUNT);
     await expect.poll(() => system.listTextsTo(MUM)).toEqual([firstText]);
   });
 
-  await test.step('the app starts and confirms without a network', async () => {
-    await waitForServiceWorker(app);
+  test('sends one text for a box confirmed after an offline start', async ({
+    system,
+    otherDevice,
+    openPicker,
+  }) => {
+    await otherDevice.confirmBox('Mia', ['Apfel', 'Apfel', 'Wasser']);
+    const app = await openPicker({ locale: 'de-DE' });
+
     await app.disconnectNetwork();
     await app.page.reload();
     await app.pressButton('Mia');
@@ -53,9 +61,7 @@ test('a German family sends a box, then another from an offline start', async ({
       `Mia, ${app.translate('box waiting to be sent')}`,
     );
     expect(system.listTextsTo(MUM)).toEqual([firstText]);
-  });
 
-  await test.step('reconnecting sends one text', async () => {
     await app.reconnectNetwork();
     await expect(app.getButton('Mia')).toHaveAccessibleName(`Mia, ${app.translate('box ready')}`);
     await system.waitUntilSynced();

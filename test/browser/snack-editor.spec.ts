@@ -16,9 +16,7 @@ test('a suggestion fills in the picture, the category and the rest of the name',
   await expect(app.getButton('Pretzel, Grain')).toBeVisible();
 });
 
-test('a picture fills in an empty name, and warns if another snack has it', async ({
-  openParentArea,
-}) => {
+test('a picture fills in an empty name and category', async ({ openParentArea }) => {
   const app = await openParentArea('Snacks');
   await app.pressButton('Add snack');
 
@@ -27,6 +25,15 @@ test('a picture fills in an empty name, and warns if another snack has it', asyn
 
   await expect(app.getField('Name')).toHaveValue('Banana');
   await expect(app.getByRole('radio', 'Fruit')).toBeChecked();
+});
+
+test('a picture that another snack has shows a warning', async ({ openParentArea }) => {
+  const app = await openParentArea('Snacks');
+  await app.pressButton('Add snack');
+
+  await app.pressButton('Choose picture');
+  await app.pressDialogButton('Banana');
+
   await expect(app.page.getByRole('main')).toContainText('“Banana” has this picture too.');
 });
 

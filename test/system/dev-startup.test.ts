@@ -5,6 +5,7 @@ import { listenOnLoopback, LOOPBACK_HOST } from '@snackbox/dev/fakes/loopback';
 import { DEMO_EMAIL, seedDemoFamily } from '@snackbox/dev/runner/demo-family';
 import { ensureDatabase, resolvePort } from '@snackbox/dev/runner/preflight';
 import { assert, expect, onTestFinished } from 'vitest';
+import type { TestDevice } from '../support/device';
 import { createParent } from '../support/parent';
 import type { TestSystem } from '../support/system';
 import { test } from '../support/vitest/fixture';
@@ -22,6 +23,15 @@ async function startRefusingDatabase(sqlState: string): Promise<string> {
 
 function seedDemo({ database, server, smtpServer, clock }: TestSystem): Promise<void> {
   return seedDemoFamily(database.url, server.url, smtpServer, clock.getTime());
+}
+
+async function openDemoDevice(system: TestSystem): Promise<TestDevice> {
+  await seedDemo(system);
+  const account = await system.signIn(DEMO_EMAIL);
+  assert(account.householdId);
+  return system.openDevice(
+    createParent(account, account.householdId, system.server.url, system.clock),
+  );
 }
 
 test('a missing database is created', async ({ system }) => {
@@ -68,16 +78,15 @@ test('the demo family is seeded once', async ({ system }) => {
   expect(await system.database.countRows('children')).toBe(2);
 });
 
-test('the demo family has favorites and an empty box for today', async ({ system }) => {
-  await seedDemo(system);
-  const account = await system.signIn(DEMO_EMAIL);
-  assert(account.householdId);
-
-  const tablet = await system.openDevice(
-    createParent(account, account.householdId, system.server.url, system.clock),
-  );
+test('the demo family has favorites', async ({ system }) => {
+  const tablet = await openDemoDevice(system);
 
   const favorites = tablet.getState().view.favorites.get(tablet.getChild('Mia').id);
   expect(getFavoriteIds(favorites?.recentBoxes ?? [])).toContain(tablet.getSnack('Apple').id);
+});
+
+test("the demo family's box for today is a draft", async ({ system }) => {
+  const tablet = await openDemoDevice(system);
+
   expect(tablet.getBoxStatus('Mia')).toBe('draft');
 });

@@ -138,14 +138,22 @@ describe.for(listFormatNames())('%s', (formatName) => {
       expect(await photoCache.readPhoto(hash)).toBe(jpegBase64);
     });
 
-    test('its settings, session and PIN are read', async () => {
-      const device = loadAppDevice(storedDevice);
+    test('its settings are read', async () => {
+      const settings = await openSettings(loadAppDevice(storedDevice));
 
-      expect((await openSettings(device)).store.getState()).toMatchObject(expected.settings);
-      expect(await loadSession(device.secrets)).toMatchObject(expected.session);
-      expect(await checkPin(device.secrets, expected.pin, Date.now())).toMatchObject({
-        isCorrect: true,
-      });
+      expect(settings.store.getState()).toMatchObject(expected.settings);
+    });
+
+    test('its session is read', async () => {
+      const { secrets } = loadAppDevice(storedDevice);
+
+      expect(await loadSession(secrets)).toMatchObject(expected.session);
+    });
+
+    test('its PIN is accepted', async () => {
+      const { secrets } = loadAppDevice(storedDevice);
+
+      expect(await checkPin(secrets, expected.pin, Date.now())).toMatchObject({ isCorrect: true });
     });
   });
 });
