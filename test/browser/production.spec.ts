@@ -1,6 +1,6 @@
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { TODAY } from '../builders/records';
 import { PIN } from '../support/credentials';
 import { MUM } from '../support/family';
@@ -25,6 +25,13 @@ async function deployNewVersion(deployDirectory: string, pageTitle: string): Pro
   const webDirectory = path.join(deployDirectory, 'web');
   await editWebFile(path.join(webDirectory, 'index.html'), /(?<=<title>)[^<]+/, pageTitle);
   await editWebFile(path.join(webDirectory, 'sw.js'), /(?<="index.html",revision:")\w+/, 'next');
+}
+
+/** Unlike with an aborted route, these requests never reach the service worker. */
+async function rejectFetchesUntilReload(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    window.fetch = () => Promise.reject(new TypeError('Failed to fetch'));
+  });
 }
 
 test.describe('a German family', () => {
@@ -77,8 +84,10 @@ test('an idle app picks up a new version and keeps its queue', async ({
   const app = await openBuilder();
   await app.page.context().route('**/sync', (route) => route.abort());
   await app.pickSnacks(['Apple']);
-  // Pausing stops the sync retries. Requests through the old worker delay the new one's activation.
   await app.confirmBoxAndPauseClock();
+  // Fast-forwarding also fires the sync retry. A request that reaches the old worker as it stops
+  // restarts it, and Chromium then delays the new worker's activation by up to 5 minutes.
+  await rejectFetchesUntilReload(app.page);
 
   await deployNewVersion(deployDirectory, 'Snackbox 2');
   await app.page.clock.fastForward('15:00');
