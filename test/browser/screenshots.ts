@@ -1,4 +1,4 @@
-// `npm run screenshots`: captures every screen in each variant below into .cache/screenshots.
+// `npm run screenshots`: captures the screen tour in each variant below into .cache/screenshots.
 import path from 'node:path';
 import { test, type AppOptions } from './support/fixtures';
 import { TOUR_TIMEOUT_MS, tourScreens } from './support/screen-tour';

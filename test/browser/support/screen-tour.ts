@@ -185,7 +185,14 @@ async function tourPackingAndSwap({ app, inspectScreen }: Tour): Promise<void> {
   await expect(app.getButton('Confirm')).toBeVisible();
   await inspectScreen('swap');
   await app.pressButton('Home');
+}
+
+async function tourParentBuilder({ app, inspectScreen }: Tour): Promise<void> {
   await app.openParentArea();
+  await app.pressButton(app.translate('Choose for {childName}').replace('{childName}', 'Leo'));
+  await expect(app.getButton('Confirm')).toBeVisible();
+  await inspectScreen('parent-builder');
+  await app.pressButton('Home');
 }
 
 async function tourSettings(tour: Tour): Promise<void> {
@@ -211,7 +218,16 @@ async function tourSettings(tour: Tour): Promise<void> {
   await inspectScreen('gate-pin');
 }
 
-/** Walks a fresh install through every screen. */
+async function tourEmailCheck({ app, inspectScreen }: Tour): Promise<void> {
+  await app.pressButton('Forgot your PIN?');
+  await expect(app.getButton('Send code')).toBeVisible();
+  await inspectScreen('gate-email');
+  await app.pressButton('Send code');
+  await app.enterMailedCode(EMAIL);
+  await inspectScreen('gate-email-code');
+}
+
+/** Walks a fresh install through the screens. docs/development.md lists the exceptions. */
 export async function tourScreens(tour: Tour): Promise<void> {
   const otherDevice = await seedFamily(tour);
   await tourOnboarding(tour, otherDevice);
@@ -220,5 +236,7 @@ export async function tourScreens(tour: Tour): Promise<void> {
   await tourRecordTabs(tour);
   await tourAllergies(tour);
   await tourPackingAndSwap(tour);
+  await tourParentBuilder(tour);
   await tourSettings(tour);
+  await tourEmailCheck(tour);
 }
