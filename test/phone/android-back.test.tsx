@@ -1,10 +1,8 @@
 import { afterEach, beforeEach, expect, test } from '@jest/globals';
-import { App } from '@snackbox/app/src/app';
-import { createPhoneDevice } from '@snackbox/app/src/device/phone/phone-device';
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { startRemoteSystem, type RemoteSystem } from '../support/remote-system';
-import { pressButton, selectTab, setUpHousehold, signIn } from './app-actions';
+import { launchApp, pressButton, selectTab, setUpHousehold, signIn } from './app-actions';
 import { installNodeNetwork } from './fakes/network';
 
 let system: RemoteSystem | undefined;
@@ -12,7 +10,7 @@ let system: RemoteSystem | undefined;
 beforeEach(async () => {
   installNodeNetwork();
   system = await startRemoteSystem();
-  render(<App device={createPhoneDevice(system.getState().serverUrl)} />);
+  launchApp(system);
   await signIn(system);
   await setUpHousehold();
 });

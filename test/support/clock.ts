@@ -1,5 +1,9 @@
 import type { CancelTimer } from '@snackbox/core/runtime';
 import type { Clock } from '@snackbox/server/scheduling/clock';
+import { TODAY } from '../builders/records';
+
+/** Local time. Not near a quarter hour, where some time zone has a rate limit's window end. */
+export const START_TIME = new Date(`${TODAY}T07:16:00`).getTime();
 
 interface Timer {
   readonly dueAt: number;

@@ -1,5 +1,5 @@
 import { test as baseTest, inject, type TestAPI } from 'vitest';
-import { TODAY } from '../../builders/records';
+import { START_TIME } from '../clock';
 import {
   startProcessSystem,
   startSystem,
@@ -7,9 +7,6 @@ import {
   type SystemOptions,
   type TestSystem,
 } from '../system';
-
-/** Local time. Not near a quarter hour, where some time zone has a rate limit's window end. */
-export const START_TIME = new Date(`${TODAY}T07:16:00`).getTime();
 
 export function createSystemTest<System extends TestSystem | ProcessSystem>(
   start: (options: SystemOptions) => Promise<System>,

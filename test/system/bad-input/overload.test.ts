@@ -14,12 +14,12 @@ import {
 import { beforeAll, describe, expect, inject, test } from 'vitest';
 import { KIWI, TODAY } from '../../builders/records';
 import { countParallelResults, getResultCode } from '../../support/api-results';
+import { START_TIME } from '../../support/clock';
 import { DAD } from '../../support/family';
 import type { Parent } from '../../support/parent';
 import { createImage, uploadPhoto } from '../../support/photos';
 import { createRange } from '../../support/range';
 import { startProcessSystem, type Family, type ProcessSystem } from '../../support/system';
-import { START_TIME } from '../../support/vitest/fixture';
 
 let system: ProcessSystem;
 

@@ -1,9 +1,19 @@
 // What a user does on screen, where several test files need it.
 import { expect } from '@jest/globals';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { App } from '@snackbox/app/src/app';
+import { createPhoneDevice } from '@snackbox/app/src/device/phone/phone-device';
+import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { createTestClock, START_TIME } from '../support/clock';
 import { DAD, MUM } from '../support/family';
 import type { RemoteSystem } from '../support/remote-system';
+
+/** The app's clock starts at `START_TIME`, as the server's does, so no test crosses midnight. */
+export function launchApp(system: RemoteSystem): void {
+  const device = createPhoneDevice(system.getState().serverUrl);
+  const runtime = { ...device.runtime, getTime: createTestClock(START_TIME).getTime };
+  render(<App device={{ ...device, runtime }} />);
+}
 
 export async function pressButton(name: string): Promise<void> {
   await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
