@@ -24,6 +24,8 @@ test('a child fills a box on a fresh install, and both parents get the text', as
   }
 
   await pressButton('Parent area');
+  // Today requests the history on opening. Its response must not arrive after the test has ended.
+  await screen.findByText('There are no older boxes.');
   expect(await screen.findByText(/^Sent \d/)).toBeOnTheScreen();
   const content = `Mia's lunchbox for ${TODAY}: Apple ×2, Water.`;
   const { texts } = system.getState();
