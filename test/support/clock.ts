@@ -17,7 +17,7 @@ export interface TestClock extends Clock {
 }
 
 export function createTestClock(startTime = Date.now()): TestClock {
-  const timeoutsByTimer = new Map<Timer, NodeJS.Timeout>();
+  const timeoutsByTimer = new Map<Timer, ReturnType<typeof setTimeout>>();
   let offsetMs = startTime - Date.now();
 
   function getTime(): number {
