@@ -46,6 +46,24 @@ async function createFamilyWithFailedWarning(system: TestSystem): Promise<Family
   return family;
 }
 
+function setRecipientEnabled({ tablet, recipient }: Family, enabled: boolean): Promise<void> {
+  return tablet.runCommand({
+    type: 'editRecipient',
+    recipientId: recipient.id,
+    fields: { enabled },
+  });
+}
+
+async function resendBox(system: TestSystem, { parent, tablet }: Family): Promise<void> {
+  const box = tablet.getBox('Mia');
+  assert(hasConfirmation(box));
+  await parent.callApi('resendBox', {
+    params: { id: box.id },
+    body: createResendRequest(box, tablet.getState().view),
+  });
+  await system.waitUntilSynced();
+}
+
 test('a new allergy warns of the unchecked snacks in a sent box', async ({ system }) => {
   const { tablet } = await system.createFamily();
   await sendBox(system, tablet);
@@ -135,16 +153,43 @@ test('a warning that fails is mailed to the parents', async ({ system }) => {
 });
 
 test('Resend after a failed warning texts the box with its warning', async ({ system }) => {
-  const { parent, tablet } = await createFamilyWithFailedWarning(system);
+  const family = await createFamilyWithFailedWarning(system);
   acceptTexts(system.gateway);
-  const box = tablet.getBox('Mia');
-  assert(hasConfirmation(box));
 
-  await parent.callApi('resendBox', {
-    params: { id: box.id },
-    body: createResendRequest(box, tablet.getState().view),
-  });
-  await system.waitUntilSynced();
+  await resendBox(system, family);
 
   expect(system.listTextsTo(MUM)).toEqual([BOX_TEXT, WARNING_TEXT, WARNED_BOX_TEXT]);
+});
+
+test('Resend warns a recipient who was disabled when the warning arose', async ({ system }) => {
+  const family = await createAllergicFamily(system);
+  await sendBox(system, family.tablet);
+  await setRecipientEnabled(family, false);
+  await answerAllergen(family.tablet, 'Apple', 'contains');
+  await setRecipientEnabled(family, true);
+  await system.waitUntilSynced();
+
+  await resendBox(system, family);
+
+  expect(system.listTextsTo(MUM)).toEqual([BOX_TEXT, WARNED_BOX_TEXT]);
+});
+
+test('Resend warns a recipient who was disabled while the warning was queued', async ({
+  system,
+}) => {
+  const family = await createAllergicFamily(system);
+  const { tablet } = family;
+  await sendBox(system, tablet);
+  // Both commands arrive in one request, so the warning cannot be sent between them.
+  tablet.network.disconnect();
+  await answerAllergen(tablet, 'Apple', 'contains');
+  await setRecipientEnabled(family, false);
+  tablet.network.reconnect();
+  await system.waitUntilSynced();
+  await setRecipientEnabled(family, true);
+  await system.waitUntilSynced();
+
+  await resendBox(system, family);
+
+  expect(system.listTextsTo(MUM)).toEqual([BOX_TEXT, WARNED_BOX_TEXT]);
 });

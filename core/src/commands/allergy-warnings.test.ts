@@ -104,3 +104,109 @@ describe('a warning that fails', () => {
     expect(household.boxStatus).toBe('sent');
   });
 });
+
+function disableDadBeforeWarning(): void {
+  household.editRecipient(DAD, { enabled: false });
+  household.answerAllergen(APPLE, 'contains');
+  household.completeText(MUM, 'accepted');
+}
+
+function disableDadWhileWarningIsQueued(): void {
+  household.answerAllergen(APPLE, 'contains');
+  household.editRecipient(DAD, { enabled: false });
+  household.completeText(MUM, 'accepted');
+  household.completeText(DAD, 'cancelled');
+}
+
+describe.each([
+  ['before a warning', disableDadBeforeWarning],
+  ['while a warning is queued', disableDadWhileWarningIsQueued],
+])('a recipient who is disabled %s', (_, disableDad) => {
+  beforeEach(disableDad);
+
+  test('leaves the box sent', () => {
+    expect(household.boxStatus).toBe('sent');
+  });
+
+  test('is not offered Resend', () => {
+    expect(household.createResendRequest().recipients).toEqual([]);
+  });
+
+  test('is not texted on being enabled', () => {
+    expect(household.editRecipient(DAD, { enabled: true }).texts).toEqual([]);
+  });
+
+  describe('and enabled again', () => {
+    beforeEach(() => {
+      household.editRecipient(DAD, { enabled: true });
+    });
+
+    test('turns the box back to confirmed', () => {
+      expect(household.boxStatus).toBe('confirmed');
+    });
+
+    test('is the only recipient of a Resend', () => {
+      expect(listTextedIds(household.resendBox())).toEqual([DAD.id]);
+    });
+
+    test('is not texted by a repeated confirmation', () => {
+      expect(household.confirmBox([APPLE, WATER]).texts).toEqual([]);
+    });
+
+    test('is not offered Resend once the resent text is accepted', () => {
+      household.resendBox();
+      household.completeText(DAD, 'accepted');
+      expect(household.createResendRequest().recipients).toEqual([]);
+    });
+
+    test('is not offered Resend once the warning is lifted', () => {
+      household.answerAllergen(APPLE, 'free');
+      expect(household.createResendRequest().recipients).toEqual([]);
+    });
+
+    test('is not texted by a Resend that arrives after the warning is lifted', () => {
+      const request = household.createResendRequest();
+      household.answerAllergen(APPLE, 'free');
+      expect(household.resendBox(request).texts).toEqual([]);
+    });
+  });
+});
+
+test('a recipient who was warned before being disabled is not offered Resend', () => {
+  household.answerAllergen(APPLE, 'contains');
+  household.completeText(DAD, 'accepted');
+  household.editRecipient(DAD, { enabled: false });
+  household.answerAllergen(APPLE, 'contains');
+  household.editRecipient(DAD, { enabled: true });
+  expect(household.createResendRequest().recipients).toEqual([]);
+});
+
+test('no warning is recorded for a disabled recipient without the box text', () => {
+  household.editRecipient(DAD, { enabled: false });
+  household.confirmBox([CHEESE]);
+  household.answerAllergen(CHEESE, 'contains');
+  const warnings = household.box.deliveries.filter(({ kind }) => kind === 'warning');
+  expect(warnings).toMatchObject([{ recipientId: MUM.id }]);
+});
+
+describe('a warning that was cancelled because its cause was lifted', () => {
+  beforeEach(() => {
+    household.answerAllergen(APPLE, 'contains');
+    household.answerAllergen(APPLE, 'free');
+    household.completeText(MUM, 'cancelled');
+    household.completeText(DAD, 'cancelled');
+  });
+
+  test('leaves the box sent', () => {
+    expect(household.boxStatus).toBe('sent');
+  });
+
+  test('offers no Resend', () => {
+    expect(household.createResendRequest().recipients).toEqual([]);
+  });
+
+  test('offers no Resend when another warning is queued', () => {
+    household.answerAllergen(WATER, 'contains');
+    expect(household.createResendRequest().recipients).toEqual([]);
+  });
+});

@@ -1,11 +1,14 @@
 import type { CalendarDate } from '../records/calendar-date';
 import { applyChanges, type Changes } from '../records/changes';
+import type { Child } from '../records/child';
 import { listByCreation } from '../records/household-state';
+import type { Recipient } from '../records/recipient';
 import { listBoxWarnings, type AllergyWarning } from '../rules/allergies';
 import { countDaysBetween, getPossibleDates } from '../rules/box-date';
-import { hasConfirmation } from '../rules/confirmation';
+import { hasConfirmation, type ConfirmedBox } from '../rules/confirmation';
 import { isSameFood } from '../rules/contents';
-import { queueBoxTexts } from './box-texts';
+import { hasBoxText } from '../rules/deliveries';
+import { queueBoxTexts, recordCancelledWarnings, type QueuedBoxTexts } from './box-texts';
 import { acceptCommand, type CommandContext, type Decision } from './decision';
 
 /** A warning is new unless the parents already had it, or a stronger one, for that food. */
@@ -31,6 +34,20 @@ function isUpcoming(date: CalendarDate, deviceDate: CalendarDate, timestamp: num
   return date >= earliest || (daysAhead >= 0 && daysAhead <= MAX_DAYS_AHEAD);
 }
 
+/** A disabled recipient's warning is recorded as cancelled, so that enabling them offers Resend. */
+function queueWarnings(
+  box: ConfirmedBox,
+  child: Child,
+  recipients: readonly Recipient[],
+): QueuedBoxTexts {
+  const enabledRecipients = recipients.filter((recipient) => recipient.enabled);
+  const skippedRecipients = recipients.filter(
+    (recipient) => !recipient.enabled && hasBoxText(box, recipient),
+  );
+  const updatedBox = recordCancelledWarnings(box, skippedRecipients);
+  return queueBoxTexts('warning', updatedBox, child, enabledRecipients);
+}
+
 /** Accepts `changes`, and texts a warning for each upcoming box in which they rule out a snack. */
 export function acceptWithAllergyWarnings(
   { state, timestamp }: CommandContext,
@@ -38,7 +55,7 @@ export function acceptWithAllergyWarnings(
   today: CalendarDate,
 ): Decision {
   const newState = applyChanges(state, changes);
-  const recipients = listByCreation(state.recipients).filter((recipient) => recipient.enabled);
+  const recipients = listByCreation(state.recipients);
 
   const queued = [...state.boxes.values()]
     .filter(hasConfirmation)
@@ -46,7 +63,7 @@ export function acceptWithAllergyWarnings(
     .filter((box) => hasNewWarning(listBoxWarnings(state, box), listBoxWarnings(newState, box)))
     .flatMap((box) => {
       const child = newState.children.get(box.childId);
-      return child ? queueBoxTexts('warning', box, child, recipients) : [];
+      return child ? queueWarnings(box, child, recipients) : [];
     });
 
   const boxes = queued.map(({ box }) => box);

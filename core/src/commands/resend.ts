@@ -40,7 +40,7 @@ export function resendBox(state: HouseholdState, boxKey: BoxKey, request: Resend
   const recipients = listByCreation(state.recipients).filter((recipient) => {
     const requested = request.recipients.find(({ recipientId }) => recipientId === recipient.id);
     const isUnchanged = requested?.attemptCount === countAttempts(previousBox, recipient.id);
-    return isUnchanged && isTextMissing(previousBox, recipient);
+    return isUnchanged && isTextMissing(previousBox, recipient, state);
   });
   if (recipients.length === 0) return ignoreCommand();
 

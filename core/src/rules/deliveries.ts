@@ -41,29 +41,47 @@ export function findWarningDelivery(box: Box, recipientId: string): BoxDelivery 
   return delivery?.attempt === countAttempts(box, recipientId) ? delivery : undefined;
 }
 
-function isBoxTextMissing(box: Box, recipient: Recipient): boolean {
+/** Whether a text with the confirmed contents was accepted for `recipient`, or is under way. */
+export function hasBoxText(box: Box, recipient: Recipient): boolean {
   const status = findDeliveryToCurrentNumber(box, recipient)?.status;
-  return recipient.enabled && hasConfirmation(box) && status !== 'accepted' && status !== 'pending';
+  return status === 'accepted' || status === 'pending';
+}
+
+function isBoxTextMissing(box: Box, recipient: Recipient): boolean {
+  return recipient.enabled && hasConfirmation(box) && !hasBoxText(box, recipient);
 }
 
 function hasWarningFailed(box: Box, recipient: Recipient): boolean {
   return recipient.enabled && findWarningDelivery(box, recipient.id)?.status === 'failed';
 }
 
-/** A failed warning text matters only while this is true. */
+/** A failed or cancelled warning text matters only while this is true. */
 export function hasCurrentWarning(box: Box, state: HouseholdState): boolean {
   return listBoxWarnings(state, box).length > 0;
 }
 
+/**
+ * Whether the recipient's warning was cancelled although the box needs one. A warning that was
+ * cancelled because its cause was lifted is replaced as soon as an upcoming box has another.
+ */
+function hasMissedWarning(box: Box, recipient: Recipient, state: HouseholdState): boolean {
+  const isCancelled = findWarningDelivery(box, recipient.id)?.status === 'cancelled';
+  return recipient.enabled && isCancelled && hasCurrentWarning(box, state);
+}
+
 /** Whether a Resend that names `recipient` texts them. */
-export function isTextMissing(box: Box, recipient: Recipient): boolean {
-  return isBoxTextMissing(box, recipient) || hasWarningFailed(box, recipient);
+export function isTextMissing(box: Box, recipient: Recipient, state: HouseholdState): boolean {
+  return (
+    isBoxTextMissing(box, recipient) ||
+    hasWarningFailed(box, recipient) ||
+    hasMissedWarning(box, recipient, state)
+  );
 }
 
 /** Returns the recipients for whom Resend is offered. */
 export function listResendRecipients(box: Box, state: HouseholdState): Recipient[] {
   const isMissing = hasCurrentWarning(box, state) ? isTextMissing : isBoxTextMissing;
-  return listByCreation(state.recipients).filter((recipient) => isMissing(box, recipient));
+  return listByCreation(state.recipients).filter((recipient) => isMissing(box, recipient, state));
 }
 
 /** Whether a confirmation texts `recipient`. Only a parent repeats a text that may have arrived. */
@@ -88,6 +106,7 @@ export function getBoxStatus(box: Box, state: HouseholdState): BoxStatus {
 
   const deliveries = listCurrentDeliveries(box, recipients);
   if (deliveries.some(({ status }) => status === 'failed')) return 'failed';
+  if (recipients.some((recipient) => hasMissedWarning(box, recipient, state))) return 'confirmed';
   const areAllAccepted = deliveries.every(
     ({ status, recipientId, phoneRevision }) =>
       status === 'accepted' && phoneRevision === state.recipients.get(recipientId)?.phoneRevision,

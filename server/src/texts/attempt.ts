@@ -56,7 +56,7 @@ async function findReasonNotToSend(
   return findExceededLimit(services, text, phone);
 }
 
-/** Returns none for a warning text that a later text to the same recipient repeats anyway. */
+/** Returns none for a warning text that a later delivery to the same recipient supersedes. */
 async function readWarnings(
   { database }: AttemptServices,
   { householdId, request, hasAllergies }: ClaimedText,

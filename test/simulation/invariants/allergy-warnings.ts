@@ -17,7 +17,7 @@ function isKnownFreeOf(state: HouseholdState, chosen: ChosenSnack, allergen: All
   );
 }
 
-function isSafeToPack(state: HouseholdState, { childId, confirmation }: Box): boolean {
+export function isSafeToPack(state: HouseholdState, { childId, confirmation }: Box): boolean {
   const allergies = state.children.get(childId)?.allergies ?? [];
   const snacks = confirmation?.slots.filter((snack) => snack !== null) ?? [];
   return allergies.every(({ allergen }) =>

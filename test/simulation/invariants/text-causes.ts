@@ -6,6 +6,7 @@ import type { Recipient } from '@snackbox/core/records/recipient';
 import { describeSubmission, type DecidedCommand } from '../decisions';
 import { isBoxText, isTestText, isWarningText } from '../names';
 import type { ServerStep } from '../trace';
+import { isSafeToPack } from './allergy-warnings';
 import type { BusyPeriod } from './busy-periods';
 import { describeContents, isSameChoice } from './contents';
 
@@ -119,11 +120,16 @@ function listTestTextCauses(
   return [{ description: describeSubmission(accepted), matchesText: isTestText, getObligation }];
 }
 
+/** A disabled recipient's warning is cancelled without being queued, so it is never completed. */
+function wasWarningQueued({ kind, status, completedAt }: BoxDelivery): boolean {
+  return kind === 'warning' && (status === 'pending' || completedAt !== null);
+}
+
 /** Allows one warning for each box that has one. `findMissingWarnings` checks which are due. */
 function listWarningCauses(accepted: DecidedCommand): TextCause[] {
   if (!['addAllergy', 'answerAllergen', 'editSnack'].includes(accepted.command.type)) return [];
   return [...accepted.step.after.boxes.values()]
-    .filter(({ deliveries }) => deliveries.some(({ kind }) => kind === 'warning'))
+    .filter(({ deliveries }) => deliveries.some(wasWarningQueued))
     .map(() => ({
       description: describeSubmission(accepted),
       matchesText: isWarningText,
@@ -143,8 +149,18 @@ function listResendCauses(step: ServerStep, boxId: string, request: ResendReques
     const hasLatestFailed = deliveries.some(
       ({ attempt, status }) => attempt === latestAttempt && status === 'failed',
     );
+    const isLatestCancelledWarning = deliveries.some(
+      ({ attempt, kind, status, contentsKey }) =>
+        attempt === latestAttempt &&
+        kind === 'warning' &&
+        status === 'cancelled' &&
+        contentsKey === describeContents(slots),
+    );
+    const lacksWarning = isLatestCancelledWarning && !isSafeToPack(step.before, box);
     const lacksText =
-      hasLatestFailed || !isAcceptedOrPending(findDelivery(step, { ...box, slots }, recipient));
+      hasLatestFailed ||
+      lacksWarning ||
+      !isAcceptedOrPending(findDelivery(step, { ...box, slots }, recipient));
     return requested?.attemptCount === latestAttempt && lacksText ? 'due' : 'forbidden';
   };
   return [

@@ -31,9 +31,9 @@ function RecipientStatus({
   const { label } = recipient;
   const warningDelivery = findWarningDelivery(box, recipient.id);
   const hasWarning = useSyncState(({ view }) => hasCurrentWarning(box, view));
-  const isWarningObsolete =
-    warningDelivery?.status === 'cancelled' ||
-    (warningDelivery?.status === 'failed' && !hasWarning);
+  const isWarningUnsent =
+    warningDelivery?.status === 'cancelled' || warningDelivery?.status === 'failed';
+  const isWarningObsolete = isWarningUnsent && !hasWarning;
   return (
     <>
       <DeliveryStatus subject={label} delivery={findDeliveryToCurrentNumber(box, recipient)} />
