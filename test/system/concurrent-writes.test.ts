@@ -3,8 +3,16 @@ import { expect } from 'vitest';
 import { countParallelResults, getResultCode } from '../support/api-results';
 import { blockWritesTo, lockHousehold, waitUntilWriteIsBlocked } from '../support/database-faults';
 import { DAD, MUM } from '../support/family';
+import type { Parent } from '../support/parent';
 import { createRange } from '../support/range';
 import { test } from '../support/vitest/fixture';
+
+async function addChildrenInParallel(parents: readonly Parent[]): Promise<void> {
+  const requests = parents.flatMap(({ sendCommands }) =>
+    createRange(20).map(() => sendCommands([buildAddChild('Ada')])),
+  );
+  await Promise.all(requests);
+}
 
 test('a command is decided again if another process writes before it is saved', async ({
   system,
@@ -42,15 +50,40 @@ test('S9: a write is not saved if its session is revoked after it was decided', 
   expect(await system.database.countRows('children')).toBe(0);
 });
 
+test('a limit holds when two members write through one process at once', async ({ system }) => {
+  const parent = await system.seedFamily({ childNames: [] });
+  const secondParent = await system.addParent(parent);
+
+  await addChildrenInParallel([parent, secondParent]);
+
+  expect(await system.database.countRows('children')).toBe(12);
+});
+
+test("S9: a non-member's writes fail although they share batches with a member's", async ({
+  system,
+}) => {
+  const parent = await system.seedFamily();
+  const nonMember = await system.seedFamily();
+  const { householdId } = parent;
+
+  const [nonMemberResults] = await Promise.all([
+    countParallelResults(20, () =>
+      nonMember.sendSync({
+        householdId,
+        commands: [nonMember.buildEnvelope(buildAddChild('Eve'))],
+      }),
+    ),
+    addChildrenInParallel([parent]),
+  ]);
+
+  expect(nonMemberResults).toEqual({ 'not-a-member': 20 });
+});
+
 test('a limit holds when two processes write to one household at once', async ({ system }) => {
   const parent = await system.seedFamily({ childNames: [] });
   const parentOnOtherServer = parent.connectTo((await system.addServer()).url);
 
-  await Promise.all(
-    [parent, parentOnOtherServer].flatMap(({ sendCommands }) =>
-      createRange(20).map(() => sendCommands([buildAddChild('Ada')])),
-    ),
-  );
+  await addChildrenInParallel([parent, parentOnOtherServer]);
 
   expect(await system.database.countRows('children')).toBe(12);
 });

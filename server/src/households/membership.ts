@@ -95,5 +95,5 @@ export async function leaveHousehold(
     throw new ApiError('last-member', 'The last member must set allowHouseholdDeletion to true');
   }
   await transaction.deleteFrom('households').where('id', '=', household.id).execute();
-  return { revocations: await revokeSessions(transaction, { userId }) };
+  return { isHouseholdDeleted: true, revocations: await revokeSessions(transaction, { userId }) };
 }

@@ -43,7 +43,7 @@ type HandlerInput<Name extends EndpointName> = {
   readonly ipAddress: string;
 };
 
-/** A handler gets an authorized, validated request. It returns the response, or a stream of its JSON. */
+/** A handler gets a validated request. It returns the response, or a stream of its JSON. */
 export type Handlers<Names extends EndpointName = EndpointName> = {
   readonly [Name in Names]: (
     input: HandlerInput<Name>,
@@ -79,7 +79,7 @@ function parseRequestPart(
   throw new ApiError('invalid-request', `${path}: ${issue.message}`);
 }
 
-/** Registers every entry of `ENDPOINTS`, so none can lack its handler, guard or validation. */
+/** Registers every entry of `ENDPOINTS`, each with its handler, authentication and validation. */
 export function registerEndpointRoutes(
   app: FastifyInstance,
   authenticator: Authenticator,
@@ -114,8 +114,8 @@ export function registerEndpointRoutes(
     try {
       return await callHandler(name, request, { sessionId });
     } catch (error) {
-      // An ended session is reported in preference to any other error.
-      await authorizeSession(authenticator, endpoint, sessionId);
+      // An ended session is reported in preference to any other refusal.
+      if (error instanceof ApiError) await authorizeSession(authenticator, endpoint, sessionId);
       throw error;
     }
   }

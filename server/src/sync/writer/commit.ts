@@ -19,13 +19,14 @@ export interface Mutation {
   readonly failedText?: Tables['failedTexts'];
   /** Published before `changes`, so that a session revoked here does not receive them. */
   readonly revocations?: readonly ServerEvent[];
+  /** Whether the transaction has deleted the household, so that there is nothing to save. */
+  readonly isHouseholdDeleted?: boolean;
 }
 
 export interface Commit<Decided extends Mutation = Mutation> {
   readonly household: LoadedHousehold;
   readonly mutation: Decided;
   readonly delta: Delta;
-  readonly revocations: readonly ServerEvent[];
   /** Announce the changes and the texts. */
   readonly events: readonly ServerEvent[];
 }
@@ -35,7 +36,7 @@ export function createCommit<Decided extends Mutation>(
   mutation: Decided,
 ): Commit<Decided> {
   const { changes = {}, outcomes = [], texts = [], revocations = [] } = mutation;
-  // A revocation takes a version, so that a write that was authorized before it is not saved.
+  // `revocations` take a version, so that a write that was authorized before them is not saved.
   const takesVersion = Object.keys(changes).length > 0 || revocations.length > 0;
   const version = takesVersion ? household.version + 1 : household.version;
   const delta: Delta = {
@@ -52,5 +53,5 @@ export function createCommit<Decided extends Mutation>(
     events.push({ type: 'household-changed', householdId: household.id, version, delta });
   }
   if (texts.length > 0) events.push({ type: 'texts-queued' });
-  return { household, mutation, delta, revocations, events };
+  return { household, mutation, delta, events };
 }

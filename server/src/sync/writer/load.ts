@@ -37,7 +37,10 @@ export interface LoadedHousehold {
   readonly storedOutcomes: readonly CommandOutcome[];
 }
 
-type HouseholdRow = Omit<LoadedHousehold, 'state'> & { readonly records: Changes };
+type HouseholdRow = Omit<LoadedHousehold, 'state'> & {
+  readonly targetIndex: number;
+  readonly records: Changes;
+};
 
 // The conditions are lists of ids. Joined by `or`, they would scan all of the household's rows.
 const IS_BOX_IN_READ_SET = sql`id = any(target.box_ids || array(
@@ -64,8 +67,12 @@ function selectReadSetRecords(targets: readonly WriteTarget[]): RawBuilder<Chang
   );
 }
 
-function toTargetRow({ householdId, sessionId, readSet = {}, commandIds }: WriteTarget): object {
+function toTargetRow(
+  { householdId, sessionId, readSet = {}, commandIds }: WriteTarget,
+  index: number,
+): object {
   return {
+    index,
     id: householdId,
     session_id: sessionId,
     snack_ids: readSet.snackIds,
@@ -84,6 +91,7 @@ export async function loadHouseholds(
 ): Promise<(LoadedHousehold | undefined)[]> {
   const { rows } = await sql<HouseholdRow>`
     select
+      target.index as target_index,
       households.id,
       households.version,
       households.restore_cutoff,
@@ -95,7 +103,7 @@ export async function loadHouseholds(
         where household_id = households.id and command_id = any(target.command_ids)
       ) as stored_outcomes
     from json_to_recordset(${JSON.stringify(targets.map(toTargetRow))}) as target (
-      id uuid, session_id uuid, snack_ids uuid[], reads_all_active_snacks boolean,
+      index integer, id uuid, session_id uuid, snack_ids uuid[], reads_all_active_snacks boolean,
       box_ids text[], boxes_from date, command_ids uuid[]
     )
     join households on households.id = target.id
@@ -106,9 +114,9 @@ export async function loadHouseholds(
     )
   `.execute(database);
 
-  const households = new Map<string, LoadedHousehold>();
-  for (const { records, ...household } of rows) {
-    households.set(household.id, { state: applyChanges(EMPTY_STATE, records), ...household });
+  const householdsByIndex = new Map<number, LoadedHousehold>();
+  for (const { targetIndex, records, ...household } of rows) {
+    householdsByIndex.set(targetIndex, { state: applyChanges(EMPTY_STATE, records), ...household });
   }
-  return targets.map(({ householdId }) => households.get(householdId));
+  return targets.map((_, index) => householdsByIndex.get(index));
 }

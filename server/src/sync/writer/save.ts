@@ -77,14 +77,15 @@ function buildLockStatement(commits: readonly Commit[], eventBus: EventBus): Raw
 }
 
 /**
- * Saves and announces `commits`, at most one per household, in one statement. Returns whether each
- * was saved. It is not if its household has changed since it was loaded, or is locked elsewhere.
+ * Saves and announces `candidates` in one statement, and returns whether each was saved. It is not
+ * if its household is locked elsewhere, has changed since its load, or has a later candidate.
  */
 export async function saveCommits(
   database: Database,
-  commits: readonly Commit[],
+  candidates: readonly Commit[],
   eventBus: EventBus,
 ): Promise<boolean[]> {
+  const commits = [...new Map(candidates.map((commit) => [commit.household.id, commit])).values()];
   const statements = buildWriteStatements(commits);
   const steps = [
     sql`locked as (${buildLockStatement(commits, eventBus)})`,
@@ -96,5 +97,6 @@ export async function saveCommits(
   `.execute(database);
 
   const savedIds = new Set(rows.map((row) => row.id));
-  return commits.map(({ household }) => savedIds.has(household.id));
+  const savedCommits = new Set(commits.filter(({ household }) => savedIds.has(household.id)));
+  return candidates.map((commit) => savedCommits.has(commit));
 }

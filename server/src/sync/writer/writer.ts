@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import type { Logger } from 'pino';
 import type { Database } from '../../database/database';
 import { NotAMemberError } from '../../households/not-a-member-error';
@@ -10,7 +11,9 @@ import { loadHouseholds, type LoadedHousehold, type WriteTarget } from './load';
 import { saveCommits } from './save';
 
 /** Must be pure: it runs again if another write gets there first or its batch fails. */
-type DecideMutation = (household: LoadedHousehold) => Omit<Mutation, 'revocations'>;
+type DecideMutation = (
+  household: LoadedHousehold,
+) => Omit<Mutation, 'revocations' | 'isHouseholdDeleted'>;
 
 /**
  * The path of every change to a household: load, decide, save, publish.
@@ -52,7 +55,10 @@ export function createHouseholdWriter({
   clock,
   logger,
 }: WriterDependencies): HouseholdWriter {
-  const runInOrder = createKeyedQueue();
+  // Concurrent writes, such as the results of one box's texts, would conflict with each other.
+  const runBatchedInOrder = createKeyedQueue();
+  // Writes that wait for one household's lock would otherwise take all of the pool's connections.
+  const runLockedInOrder = createKeyedQueue();
   const loadInBatch = createBatcher((targets: WriteTarget[]) =>
     loadHouseholds(database, targets, clock.getTime()),
   );
@@ -60,20 +66,26 @@ export function createHouseholdWriter({
     saveCommits(database, commits, eventBus),
   );
 
-  const commitLocked: HouseholdWriter['commitLocked'] = async (target, decide) => {
-    const savedCommit = await database.transaction().execute(async (transaction) => {
+  const commitInTransaction: HouseholdWriter['commitLocked'] = (target, decide) =>
+    database.transaction().execute(async (transaction) => {
       await lockHousehold(transaction, target.householdId);
       const [household] = await loadHouseholds(transaction, [target], clock.getTime());
       if (!household) throw new NotAMemberError();
 
-      const commit = createCommit(household, await decide(household, transaction));
-      // Not part of the save, which does nothing if `decide` has deleted the household.
-      await eventBus.notifyOtherProcesses(transaction, commit.revocations);
-      await saveCommits(transaction, [commit], eventBus);
+      const mutation = await decide(household, transaction);
+      const commit = createCommit(household, mutation);
+      await eventBus.notifyOtherProcesses(transaction, mutation.revocations ?? []);
+      const [isSaved] = await saveCommits(transaction, [commit], eventBus);
+      assert(isSaved || mutation.isHouseholdDeleted, 'A household changed while it was locked');
       return commit;
     });
-    eventBus.emitLocally([...savedCommit.revocations, ...savedCommit.events]);
-    return savedCommit;
+
+  const commitLocked: HouseholdWriter['commitLocked'] = async (target, decide) => {
+    const commit = await runLockedInOrder(target.householdId, () =>
+      commitInTransaction(target, decide),
+    );
+    eventBus.emitLocally([...(commit.mutation.revocations ?? []), ...commit.events]);
+    return commit;
   };
 
   async function commitOptimistically(
@@ -91,14 +103,15 @@ export function createHouseholdWriter({
       }
     } catch (error) {
       if (error instanceof NotAMemberError) throw error;
-      logger.warn({ error, householdId: target.householdId }, 'Batch failed; retrying write alone');
+      logger.warn({ error, householdId: target.householdId }, 'Write failed; retrying it alone');
     }
     return commitLocked(target, decide);
   }
 
   function commitBatched(target: WriteTarget, decide: DecideMutation): Promise<Commit> {
-    // In order, so that a household is in each batch at most once, and waits on one connection.
-    return runInOrder(target.householdId, () => commitOptimistically(target, decide));
+    // By session, because one that is not yet authorized must not delay the household's others.
+    const key = target.sessionId ?? target.householdId;
+    return runBatchedInOrder(key, () => commitOptimistically(target, decide));
   }
 
   return { commitBatched, commitLocked };
