@@ -67,16 +67,17 @@ export async function openAccount(
     try {
       await deleteFamilyData();
     } catch (error) {
-      // Sync has stopped by now, so the household must not stay open.
       await expireSession(session);
+      // Offline the token is still valid, and the next launch would open the household with it.
+      await device.secrets.deleteSecret('session');
       throw error;
     }
   }
 
   function handleServerError(session: SavedSession, { code }: ApiError): void {
     if (store.getState().account?.session.token !== session.token) return;
-    // If erasing fails, the revoked token makes the next launch erase again.
-    if (code === 'session-revoked') void Promise.allSettled([eraseDevice()]);
+    // If erasing fails, the household still closes, and the next launch erases again.
+    if (code === 'session-revoked') void deleteFamilyData().catch(() => expireSession(session));
     if (code === 'session-expired' || code === 'not-a-member') void expireSession(session);
   }
 
