@@ -1,5 +1,5 @@
 import type { NavigationState } from '@react-navigation/native';
-import { useContext, useRef, type ReactNode } from 'react';
+import { useContext, useRef, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useLazyModule } from '../state/use-lazy-module';
 import {
@@ -11,6 +11,7 @@ import {
 } from '../state/use-services';
 import { FormScreen } from '../ui/screen';
 import { Spinner } from '../ui/spinner';
+import { TapGuard } from '../ui/tap-guard';
 import type * as AdultScreens from './adult-screens';
 import { ChildFlow } from './child-flow';
 
@@ -31,6 +32,7 @@ interface HouseholdFlowProps {
 function HouseholdFlow({ screens }: HouseholdFlowProps): ReactNode {
   const { gate, formDrafts } = useServices();
   const { isUnlocked } = useStore(gate.store);
+  const [wasLockPressed, setWasLockPressed] = useState(false);
   // Kept when the gate locks itself, so that a parent who looked up a number can carry on.
   const parentStateRef = useRef<NavigationState>(undefined);
 
@@ -42,6 +44,7 @@ function HouseholdFlow({ screens }: HouseholdFlowProps): ReactNode {
 
   function leaveParentArea(): void {
     gate.lockGate();
+    setWasLockPressed(true);
     formDrafts.clear();
     parentStateRef.current = undefined;
   }
@@ -50,7 +53,15 @@ function HouseholdFlow({ screens }: HouseholdFlowProps): ReactNode {
     return screens ? <screens.GateScreen onCancel={onCancel} /> : <LoadingScreen />;
   }
 
-  if (!isUnlocked || !screens) return <ChildFlow renderGate={renderGate} />;
+  if (!isUnlocked || !screens) {
+    return (
+      <>
+        <ChildFlow renderGate={renderGate} />
+        {/* Lock is where the picker's lock is, so a double tap would start a face check. */}
+        {wasLockPressed && <TapGuard />}
+      </>
+    );
+  }
   return (
     <screens.ParentStack
       getInitialState={() => parentStateRef.current}

@@ -1,4 +1,5 @@
 import { useLingui } from '@lingui/react/macro';
+import type { Child } from '@snackbox/core/records/child';
 import { isChildSelected } from '@snackbox/core/records/child-selection';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Lock from 'lucide-react-native/icons/lock';
@@ -24,7 +25,7 @@ const MIN_HEIGHT_FOR_LOGO = 600;
 const LOCK_BUTTON_SIZE = 48;
 
 interface ChildTilesProps {
-  readonly onPickChild: (childId: string) => void;
+  readonly onPickChild: (child: Child) => void;
 }
 
 function ChildTiles({ onPickChild }: ChildTilesProps): ReactNode {
@@ -50,7 +51,7 @@ function ChildTiles({ onPickChild }: ChildTilesProps): ReactNode {
             child={child}
             date={date}
             width={tileWidth}
-            onPress={() => onPickChild(child.id)}
+            onPress={() => onPickChild(child)}
           />
         ))}
       </Row>
