@@ -27,14 +27,13 @@ export function getSendProgress(
   boxKey: BoxKey,
   { isResponseOverdue = false }: { isResponseOverdue?: boolean } = {},
 ): SendProgress {
-  const box = getBox(view.boxes, boxKey);
-  const status = getBoxStatus(box, view);
-  // `view` includes the queue, so a queued confirmation keeps this status only if no text is due.
-  if (status === 'sent') return 'sent';
   if (hasQueuedConfirmation(queue, boxKey)) {
     const isUnreachable = connection === 'offline' || connection === 'update-needed';
     return isUnreachable || isResponseOverdue ? 'waiting-for-network' : 'sending';
   }
+  const box = getBox(view.boxes, boxKey);
+  const status = getBoxStatus(box, view);
+  if (status === 'sent') return 'sent';
   const recipients = [...view.recipients.values()];
   const isTextPending = listCurrentDeliveries(box, recipients).some(
     (delivery) => delivery.status === 'pending',
