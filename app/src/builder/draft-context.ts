@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import type { Draft } from './use-draft';
 
-/** Lets a tap reach the slots, buttons and palette without rendering the views around them. */
+/** Lets a tap reach the slots and buttons without rendering the views around them. */
 export const DraftContext = createContext<Draft | null>(null);
 
 export function useCurrentDraft(): Draft {

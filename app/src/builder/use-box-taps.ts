@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { Child } from '@snackbox/core/records/child';
 import type { Snack } from '@snackbox/core/records/snack';
 import { getSlotIds } from '@snackbox/core/rules/contents';
-import { clearSlot, fillNextSlot } from '@snackbox/core/rules/slots';
+import { clearSlot, fillSlot } from '@snackbox/core/rules/slots';
 import useLatestCallback from 'use-latest-callback';
 import { useDevice } from '../state/use-services';
 import type { Draft } from './use-draft';
@@ -27,7 +27,7 @@ export function useBoxTaps(child: Child, draft: Draft, shakeBox: () => void): Bo
   const pickSnack = useLatestCallback((snack: Snack): void => {
     if (!acceptTap(snack.id)) return;
     speakText(snack.name);
-    const result = fillNextSlot(slots, snack, draft.nextIndex);
+    const result = fillSlot(slots, snack, draft.nextIndex);
     if (!result.ok) {
       shakeBox();
       announceToScreenReader(

@@ -12,7 +12,6 @@ import { getPhotoUri } from './data-uris';
 import { Drawing } from './drawing';
 import { usePictureSources } from './picture-sources';
 
-const PHOTO_RETRY_DELAY_MS = 3000;
 const STRIKE_PATTERN =
   'M0 20L20 0M0 47L47 0M0 74L74 0M0 100L100 0M26 100L100 26M53 100L100 53M80 100L100 80';
 
@@ -43,7 +42,6 @@ function Photo({ hash, size }: { readonly hash: string; readonly size: number })
     staleTime: Infinity,
     // The device that took the photo may not have uploaded it yet.
     retry: true,
-    retryDelay: PHOTO_RETRY_DELAY_MS,
   });
   if (uri === undefined) return <PicturePlaceholder size={size} />;
   return (

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { APPLE, buildRecords, buildSlots, buildSnack, WATER } from '../../../test/builders/records';
-import { clearSlot, fillNextSlot } from './slots';
+import { clearSlot, fillSlot } from './slots';
 
 test('a snack fills an empty slot, up to three of a kind', () => {
-  expect(fillNextSlot(buildSlots([APPLE, null, APPLE]), APPLE, 1)).toEqual({
+  expect(fillSlot(buildSlots([APPLE, null, APPLE]), APPLE, 1)).toEqual({
     ok: true,
     value: buildSlots([APPLE, APPLE, APPLE]),
   });
@@ -15,7 +15,7 @@ test.each([
   ['box-full', buildRecords(9, buildSnack), APPLE],
 ])('a tap that cannot add fails as %s', (code, snacks, snack) => {
   const slots = buildSlots(snacks);
-  expect(fillNextSlot(slots, snack, slots.indexOf(null))).toEqual({ ok: false, code });
+  expect(fillSlot(slots, snack, slots.indexOf(null))).toEqual({ ok: false, code });
 });
 
 test('clearing a slot does not move the others', () => {
@@ -23,7 +23,7 @@ test('clearing a slot does not move the others', () => {
 });
 
 test('a swap fills its own slot, not an earlier gap', () => {
-  expect(fillNextSlot(buildSlots([null, WATER]), APPLE, 2)).toEqual({
+  expect(fillSlot(buildSlots([null, WATER]), APPLE, 2)).toEqual({
     ok: true,
     value: buildSlots([null, WATER, APPLE]),
   });

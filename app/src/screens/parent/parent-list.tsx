@@ -12,7 +12,7 @@ interface ParentListProps<Item> {
   /** Whether the items are drawn as the cells of one card. */
   readonly isCard?: boolean;
   /** About as many items as fill a phone's screen. */
-  readonly initialItemCount?: number;
+  readonly itemsPerScreen?: number;
   readonly emptyState?: ReactElement;
   readonly footer?: ReactElement;
 }
@@ -23,7 +23,7 @@ export function ParentList<Item extends { id: string }>({
   items,
   renderItem,
   isCard = true,
-  initialItemCount = 8,
+  itemsPerScreen = 8,
   emptyState,
   footer,
 }: ParentListProps<Item>): ReactNode {
@@ -40,8 +40,8 @@ export function ParentList<Item extends { id: string }>({
     <FlatList
       data={items}
       renderItem={renderCell}
-      initialNumToRender={initialItemCount}
-      maxToRenderPerBatch={initialItemCount}
+      initialNumToRender={itemsPerScreen}
+      maxToRenderPerBatch={itemsPerScreen}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={layoutStyles.page}

@@ -4,7 +4,7 @@ import type { Allergen } from '@snackbox/core/records/allergen';
 import type { Snack } from '@snackbox/core/records/snack';
 import { getAllergenKey, getAllergenRisk, listAllergens } from '@snackbox/core/rules/allergies';
 import { useState, type ReactNode } from 'react';
-import { useActiveSnacks, useChildren } from '../../../state/use-household';
+import { useChildren } from '../../../state/use-household';
 import { Button } from '../../../ui/button';
 import { PageFooter, PageHeader } from '../../../ui/page';
 import { Screen } from '../../../ui/screen';
@@ -43,9 +43,7 @@ export function AllergenCheckScreen({
 }: PageProps<'AllergenCheck'>): ReactNode {
   const { t } = useLingui();
   const householdAllergens = listAllergens(useChildren());
-  const snacks = useSortedSnacks(
-    useActiveSnacks().filter(({ id }) => snackId === undefined || id === snackId),
-  );
+  const snacks = useSortedSnacks().filter(({ id }) => snackId === undefined || id === snackId);
   const allQuestions = listQuestions(snacks, allergen ? [allergen] : householdAllergens);
 
   // Fixed at mount: if answered rows disappeared, a double tap would answer the next snack.
@@ -67,7 +65,7 @@ export function AllergenCheckScreen({
           <Text color="quietText">{t`Read each packet. “May contain” counts as contains. A snack stays hidden until you have answered.`}</Text>
         }
         items={questions}
-        initialItemCount={6}
+        itemsPerScreen={6}
         emptyState={<NoSnacksIntro />}
         renderItem={(question) => (
           <AllergenQuestion snack={question.snack} allergen={question.allergen} />

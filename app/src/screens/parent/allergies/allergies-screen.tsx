@@ -4,7 +4,7 @@ import type { Snack } from '@snackbox/core/records/snack';
 import { getWorstRiskForChild } from '@snackbox/core/rules/allergies';
 import type { ReactNode } from 'react';
 import { SnackPicture } from '../../../pictures/snack-picture';
-import { useActiveSnacks, useChildOrClose } from '../../../state/use-household';
+import { useChildOrClose } from '../../../state/use-household';
 import { ListRow } from '../../../ui/list-row';
 import { PageHeader } from '../../../ui/page';
 import { Screen } from '../../../ui/screen';
@@ -44,12 +44,11 @@ function HiddenSnackRow({
 export function AllergiesScreen({ childId, onClose }: PageProps<'Allergies'>): ReactNode {
   const { t } = useLingui();
   const child = useChildOrClose(childId, onClose);
-  const hiddenSnacks = useSortedSnacks(
-    useActiveSnacks().filter((snack) => child && getWorstRiskForChild(snack, child) !== null),
-  );
+  const snacks = useSortedSnacks();
   if (!child) return <Screen />;
 
   const childName = child.name;
+  const hiddenSnacks = snacks.filter((snack) => getWorstRiskForChild(snack, child) !== null);
   return (
     <Screen>
       <PageHeader title={t`Allergies: ${childName}`} onBack={onClose} />

@@ -67,7 +67,7 @@ export function ChildrenTab(): ReactNode {
         />
       }
       items={children}
-      initialItemCount={5}
+      itemsPerScreen={5}
       renderItem={(child) => <ChildRow child={child} />}
       emptyState={
         <Intro

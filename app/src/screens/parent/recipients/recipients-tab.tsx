@@ -106,7 +106,7 @@ export function RecipientsTab(): ReactNode {
         </>
       }
       items={recipients}
-      initialItemCount={5}
+      itemsPerScreen={5}
       renderItem={(recipient) => <RecipientRow recipient={recipient} />}
       emptyState={
         <Intro

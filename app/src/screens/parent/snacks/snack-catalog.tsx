@@ -5,7 +5,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useState, type ReactNode } from 'react';
-import { useActiveSnacks } from '../../../state/use-household';
 import { Button } from '../../../ui/button';
 import { Intro } from '../../../ui/intro';
 import { FlexColumn, Row } from '../../../ui/layout';
@@ -21,7 +20,7 @@ const MIN_SEARCH_WIDTH = 140;
 export function SnackCatalog(): ReactNode {
   const { t } = useLingui();
   const { openPage } = useParentLinks();
-  const snacks = useSortedSnacks(useActiveSnacks());
+  const snacks = useSortedSnacks();
   const [query, setQuery] = useState('');
   const [keyCache] = useState(() => new Map<string, string>());
   const matchesQuery = createNameMatcher(query, keyCache);

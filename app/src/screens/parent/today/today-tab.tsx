@@ -75,7 +75,7 @@ export function TodayTab(): ReactNode {
       items={pastDays}
       renderItem={(day) => <HistoryDay day={day} />}
       isCard={false}
-      initialItemCount={2}
+      itemsPerScreen={2}
       footer={showsHistory ? <HistoryFooter olderBoxes={olderBoxes} /> : undefined}
     />
   );
