@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 import { PIN } from '../support/credentials';
 import type { AppDriver } from './support/app-driver';
 import { test } from './support/fixtures';
-import { leaveAppAndReturn } from './support/parent-actions';
+import { leaveAppAndReturn, tapPosition } from './support/parent-actions';
 
 const WRONG_PIN = '1357';
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -211,4 +211,16 @@ test("a parent's builder is not restored on the next day", async ({ system, open
 
   await expect(app.getButton('Choose for Mia')).toBeVisible();
   await expect(app.getButton('Confirm')).toBeHidden();
+});
+
+test('the second tap of a double tap on Lock does not open the gate', async ({
+  openParentArea,
+}) => {
+  const app = await openParentArea('Today');
+  await app.pauseClock();
+
+  await app.pressButton('Lock');
+  await tapPosition(app.getButton('Parent area'));
+
+  await expect(app.getPickerHeading()).toBeVisible();
 });

@@ -80,3 +80,11 @@ for (const durationMs of [450, 1500]) {
     await expect(app.getButton('Slot 2, Water')).toBeVisible();
   });
 }
+
+test('opening the builder is announced with the name of its child', async ({ openPicker }) => {
+  const app = await openPicker();
+
+  await app.pressButton('Mia');
+
+  await expect(app.getAnnouncement()).toHaveText('Mia');
+});

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { ENDPOINTS } from '@snackbox/core/api/endpoints';
 import { TODAY } from '../builders/records';
 import { MUM } from '../support/family';
 import type { AppDriver } from './support/app-driver';
@@ -76,6 +77,20 @@ test.describe('a sign-out that cannot delete the data', () => {
     await app.pressDialogButton('Sign out');
 
     await expect(app.getText(EXPECTED_MESSAGE)).toBeVisible();
+    await expect(app.getField('Email')).toBeVisible();
+  });
+
+  test('lasts past a reload although the server was not told', async ({ openPicker }) => {
+    const app = await openPicker();
+    await app.openParentArea('Settings');
+    await failDeletion(app);
+    await app.page.route(`**${ENDPOINTS.signOut.path}`, (route) => route.abort());
+    await app.pressButton('Sign out');
+    await app.pressDialogButton('Sign out');
+    await expect(app.getText(EXPECTED_MESSAGE)).toBeVisible();
+
+    await app.page.reload();
+
     await expect(app.getField('Email')).toBeVisible();
   });
 
