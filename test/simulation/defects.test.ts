@@ -6,7 +6,7 @@ import type { Defect } from './day-context';
 import { ACCEPTED } from './environment/gateway';
 import { START_TIME, startSimulationServer, type SimulationServer } from './environment/server';
 import type { InvariantName, Violation } from './invariants/invariants';
-import { isWarningText } from './names';
+import { isWarningText } from './text-matching';
 
 /** Most defects show on the first day. Some need a rarer conflict. */
 const MAX_DAYS_PER_DEFECT = 30;

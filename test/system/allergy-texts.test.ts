@@ -1,6 +1,5 @@
 import { createResendRequest } from '@snackbox/core/commands/resend';
-import { hasConfirmation } from '@snackbox/core/rules/confirmation';
-import { assert, expect } from 'vitest';
+import { expect } from 'vitest';
 import { buildAddAllergy, buildAnswerAllergen } from '../builders/commands';
 import type { TestDevice } from '../support/device';
 import { MUM } from '../support/family';
@@ -55,8 +54,7 @@ function setRecipientEnabled({ tablet, recipient }: Family, enabled: boolean): P
 }
 
 async function resendBox(system: TestSystem, { parent, tablet }: Family): Promise<void> {
-  const box = tablet.getBox('Mia');
-  assert(hasConfirmation(box));
+  const box = tablet.getConfirmedBox('Mia');
   await parent.callApi('resendBox', {
     params: { id: box.id },
     body: createResendRequest(box, tablet.getState().view),

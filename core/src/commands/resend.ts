@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 import { MAX_RECIPIENTS } from '../limits';
 import type { BoxKey } from '../records/box';
-import { getBox, listByCreation, type HouseholdState } from '../records/household-state';
+import { getBox, type HouseholdState } from '../records/household-state';
 import { Count, Id } from '../records/primitives';
 import { hasConfirmation, type ConfirmedBox } from '../rules/confirmation';
-import { countAttempts, isTextMissing, listResendRecipients } from '../rules/deliveries';
+import { countAttempts, listResendRecipients } from '../rules/deliveries';
 import { queueBoxTexts } from './box-texts';
 import { acceptCommand, ignoreCommand, rejectCommand, type Decision } from './decision';
 
@@ -37,10 +37,9 @@ export function resendBox(state: HouseholdState, boxKey: BoxKey, request: Resend
     return rejectCommand('box-changed');
   }
 
-  const recipients = listByCreation(state.recipients).filter((recipient) => {
+  const recipients = listResendRecipients(previousBox, state).filter((recipient) => {
     const requested = request.recipients.find(({ recipientId }) => recipientId === recipient.id);
-    const isUnchanged = requested?.attemptCount === countAttempts(previousBox, recipient.id);
-    return isUnchanged && isTextMissing(previousBox, recipient, state);
+    return requested?.attemptCount === countAttempts(previousBox, recipient.id);
   });
   if (recipients.length === 0) return ignoreCommand();
 

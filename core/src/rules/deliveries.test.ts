@@ -56,6 +56,19 @@ describe('with one of two texts accepted', () => {
   });
 });
 
+test("a Resend that arrives after a failed warning's cause is gone sends nothing", () => {
+  const household = new TestHousehold({ recipients: [MUM] });
+  household.confirmBox([APPLE]);
+  household.completeText(MUM, 'accepted');
+  household.addAllergy();
+  household.completeText(MUM, 'failed', 'gateway-rejected');
+  const request = household.createResendRequest();
+
+  household.answerAllergen(APPLE, 'free');
+
+  expect(household.resendBox(request).texts).toEqual([]);
+});
+
 describe('a failed warning whose cause is gone', () => {
   let household: TestHousehold;
 

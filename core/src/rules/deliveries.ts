@@ -35,53 +35,51 @@ export function findDeliveryToCurrentNumber(
   return delivery?.phoneRevision === recipient.phoneRevision ? delivery : undefined;
 }
 
-/** Returns the allergy warning's delivery, unless a later box text has carried the warning too. */
-export function findWarningDelivery(box: Box, recipientId: string): BoxDelivery | undefined {
-  const delivery = findCurrentDelivery(box, recipientId, 'warning');
-  return delivery?.attempt === countAttempts(box, recipientId) ? delivery : undefined;
+function isAcceptedOrPending({ status }: Delivery): boolean {
+  return status === 'accepted' || status === 'pending';
+}
+
+/**
+ * Returns the allergy warning's delivery, unless a later box text has carried the warning too. One
+ * that failed or was cancelled counts only while the box has a warning.
+ */
+export function findWarningDelivery(
+  box: Box,
+  recipient: Recipient,
+  state: HouseholdState,
+): BoxDelivery | undefined {
+  const delivery = findCurrentDelivery(box, recipient.id, 'warning');
+  if (delivery?.attempt !== countAttempts(box, recipient.id)) return undefined;
+  return isAcceptedOrPending(delivery) || listBoxWarnings(state, box).length > 0
+    ? delivery
+    : undefined;
 }
 
 /** Whether a text with the confirmed contents was accepted for `recipient`, or is under way. */
 export function hasBoxText(box: Box, recipient: Recipient): boolean {
-  const status = findDeliveryToCurrentNumber(box, recipient)?.status;
-  return status === 'accepted' || status === 'pending';
+  const delivery = findDeliveryToCurrentNumber(box, recipient);
+  return delivery !== undefined && isAcceptedOrPending(delivery);
 }
 
 function isBoxTextMissing(box: Box, recipient: Recipient): boolean {
   return recipient.enabled && hasConfirmation(box) && !hasBoxText(box, recipient);
 }
 
-function hasWarningFailed(box: Box, recipient: Recipient): boolean {
-  return recipient.enabled && findWarningDelivery(box, recipient.id)?.status === 'failed';
+/** Returns an enabled recipient's warning if it failed or was cancelled. */
+function findUnsentWarning(
+  box: Box,
+  recipient: Recipient,
+  state: HouseholdState,
+): BoxDelivery | undefined {
+  const delivery = findWarningDelivery(box, recipient, state);
+  return recipient.enabled && delivery && !isAcceptedOrPending(delivery) ? delivery : undefined;
 }
 
-/** A failed or cancelled warning text matters only while this is true. */
-export function hasCurrentWarning(box: Box, state: HouseholdState): boolean {
-  return listBoxWarnings(state, box).length > 0;
-}
-
-/**
- * Whether the recipient's warning was cancelled although the box needs one. A warning that was
- * cancelled because its cause was lifted is replaced as soon as an upcoming box has another.
- */
-function hasMissedWarning(box: Box, recipient: Recipient, state: HouseholdState): boolean {
-  const isCancelled = findWarningDelivery(box, recipient.id)?.status === 'cancelled';
-  return recipient.enabled && isCancelled && hasCurrentWarning(box, state);
-}
-
-/** Whether a Resend that names `recipient` texts them. */
-export function isTextMissing(box: Box, recipient: Recipient, state: HouseholdState): boolean {
-  return (
-    isBoxTextMissing(box, recipient) ||
-    hasWarningFailed(box, recipient) ||
-    hasMissedWarning(box, recipient, state)
-  );
-}
-
-/** Returns the recipients for whom Resend is offered. */
+/** Returns the recipients whom Resend would text. */
 export function listResendRecipients(box: Box, state: HouseholdState): Recipient[] {
-  const isMissing = hasCurrentWarning(box, state) ? isTextMissing : isBoxTextMissing;
-  return listByCreation(state.recipients).filter((recipient) => isMissing(box, recipient, state));
+  return listByCreation(state.recipients).filter(
+    (recipient) => isBoxTextMissing(box, recipient) || findUnsentWarning(box, recipient, state),
+  );
 }
 
 /** Whether a confirmation texts `recipient`. Only a parent repeats a text that may have arrived. */
@@ -101,12 +99,11 @@ export function listCurrentDeliveries(box: Box, recipients: readonly Recipient[]
 export function getBoxStatus(box: Box, state: HouseholdState): BoxStatus {
   if (isDraft(box)) return 'draft';
   const recipients = [...state.recipients.values()];
-  const hasFailedWarning = recipients.some((recipient) => hasWarningFailed(box, recipient));
-  if (hasFailedWarning && hasCurrentWarning(box, state)) return 'failed';
-
-  const deliveries = listCurrentDeliveries(box, recipients);
+  const deliveries = [
+    ...listCurrentDeliveries(box, recipients),
+    ...recipients.flatMap((recipient) => findUnsentWarning(box, recipient, state) ?? []),
+  ];
   if (deliveries.some(({ status }) => status === 'failed')) return 'failed';
-  if (recipients.some((recipient) => hasMissedWarning(box, recipient, state))) return 'confirmed';
   const areAllAccepted = deliveries.every(
     ({ status, recipientId, phoneRevision }) =>
       status === 'accepted' && phoneRevision === state.recipients.get(recipientId)?.phoneRevision,

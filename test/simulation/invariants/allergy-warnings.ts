@@ -4,7 +4,7 @@ import type { Box, ChosenSnack } from '@snackbox/core/records/box';
 import type { HouseholdState } from '@snackbox/core/records/household-state';
 import { getLocalDate } from '@snackbox/core/rules/box-date';
 import type { DecidedCommand } from '../decisions';
-import { isTextAboutBox, isWarningText } from '../names';
+import { isTextAboutBox, isWarningText } from '../text-matching';
 import type { ServerStep, Trace } from '../trace';
 import { listBusyPeriods, listCallsTo, type BusyPeriod } from './busy-periods';
 import { isSameChoice } from './contents';

@@ -1,6 +1,6 @@
 import type { Delivery } from '@snackbox/core/records/delivery';
 import type { HouseholdState } from '@snackbox/core/records/household-state';
-import { isWarningText } from '../names';
+import { isWarningText } from '../text-matching';
 import type { CompletedTrace, GatewayCall, ServerStep } from '../trace';
 import { listBusyPeriods, listCallsTo } from './busy-periods';
 

@@ -8,7 +8,7 @@ import {
 import { ALL_CHILDREN } from '@snackbox/core/records/child-selection';
 import type { RecipientFields } from '@snackbox/core/records/recipient';
 import { CATEGORIES, type SnackFields } from '@snackbox/core/records/snack';
-import { createName } from '../names';
+import { createName } from '../text-matching';
 import type { Random } from '../random';
 
 export function generateChildFields(childId: string, random: Random): ChildFields {

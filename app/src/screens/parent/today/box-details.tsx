@@ -2,11 +2,7 @@ import { useLingui } from '@lingui/react/macro';
 import type { Box } from '@snackbox/core/records/box';
 import type { Recipient } from '@snackbox/core/records/recipient';
 import { hasConfirmation } from '@snackbox/core/rules/confirmation';
-import {
-  findDeliveryToCurrentNumber,
-  findWarningDelivery,
-  hasCurrentWarning,
-} from '@snackbox/core/rules/deliveries';
+import { findDeliveryToCurrentNumber, findWarningDelivery } from '@snackbox/core/rules/deliveries';
 import type { ReactNode } from 'react';
 import { FilledLunchbox } from '../../../pictures/lunchbox';
 import { useRecipients, useSyncState } from '../../../state/use-household';
@@ -29,15 +25,11 @@ function RecipientStatus({
 }): ReactNode {
   const { t } = useLingui();
   const { label } = recipient;
-  const warningDelivery = findWarningDelivery(box, recipient.id);
-  const hasWarning = useSyncState(({ view }) => hasCurrentWarning(box, view));
-  const isWarningUnsent =
-    warningDelivery?.status === 'cancelled' || warningDelivery?.status === 'failed';
-  const isWarningObsolete = isWarningUnsent && !hasWarning;
+  const warningDelivery = useSyncState(({ view }) => findWarningDelivery(box, recipient, view));
   return (
     <>
       <DeliveryStatus subject={label} delivery={findDeliveryToCurrentNumber(box, recipient)} />
-      {warningDelivery && !isWarningObsolete && (
+      {warningDelivery && (
         <DeliveryStatus subject={t`Warning to ${label}`} delivery={warningDelivery} />
       )}
     </>
