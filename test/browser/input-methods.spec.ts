@@ -88,3 +88,22 @@ test('opening the builder is announced with the name of its child', async ({ ope
 
   await expect(app.getAnnouncement()).toHaveText('Mia');
 });
+
+test("a finger's tap picks a snack without moving the focus", async ({ openBuilder }) => {
+  const app = await openBuilder({ hasTouch: true, isMobile: true });
+  await app.getButton('Home').focus();
+
+  await app.getButton('Apple').tap();
+
+  await app.expectDraft(['Apple']);
+  await expect(app.getButton('Home')).toBeFocused();
+});
+
+test("a mouse click after a finger's tap moves the focus", async ({ openBuilder }) => {
+  const app = await openBuilder({ hasTouch: true });
+  await app.getButton('Apple').tap();
+
+  await app.getButton('Water').click();
+
+  await expect(app.getButton('Water')).toBeFocused();
+});

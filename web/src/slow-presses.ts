@@ -1,12 +1,8 @@
+import { findButton } from './find-button';
+
 /** Below the long-press timeout of Android and iOS, after which a browser sends no click. */
 const SLOW_PRESS_MS = 350;
 const MAX_MOVEMENT_PX = 15;
-
-const CONTROL_SELECTOR = '[role=button]';
-
-function findControl({ target }: Event): Element | null {
-  return target instanceof Element ? target.closest(CONTROL_SELECTOR) : null;
-}
 
 /** Makes a touch count as a tap however long it is held, as it does in the phone app. */
 export function enableSlowPresses(): void {
@@ -29,16 +25,16 @@ export function enableSlowPresses(): void {
     const isSlowPress =
       pressStart?.touch.target === event.target &&
       event.timeStamp - pressStart.time >= SLOW_PRESS_MS;
-    const control = findControl(event);
+    const button = findButton(event);
     pressStart = undefined;
-    if (!isSlowPress || !control || !event.cancelable) return;
+    if (!isSlowPress || !button || !event.cancelable) return;
     // Suppresses the browser's own click, in case its long-press timeout has not passed yet.
     event.preventDefault();
-    control.dispatchEvent(new MouseEvent('click', { bubbles: true, detail: 1 }));
+    button.dispatchEvent(new MouseEvent('click', { bubbles: true, detail: 1 }));
   }
 
   function handleContextMenu(event: MouseEvent): void {
-    if (pressStart && findControl(event)) event.preventDefault();
+    if (pressStart && findButton(event)) event.preventDefault();
   }
 
   addEventListener('touchstart', handleTouchStart, { capture: true });

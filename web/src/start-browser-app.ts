@@ -5,9 +5,11 @@ import { BrowserApp } from './browser-app';
 import { enableKeyboardControls } from './keyboard-controls';
 import { enableSlowPresses } from './slow-presses';
 import type { TabOwnership } from './tab-ownership';
+import { keepFocusOnTouch } from './touch-focus';
 
 export function startBrowserApp(device: Device, ownership: TabOwnership): void {
   enableKeyboardControls();
   enableSlowPresses();
+  keepFocusOnTouch();
   registerRootComponent(() => createElement(BrowserApp, { device, ownership }));
 }
