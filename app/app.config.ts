@@ -9,7 +9,7 @@ const SPLASH_IMAGE = './assets/icons/splash.png';
 const config: ExpoConfig = {
   name: 'Snackbox',
   slug: 'snackbox',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'default',
   userInterfaceStyle: 'automatic',
