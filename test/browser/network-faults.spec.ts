@@ -55,3 +55,19 @@ for (const [sender, response] of Object.entries(FOREIGN_RESPONSES)) {
     await expect.poll(() => system.listTextsTo(MUM)).toEqual([EXPECTED_TEXT]);
   });
 }
+
+test('the parent area opens although the first download of its script failed', async ({
+  openPicker,
+}) => {
+  const app = await openPicker();
+  await app.page.route('**/adult-screens-*.js', (route) => route.abort(), { times: 1 });
+  const failedRequest = app.page.waitForEvent('requestfailed', (request) =>
+    request.url().includes('adult-screens'),
+  );
+  await app.page.reload();
+  await failedRequest;
+
+  await app.openParentArea();
+
+  await expect(app.getButton('Lock')).toBeVisible();
+});

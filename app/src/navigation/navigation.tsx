@@ -72,7 +72,7 @@ function HouseholdFlow({ screens }: HouseholdFlowProps): ReactNode {
 }
 
 export function Navigation(): ReactNode {
-  const screens = useLazyModule('adult-screens', () => import('./adult-screens'));
+  const screens = useLazyModule(() => import('./adult-screens'));
   const account = useContext(AccountContext);
   const { lock } = useServices().device;
   const welcomeSeen = useSetting('welcomeSeen');

@@ -8,7 +8,7 @@ function rejectPhoto(hash: string): Promise<string> {
 }
 
 export function PictureSourcesProvider({ children }: { readonly children: ReactNode }): ReactNode {
-  const drawingsModule = useLazyModule('drawings', () => import('../pictures/lazy-drawings'));
+  const drawingsModule = useLazyModule(() => import('../pictures/lazy-drawings'));
   const loadPhoto = useContext(AccountContext)?.connection?.photoSync.loadPhoto ?? rejectPhoto;
   const sources = useMemo(
     (): PictureSources => ({

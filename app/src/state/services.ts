@@ -60,7 +60,7 @@ export async function openServices(device: Device): Promise<Services> {
   function onSessionEnd(): void {
     gate.lockGate();
     formDrafts.clear();
-    queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'module' });
+    queryClient.removeQueries();
   }
 
   async function resetFamilySettings(): Promise<void> {

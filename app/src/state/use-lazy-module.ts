@@ -1,22 +1,24 @@
-import { useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTimeout } from '../ui/timing';
+
+const RETRY_DELAY_MS = 3000;
 
 /**
  * Starts `importModule` after the calling component has mounted, and retries until it loads.
  * Unlike `React.lazy`, this recovers from a failed download and suspends nothing.
  */
 export function useLazyModule<Module>(
-  name: string,
   importModule: () => Promise<Module>,
   isNeeded = true,
 ): Module | undefined {
-  const { data } = useQuery({
-    queryKey: ['module', name],
-    queryFn: importModule,
-    enabled: isNeeded,
-    retry: true,
-    staleTime: Infinity,
-    gcTime: Infinity,
-    structuralSharing: false,
-  });
-  return data;
+  const [module, setModule] = useState<Module>();
+  const [hasFailed, setHasFailed] = useState(false);
+  useTimeout(hasFailed ? RETRY_DELAY_MS : null, () => setHasFailed(false));
+
+  const loadModule = useEffectEvent(() => importModule().then(setModule, () => setHasFailed(true)));
+  const shouldLoad = isNeeded && !hasFailed && module === undefined;
+  useEffect(() => {
+    if (shouldLoad) void loadModule();
+  }, [shouldLoad]);
+  return module;
 }

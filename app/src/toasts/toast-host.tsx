@@ -21,6 +21,6 @@ export function ToastHost(): ReactNode {
   const hasToasts = useStore(toastQueue, ({ toasts }) => toasts.length > 0);
   const hasRejections = useHasRejections();
   const isNeeded = isGateUnlocked || hasToasts || hasRejections;
-  const toasterModule = useLazyModule('toaster', () => import('./toaster'), isNeeded);
+  const toasterModule = useLazyModule(() => import('./toaster'), isNeeded);
   return toasterModule && <toasterModule.Toaster />;
 }

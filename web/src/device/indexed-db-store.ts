@@ -23,7 +23,7 @@ function createObjectStores(database: Connection): void {
   database.createObjectStore('secrets');
 }
 
-/** Connects on first use. Writes reject while this tab is not the owner. */
+/** Writes reject while this tab is not the owner. */
 export function createIndexedDbStore(storeName: StoreName, ownership: TabOwnership): KeyValueStore {
   let connection: Promise<Connection> | undefined;
 
@@ -76,5 +76,7 @@ export function createIndexedDbStore(storeName: StoreName, ownership: TabOwnersh
     await Promise.all([store.clear(), done]);
   }
 
+  // Connects during the first render. After a failure, the first read tries again and reports it.
+  void Promise.allSettled([getConnection()]);
   return { readEntries, writeEntries, deleteAllEntries };
 }
