@@ -8,18 +8,11 @@ export function getSearchKey(text: string): string {
     .replace(/[\p{M}\p{P}\p{Cf}\s]/gu, '');
 }
 
-/**
- * Returns a predicate for names that contain every word of `query`, in any order. Queries that
- * share a `keyCache` compute the search key of each name once.
- */
-export function createNameMatcher(
-  query: string,
-  keyCache = new Map<string, string>(),
-): (name: string) => boolean {
+/** Returns a predicate for names that contain every word of `query`, in any order. */
+export function createNameMatcher(query: string): (name: string) => boolean {
   const queryKeys = query.split(/\s+/).map(getSearchKey);
   return (name) => {
-    const nameKey = keyCache.get(name) ?? getSearchKey(name);
-    keyCache.set(name, nameKey);
+    const nameKey = getSearchKey(name);
     return queryKeys.every((queryKey) => nameKey.includes(queryKey));
   };
 }

@@ -22,8 +22,7 @@ export function SnackCatalog(): ReactNode {
   const { openPage } = useParentLinks();
   const snacks = useSortedSnacks();
   const [query, setQuery] = useState('');
-  const [keyCache] = useState(() => new Map<string, string>());
-  const matchesQuery = createNameMatcher(query, keyCache);
+  const matchesQuery = createNameMatcher(query);
   const matchingSnacks = query === '' ? snacks : snacks.filter((snack) => matchesQuery(snack.name));
 
   return (
