@@ -37,12 +37,12 @@ export async function openHouseholdConnection(
   // iOS is also briefly 'inactive' behind a Face ID prompt, during which the socket stays open.
   let wasInBackground = AppState.currentState === 'background';
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') {
-      if (wasInBackground) void syncClient.requestSnapshot();
-      wasInBackground = false;
-    } else {
-      if (appState === 'background') wasInBackground = true;
+    if (appState === 'background') wasInBackground = true;
+    if (appState !== 'active') {
       device.setBackgroundSyncEnabled(syncClient.store.getState().queue.length > 0);
+    } else if (wasInBackground) {
+      wasInBackground = false;
+      void syncClient.requestSnapshot();
     }
   });
 
